@@ -1,0 +1,54 @@
+package domain
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+)
+
+// Absence is a range of dates, both inclusive, on which a member is away.
+type Absence struct {
+	UserID  uuid.UUID
+	StartOn Date
+	EndOn   Date
+}
+
+// FindAvailableIndex returns the index of the first member of rotation who is not away on date,
+// searching from startIndex and wrapping around. If everyone is away, it returns startIndex
+// modulo the length. It returns 0 for an empty rotation.
+func FindAvailableIndex(rotation []uuid.UUID, startIndex int, date Date, absences []Absence) int {
+	if len(rotation) == 0 {
+		return 0
+	}
+	for offset := range rotation {
+		index := (startIndex + offset) % len(rotation)
+		if !IsAway(rotation[index], date, absences) {
+			return index
+		}
+	}
+	return startIndex % len(rotation)
+}
+
+// IsAway reports whether one of absences covers userID on date.
+func IsAway(userID uuid.UUID, date Date, absences []Absence) bool {
+	return slices.ContainsFunc(absences, func(absence Absence) bool {
+		return absence.UserID == userID && absence.StartOn <= date && date <= absence.EndOn
+	})
+}
+
+// RemoveFromRotation returns rotation without userID, and the new rotation index. The assignee
+// keeps the turn; if userID is the assignee, the next member in order takes it.
+func RemoveFromRotation(rotation []uuid.UUID, rotationIndex int, userID uuid.UUID) ([]uuid.UUID, int) {
+	removedIndex := slices.Index(rotation, userID)
+	if removedIndex < 0 {
+		return rotation, rotationIndex
+	}
+	remaining := slices.Delete(slices.Clone(rotation), removedIndex, removedIndex+1)
+	if removedIndex < rotationIndex {
+		rotationIndex--
+	}
+	if rotationIndex >= len(remaining) {
+		rotationIndex = 0
+	}
+	return remaining, rotationIndex
+}
