@@ -1,6 +1,7 @@
 package domain
 
 import (
+	"fmt"
 	"net/mail"
 	"strings"
 )
@@ -8,17 +9,17 @@ import (
 // maxEmailBytes is the longest address that SMTP can deliver to (RFC 5321).
 const maxEmailBytes = 254
 
-// NormalizeEmail returns input trimmed and in lower case, or an error for field unless it is a
+// NormalizeEmail returns input trimmed and in lower case, or CodeInvalidEmail for field unless it is a
 // bare address whose domain has at least two labels.
 func NormalizeEmail(field, input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
 	if len(email) > maxEmailBytes {
-		return "", NewFieldError(field, "%s must be at most %d bytes long", field, maxEmailBytes)
+		return "", newEmailError(field, fmt.Sprintf("at most %d bytes long", maxEmailBytes))
 	}
 	parsed, err := mail.ParseAddress(email)
 	emailDomain := GetEmailDomain(email)
 	if err != nil || parsed.Address != email || !strings.Contains(emailDomain, ".") || strings.HasPrefix(emailDomain, "[") {
-		return "", NewFieldError(field, "%s must be an email address such as name@example.com", field)
+		return "", newEmailError(field, "an email address such as name@example.com")
 	}
 	return email, nil
 }
@@ -26,4 +27,8 @@ func NormalizeEmail(field, input string) (string, error) {
 // GetEmailDomain returns the part of email after the last @.
 func GetEmailDomain(email string) string {
 	return email[strings.LastIndex(email, "@")+1:]
+}
+
+func newEmailError(field, requirement string) error {
+	return &Error{Code: CodeInvalidEmail, Field: field, Message: field + " must be " + requirement}
 }

@@ -1,0 +1,93 @@
+// Package mailer sends plain-text mail over SMTP.
+package mailer
+
+import (
+	"context"
+	"fmt"
+	netmail "net/mail"
+	"time"
+
+	"github.com/wneessen/go-mail"
+)
+
+// sendTimeout is below the app's 15 s request timeout, so that the user sees the failure.
+const sendTimeout = 10 * time.Second
+
+// Security selects how the SMTP connection is encrypted.
+type Security string
+
+// The values of Security.
+const (
+	// SecuritySTARTTLS refuses a server that does not offer STARTTLS.
+	SecuritySTARTTLS Security = "starttls"
+	// SecurityTLS uses TLS from the first byte, usually on port 465.
+	SecurityTLS Security = "tls"
+	// SecurityNone is for a relay on the same host or private network.
+	SecurityNone Security = "none"
+)
+
+// Message is a plain-text mail to one recipient.
+type Message struct {
+	To      string
+	Subject string
+	Text    string
+}
+
+// Config describes an SMTP server. Without a Username, the mailer does not authenticate.
+type Config struct {
+	Host     string
+	Port     int
+	Security Security
+	Username string
+	Password string
+	From     netmail.Address
+}
+
+// SMTP sends each message on its own connection and is safe for concurrent use.
+type SMTP struct {
+	client *mail.Client
+	from   netmail.Address
+}
+
+// NewSMTP returns a mailer for config without connecting.
+func NewSMTP(config Config) (*SMTP, error) {
+	options := []mail.Option{mail.WithPort(config.Port), mail.WithTimeout(sendTimeout)}
+	switch config.Security {
+	case SecuritySTARTTLS:
+		options = append(options, mail.WithTLSPolicy(mail.TLSMandatory))
+	case SecurityTLS:
+		options = append(options, mail.WithSSL())
+	case SecurityNone:
+		options = append(options, mail.WithTLSPolicy(mail.NoTLS))
+	default:
+		return nil, fmt.Errorf("security must be starttls, tls or none, got %q", config.Security)
+	}
+	if config.Username != "" {
+		options = append(options,
+			mail.WithSMTPAuth(mail.SMTPAuthAutoDiscover), mail.WithUsername(config.Username), mail.WithPassword(config.Password))
+	}
+	client, err := mail.NewClient(config.Host, options...)
+	if err != nil {
+		return nil, fmt.Errorf("create SMTP client: %w", err)
+	}
+	return &SMTP{client: client, from: config.From}, nil
+}
+
+// Send returns once the SMTP server has accepted message.
+func (s *SMTP) Send(ctx context.Context, message Message) error {
+	envelope := mail.NewMsg()
+	envelope.FromMailAddress(&s.from)
+	if err := envelope.To(message.To); err != nil {
+		return fmt.Errorf("set recipient: %w", err)
+	}
+	envelope.Subject(message.Subject)
+	envelope.SetGenHeader("Auto-Submitted", "auto-generated")
+	envelope.SetBodyString(mail.TypeTextPlain, message.Text)
+
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	if err := s.client.DialAndSendWithContext(ctx, envelope); err != nil {
+		return fmt.Errorf("send mail: %w", err)
+	}
+	return nil
+}
