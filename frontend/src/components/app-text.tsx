@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { createStylesHook } from '@/theme/create-styles-hook';
+import { FONT_FAMILIES } from '@/theme/fonts';
+import type { FontWeight } from '@/theme/fonts';
+import type { TextVariant } from '@/theme/typography';
+import { useTheme } from '@/theme/use-theme';
+
+export type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  /** Defaults to `onSurfaceVariant` for captions and `onSurface` for the other variants. */
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits one width, so that amounts align in a column. */
+  isTabular?: boolean;
+};
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'caption' ? 'onSurfaceVariant' : 'onSurface',
+  weight,
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        align && { textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ typography }) => ({
+  ...typography,
+  tabular: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,197 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+
+export type RowAccessibilityActions = Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+export type ListRowProps = RowAccessibilityActions & {
+  title: string;
+  titleColor?: ColorName;
+  /** Muted text that continues the title, such as a quantity. */
+  titleSuffix?: string;
+  /** An icon or badge after the title. */
+  titleAccessory?: ReactNode;
+  isStruckThrough?: boolean;
+  /** A caption, or elements that are laid out as one wrapping line. */
+  subtitle?: ReactNode;
+  /** `leading` and `trailing` are inside the pressable area and must not be interactive. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** `leadingControl` and `trailingControl` are siblings of the pressable area. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  /** Defaults to the text content of the row. */
+  accessibilityLabel?: string;
+};
+
+function RowText({
+  title,
+  titleColor,
+  titleSuffix,
+  titleAccessory,
+  isStruckThrough = false,
+  subtitle,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <>
+      <View style={styles.titleLine}>
+        <AppText
+          variant="row"
+          color={isStruckThrough ? 'onSurfaceVariant' : titleColor}
+          style={[styles.title, isStruckThrough && styles.struckThrough]}
+        >
+          {title}
+          {titleSuffix ? (
+            <AppText color="onSurfaceVariant"> {titleSuffix}</AppText>
+          ) : null}
+        </AppText>
+        {titleAccessory}
+      </View>
+      {subtitle ? (
+        <View style={styles.subtitleLine}>
+          {typeof subtitle === 'string' ? (
+            <AppText variant="caption" style={styles.title}>
+              {subtitle}
+            </AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const {
+    leading,
+    trailing,
+    leadingControl,
+    trailingControl,
+    hasChevron,
+    onPress,
+  } = props;
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const [isPressed, setIsPressed] = useState(false);
+
+  const mainStyle = [
+    styles.main,
+    Boolean(leadingControl) && styles.afterControl,
+    Boolean(trailingControl) && !isLargeText && styles.beforeControl,
+  ];
+  const actionProps = {
+    accessibilityActions: props.accessibilityActions,
+    onAccessibilityAction: props.onAccessibilityAction,
+  };
+  const trailingView = trailing ? (
+    <View style={styles.trailing}>{trailing}</View>
+  ) : null;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <RowText {...props} />
+        {isLargeText && trailingView}
+      </View>
+      {!isLargeText && trailingView}
+      {hasChevron && <Icon name="chevron-right" size={22} />}
+    </>
+  );
+
+  return (
+    <View style={[!isLargeText && styles.line, isPressed && styles.pressed]}>
+      <View style={[styles.line, !isLargeText && styles.text]}>
+        {leadingControl ? (
+          <View style={styles.leadingControl}>{leadingControl}</View>
+        ) : null}
+        {onPress ? (
+          <Pressable
+            {...actionProps}
+            role={props.role ?? 'button'}
+            aria-label={props.accessibilityLabel}
+            aria-checked={props.isChecked}
+            disabled={props.isDisabled}
+            onPress={() => onPress()}
+            onLongPress={props.onLongPress}
+            onPressIn={() => setIsPressed(true)}
+            onPressOut={() => setIsPressed(false)}
+            style={mainStyle}
+          >
+            {content}
+          </Pressable>
+        ) : (
+          <View
+            {...actionProps}
+            accessible
+            role="group"
+            aria-label={props.accessibilityLabel}
+            style={mainStyle}
+          >
+            {content}
+          </View>
+        )}
+      </View>
+      {trailingControl ? (
+        <View
+          style={[styles.trailingControl, isLargeText && styles.stackedControl]}
+        >
+          {trailingControl}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, spacing, size }) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  pressed: { backgroundColor: colors.pressed },
+  main: {
+    flex: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - 1,
+  },
+  afterControl: { paddingLeft: spacing.xs },
+  beforeControl: { paddingRight: spacing.sm },
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+  subtitleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  leadingControl: { paddingLeft: spacing.sm - 1 },
+  trailingControl: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.lg,
+  },
+  stackedControl: { justifyContent: 'flex-end', paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,158 @@
+import { useEffect } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/create-styles-hook';
+import { useTheme } from '@/theme/use-theme';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { OverlayLayer } from './overlay-layer';
+
+const ENTRY_OFFSET = 160;
+const DISMISS_OFFSET = 80;
+const SLIDE_TIMING = { duration: 200 };
+
+export type SheetProps = PropsWithChildren<{
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Gives `children` the full height and no scroll view, for content that is a list itself. */
+  isFullHeight?: boolean;
+}>;
+
+function SheetPanel({
+  title,
+  onClose,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+
+  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.sm)
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0, SLIDE_TIMING));
+      if (translationY > DISMISS_OFFSET) {
+        onClose();
+      }
+    });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={styles.scrim}
+      />
+      <Animated.View
+        style={[
+          styles.panel,
+          isFullHeight && styles.fill,
+          { marginTop: insets.top + spacing.xxl },
+          slideStyle,
+        ]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <AppText role="heading" variant="title" style={styles.fill}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                label={t('close')}
+                color="onSurfaceVariant"
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        {isFullHeight ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet. `children` mount when it opens and unmount when it closes. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  if (!props.isVisible) {
+    return null;
+  }
+  return (
+    <OverlayLayer label={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </OverlayLayer>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  fill: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { TextStyle } from 'react-native';
+
+import { FONT_FAMILIES } from './fonts';
+
+const { regular, semibold, bold } = FONT_FAMILIES;
+
+export const TYPOGRAPHY = {
+  display: {
+    fontFamily: bold,
+    fontSize: 40,
+    lineHeight: 48,
+    letterSpacing: -0.8,
+  },
+  amount: {
+    fontFamily: bold,
+    fontSize: 34,
+    lineHeight: 42,
+    letterSpacing: -0.5,
+  },
+  headline: {
+    fontFamily: bold,
+    fontSize: 26,
+    lineHeight: 32,
+    letterSpacing: -0.4,
+  },
+  subheadline: {
+    fontFamily: bold,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.3,
+  },
+  title: { fontFamily: bold, fontSize: 19, lineHeight: 24 },
+  section: { fontFamily: bold, fontSize: 15, lineHeight: 20 },
+  row: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: semibold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
