@@ -1,0 +1,31 @@
+// Package access decides who has full access in a home.
+package access
+
+import (
+	"time"
+
+	"hallway/backend/internal/database"
+)
+
+// TrialDuration is the length of the free trial.
+const TrialDuration = 14 * 24 * time.Hour
+
+// Compute returns the access of a member at now: that of the source which ends last.
+func Compute(membership *database.Membership, now time.Time) database.Access {
+	access := database.Access{
+		Source:            database.KindTrial,
+		ExpiresAt:         membership.TrialStartedAt.Add(TrialDuration),
+		CheckedAt:         now,
+		CoverageExpiresAt: membership.CoverageExpiresAt,
+	}
+	extendAccess(&access, database.KindStudent, membership.StudentExpiresAt)
+	extendAccess(&access, database.KindHousemate, membership.HousemateExpiresAt)
+	extendAccess(&access, database.KindWholeHome, membership.CoverageExpiresAt)
+	return access
+}
+
+func extendAccess(access *database.Access, source string, expiresAt *time.Time) {
+	if expiresAt != nil && expiresAt.After(access.ExpiresAt) {
+		access.Source, access.ExpiresAt = source, *expiresAt
+	}
+}

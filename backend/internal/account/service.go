@@ -1,0 +1,22 @@
+// Package account holds sign-in, sessions and the profile.
+package account
+
+import (
+	"gorm.io/gorm"
+
+	"hallway/backend/internal/changefeed"
+	"hallway/backend/internal/domain"
+	"hallway/backend/internal/mailcode"
+	"hallway/backend/internal/realtime"
+)
+
+// Service implements the account routes.
+type Service struct {
+	DB    *gorm.DB
+	Clock domain.Clock
+	Feed  *changefeed.Feed
+	Hub   *realtime.Hub
+	Codes *mailcode.Service
+	// SessionSecret signs session tokens.
+	SessionSecret []byte
+}

@@ -1,0 +1,86 @@
+package account
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"hallway/backend/api"
+	"hallway/backend/internal/database"
+	"hallway/backend/internal/domain"
+)
+
+const (
+	// sessionIdleTimeout is how long an unused session lasts. The expiry is kept in the session's
+	// row, not in the token, so that use can extend it.
+	sessionIdleTimeout = 365 * 24 * time.Hour
+	// sessionExtensionInterval keeps extending a session from costing a write on every request.
+	sessionExtensionInterval = 24 * time.Hour
+)
+
+// Authenticate returns the session that token stands for.
+func (s *Service) Authenticate(ctx context.Context, token string) (*database.Session, error) {
+	sessionID, err := s.parseToken(token)
+	if err != nil {
+		return nil, domain.NewError(domain.CodeUnauthenticated, "the bearer token is missing or invalid")
+	}
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	session := database.Session{ID: sessionID}
+	err = db.Raw("SELECT user_id, expires_at FROM sessions WHERE id = ? AND expires_at > ?", sessionID, now).
+		Row().Scan(&session.UserID, &session.ExpiresAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return nil, domain.NewError(domain.CodeUnauthenticated, "the session is expired or revoked")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("load session %s: %w", sessionID, err)
+	}
+	if session.ExpiresAt.Sub(now) < sessionIdleTimeout-sessionExtensionInterval {
+		if err := db.Model(&session).Update("expires_at", now.Add(sessionIdleTimeout)).Error; err != nil {
+			return nil, fmt.Errorf("extend session %s: %w", sessionID, err)
+		}
+	}
+	return &session, nil
+}
+
+// SignOut revokes a session, with its push token and sockets.
+func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
+	if err := s.DB.WithContext(ctx).Delete(&database.Session{ID: sessionID}).Error; err != nil {
+		return fmt.Errorf("delete session %s: %w", sessionID, err)
+	}
+	s.Hub.CloseSessions(sessionID)
+	return nil
+}
+
+// DeleteExpiredSessions removes the sessions that have been idle for too long.
+func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
+	return s.DB.WithContext(ctx).Where("expires_at <= ?", s.Clock.Now()).Delete(&database.Session{}).Error
+}
+
+func (s *Service) openSession(ctx context.Context, user *database.User) (*api.Session, error) {
+	now := s.Clock.Now()
+	session := database.Session{ID: uuid.New(), UserID: user.ID, ExpiresAt: now.Add(sessionIdleTimeout)}
+	if err := s.DB.WithContext(ctx).Create(&session).Error; err != nil {
+		return nil, fmt.Errorf("create a session for user %s: %w", user.ID, err)
+	}
+	claims := jwt.RegisteredClaims{ID: session.ID.String(), IssuedAt: jwt.NewNumericDate(now)}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.SessionSecret)
+	if err != nil {
+		return nil, fmt.Errorf("sign the token of session %s: %w", session.ID, err)
+	}
+	return &api.Session{Token: token, User: *user}, nil
+}
+
+func (s *Service) parseToken(token string) (sessionID uuid.UUID, err error) {
+	var claims jwt.RegisteredClaims
+	getKey := func(*jwt.Token) (any, error) { return s.SessionSecret, nil }
+	_, err = jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
+	if err != nil {
+		return uuid.Nil, err
+	}
+	return uuid.Parse(claims.ID)
+}

@@ -1,0 +1,28 @@
+package app
+
+import (
+	"hallway/backend/internal/calendar"
+	"hallway/backend/internal/calendarfeed"
+	"hallway/backend/internal/chore"
+	"hallway/backend/internal/expense"
+	"hallway/backend/internal/home"
+	"hallway/backend/internal/lifecycle"
+	"hallway/backend/internal/media"
+	"hallway/backend/internal/ratelimit"
+	"hallway/backend/internal/shopping"
+	"hallway/backend/internal/spreadsheet"
+)
+
+// wireHousehold builds the services and jobs for what happens inside a home.
+func (a *App) wireHousehold(options Options, limiter *ratelimit.Limiter) {
+	services, feed := a.Services, a.Services.Feed
+	services.Homes = &home.Service{DB: a.DB, Feed: feed, Limiter: limiter, Limits: options.Limits}
+	services.Lifecycle = &lifecycle.Service{Feed: feed}
+	services.Chores = &chore.Service{Feed: feed}
+	services.Expenses = &expense.Service{Feed: feed}
+	services.Spreadsheets = &spreadsheet.Service{DB: a.DB, Feed: feed}
+	services.Shopping = &shopping.Service{Feed: feed}
+	services.Calendar = &calendar.Service{Feed: feed}
+	services.CalendarFeeds = &calendarfeed.Service{DB: a.DB, Clock: options.Clock, PublicURL: options.PublicURL}
+	services.Media = &media.Service{DB: a.DB, Clock: options.Clock, Files: options.Files}
+}

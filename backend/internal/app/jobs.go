@@ -1,0 +1,69 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"sync"
+
+	"github.com/robfig/cron/v3"
+)
+
+// job is periodic work. Every replica runs it, so it must be idempotent and catch up on missed runs.
+type job struct {
+	name string
+	// schedule is in the syntax of robfig/cron.
+	schedule string
+	run      func(context.Context) error
+}
+
+// RunJobs runs every job once.
+func (a *App) RunJobs(ctx context.Context) error {
+	var failures []error
+	for _, job := range a.jobs {
+		if err := job.run(ctx); err != nil {
+			failures = append(failures, fmt.Errorf("job %q: %w", job.name, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+// ScheduleJobs makes Start run every job once and then on its schedule.
+func (a *App) ScheduleJobs() {
+	a.workers = append(a.workers, a.runScheduler)
+}
+
+// Start runs the background workers until Close.
+func (a *App) Start() {
+	ctx, cancel := context.WithCancel(context.Background())
+	var group sync.WaitGroup
+	for _, worker := range a.workers {
+		group.Go(func() { worker(ctx) })
+	}
+	a.stopWorkers = func() {
+		cancel()
+		group.Wait()
+	}
+}
+
+func (a *App) runScheduler(ctx context.Context) {
+	cronLogger := cron.PrintfLogger(slog.NewLogLogger(a.logger.Handler(), slog.LevelError))
+	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))
+	for _, job := range a.jobs {
+		_, err := scheduler.AddFunc(job.schedule, func() {
+			if err := job.run(ctx); err != nil && ctx.Err() == nil {
+				a.logger.Error("job failed", "job", job.name, "error", err)
+			}
+		})
+		if err != nil {
+			a.logger.Error("schedule a job", "job", job.name, "schedule", job.schedule, "error", err)
+		}
+	}
+	scheduler.Start()
+	for _, entry := range scheduler.Entries() {
+		entry.WrappedJob.Run()
+	}
+	<-ctx.Done()
+	<-scheduler.Stop().Done()
+}

@@ -1,0 +1,61 @@
+package database
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// ChangeSet is the rows of one home that changed after FromVersion, up to and including ToVersion.
+// It is the body of a write's response, a socket message and a sync page.
+type ChangeSet struct {
+	Epoch            uuid.UUID          `json:"epoch"`
+	FromVersion      int64              `json:"fromVersion"`
+	ToVersion        int64              `json:"toVersion"`
+	HasMore          bool               `json:"hasMore"`
+	Access           *Access            `json:"access,omitempty"`
+	Home             *Home              `json:"home,omitempty"`
+	Members          []*Member          `json:"members,omitempty"`
+	Chores           []*Chore           `json:"chores,omitempty"`
+	ChoreCompletions []*ChoreCompletion `json:"choreCompletions,omitempty"`
+	Absences         []*Absence         `json:"absences,omitempty"`
+	Expenses         []*Expense         `json:"expenses,omitempty"`
+	ExpenseSeries    []*ExpenseSeries   `json:"expenseSeries,omitempty"`
+	Settlements      []*Settlement      `json:"settlements,omitempty"`
+	ShoppingItems    []*ShoppingItem    `json:"shoppingItems,omitempty"`
+	Events           []*Event           `json:"events,omitempty"`
+	Announcements    []*Announcement    `json:"announcements,omitempty"`
+}
+
+// NewVersionNotice returns an empty change set, which makes a phone sync if it is behind version.
+func NewVersionNotice(epoch uuid.UUID, version int64) *ChangeSet {
+	return &ChangeSet{Epoch: epoch, FromVersion: version, ToVersion: version}
+}
+
+// GetListsByTable returns a pointer to each row list of c, keyed by the table that fills it.
+// The sync query covers exactly these tables.
+func (c *ChangeSet) GetListsByTable() map[string]any {
+	return map[string]any{
+		"members":           &c.Members,
+		"chores":            &c.Chores,
+		"chore_completions": &c.ChoreCompletions,
+		"absences":          &c.Absences,
+		"expenses":          &c.Expenses,
+		"expense_series":    &c.ExpenseSeries,
+		"settlements":       &c.Settlements,
+		"shopping_items":    &c.ShoppingItems,
+		"events":            &c.Events,
+		"announcements":     &c.Announcements,
+	}
+}
+
+// Access says until when, and through what, a member has full access to a home.
+type Access struct {
+	ExpiresAt         time.Time  `json:"expiresAt"`
+	Source            string     `json:"source"`
+	CheckedAt         time.Time  `json:"checkedAt"`
+	CoverageExpiresAt *time.Time `json:"coverageExpiresAt"`
+}
+
+// IsActive reports whether the member had full access at CheckedAt.
+func (a Access) IsActive() bool { return a.CheckedAt.Before(a.ExpiresAt) }

@@ -1,0 +1,53 @@
+package httpapi
+
+import (
+	"gorm.io/gorm"
+
+	"hallway/backend/api"
+	"hallway/backend/internal/account"
+	"hallway/backend/internal/calendar"
+	"hallway/backend/internal/calendarfeed"
+	"hallway/backend/internal/changefeed"
+	"hallway/backend/internal/chore"
+	"hallway/backend/internal/database"
+	"hallway/backend/internal/expense"
+	"hallway/backend/internal/home"
+	"hallway/backend/internal/lifecycle"
+	"hallway/backend/internal/media"
+	"hallway/backend/internal/realtime"
+	"hallway/backend/internal/shopping"
+	"hallway/backend/internal/spreadsheet"
+)
+
+// Handlers implements api.StrictServerInterface, with one file for each resource. The OpenAPI file
+// documents each method. A handler's response is ignored when its error is not nil.
+type Handlers struct {
+	api.StrictServerInterface
+
+	DB            *gorm.DB
+	Feed          *changefeed.Feed
+	Hub           *realtime.Hub
+	Accounts      *account.Service
+	Homes         *home.Service
+	Lifecycle     *lifecycle.Service
+	Chores        *chore.Service
+	Expenses      *expense.Service
+	Spreadsheets  *spreadsheet.Service
+	Shopping      *shopping.Service
+	Calendar      *calendar.Service
+	CalendarFeeds *calendarfeed.Service
+	Media         *media.Service
+}
+
+// changesResponse is the shape of every generated response type that holds a change set.
+type changesResponse interface {
+	~struct{ api.ChangesJSONResponse }
+}
+
+// respondWithChanges converts the result of a write to the response type R of its operation.
+func respondWithChanges[R changesResponse](changes *database.ChangeSet, err error) (R, error) {
+	if err != nil {
+		return R{}, err
+	}
+	return R{api.ChangesJSONResponse(*changes)}, nil
+}

@@ -1,0 +1,28 @@
+package httpapi
+
+import (
+	"context"
+
+	"github.com/gin-gonic/gin"
+
+	"hallway/backend/api"
+	"hallway/backend/internal/domain"
+)
+
+// SyncHome handles GET /homes/{homeId}/sync.
+func (h *Handlers) SyncHome(ctx context.Context, request api.SyncHomeRequestObject) (api.SyncHomeResponseObject, error) {
+	var since int64
+	domain.ApplyField(&since, request.Params.Since)
+	if since < 0 {
+		return nil, domain.NewFieldError("since", "since is %d; it must not be negative", since)
+	}
+	return respondWithChanges[api.SyncHome200JSONResponse](h.Feed.Sync(ctx, request.HomeID, getUserID(ctx), since))
+}
+
+// openHomeSocket handles GET /homes/{homeId}/socket, outside the generated routes because it takes
+// over the connection.
+func (h *Handlers) openHomeSocket(c *gin.Context) {
+	if err := h.Hub.Accept(c.Writer, c.Request, c.Param("homeId"), h.Accounts.Authenticate); err != nil {
+		abortWithError(c, err)
+	}
+}
