@@ -14,7 +14,12 @@ const FIRST_TURN = { dueAt: '2027-01-04', rotationIndex: 0, assigneeId: 'A' };
 
 describe('findAvailableIndex', () => {
   it.each(vectors.firstAvailable)('$name', (vector) => {
-    const { rotation, startIndex, date, absences } = vector;
+    const { rotation, startIndex, date } = vector;
+    const absences = vector.absences.map(({ userId, startOn, endOn }) => ({
+      userId,
+      startDate: startOn,
+      endDate: endOn,
+    }));
 
     expect(findAvailableIndex(rotation, startIndex, date, absences)).toBe(
       vector.expectedIndex,
@@ -34,7 +39,11 @@ describe('getNextTurn', () => {
   });
 
   it('passes over a member who is absent on the next due date', () => {
-    const absence = { userId: 'B', startOn: '2027-01-11', endOn: '2027-01-11' };
+    const absence = {
+      userId: 'B',
+      startDate: '2027-01-11',
+      endDate: '2027-01-11',
+    };
 
     expect(getNextTurn(FIRST_TURN, SCHEDULE, [absence]).assigneeId).toBe('C');
   });

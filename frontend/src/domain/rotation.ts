@@ -4,8 +4,8 @@ import { getNextOccurrence, type Recurrence } from './recurrence';
 export interface AbsencePeriod {
   userId: string;
   /** Both dates are inclusive. */
-  startOn: PlainDate;
-  endOn: PlainDate;
+  startDate: PlainDate;
+  endDate: PlainDate;
 }
 
 export interface ChoreTurn {
@@ -28,8 +28,8 @@ export function isAbsent(
   return absences.some(
     (absence) =>
       absence.userId === userId &&
-      absence.startOn <= date &&
-      date <= absence.endOn,
+      absence.startDate <= date &&
+      date <= absence.endDate,
   );
 }
 

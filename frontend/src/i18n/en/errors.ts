@@ -55,6 +55,7 @@ export const errors = {
   timeout: 'That took too long. Check your connection and try again.',
   storage_full:
     'This wasn’t saved because your phone is out of space. Free some up and try again.',
+  photo_missing: 'This photo is no longer on your phone. Add it again.',
   pending_writes:
     'Some of your changes haven’t been sent yet. Let them sync first.',
   unknown: 'Something went wrong. Please try again.',

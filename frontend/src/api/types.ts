@@ -1,0 +1,57 @@
+import type { components } from './schema.gen';
+
+type Schemas = components['schemas'];
+
+export type Absence = Schemas['Absence'];
+export type AbsenceInput = Schemas['AbsenceInput'];
+export type Access = Schemas['Access'];
+export type Announcement = Schemas['Announcement'];
+export type AnnouncementInput = Schemas['AnnouncementInput'];
+export type AnnouncementPatch = Schemas['AnnouncementPatch'];
+export type CalendarFeed = Schemas['CalendarFeed'];
+export type ChangeSet = Schemas['ChangeSet'];
+export type Chore = Schemas['Chore'];
+export type ChoreCompletion = Schemas['ChoreCompletion'];
+export type ChoreInput = Schemas['ChoreInput'];
+export type ChorePatch = Schemas['ChorePatch'];
+export type ChoreRepeatRule = Schemas['ChoreRepeatRule'];
+export type ChoreSkipInput = Schemas['ChoreSkipInput'];
+export type Entitlement = Schemas['Entitlement'];
+export type EntitlementKind = Schemas['EntitlementKind'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type EventInput = Schemas['EventInput'];
+export type EventPatch = Schemas['EventPatch'];
+export type EventType = Schemas['EventType'];
+export type Expense = Schemas['Expense'];
+export type ExpenseCategory = Schemas['ExpenseCategory'];
+export type ExpenseInput = Schemas['ExpenseInput'];
+export type ExpensePatch = Schemas['ExpensePatch'];
+export type ExpenseRepeatRule = Schemas['ExpenseRepeatRule'];
+export type ExpenseSeries = Schemas['ExpenseSeries'];
+export type ExpenseSeriesPatch = Schemas['ExpenseSeriesPatch'];
+export type Home = Schemas['Home'];
+export type HomeInput = Schemas['HomeInput'];
+export type HomePatch = Schemas['HomePatch'];
+export type ImportColumn = Schemas['ImportColumn'];
+export type ImportReport = Schemas['ImportReport'];
+export type ImportSkippedRow = Schemas['ImportSkippedRow'];
+export type Member = Schemas['Member'];
+export type Membership = Schemas['Membership'];
+export type PlanType = Schemas['PlanType'];
+export type ProfilePatch = Schemas['ProfilePatch'];
+export type Role = Schemas['Role'];
+export type SeriesRepeatRule = Schemas['SeriesRepeatRule'];
+export type Session = Schemas['Session'];
+export type Settlement = Schemas['Settlement'];
+export type SettlementInput = Schemas['SettlementInput'];
+export type ShoppingCategory = Schemas['ShoppingCategory'];
+export type ShoppingItem = Schemas['ShoppingItem'];
+export type ShoppingItemInput = Schemas['ShoppingItemInput'];
+export type ShoppingItemPatch = Schemas['ShoppingItemPatch'];
+export type SplitMode = Schemas['SplitMode'];
+export type SplitWeight = Schemas['SplitWeight'];
+export type User = Schemas['User'];
+
+// Renamed because Error and Event are global types.
+export type ErrorBody = Schemas['Error'];
+export type CalendarEvent = Schemas['Event'];

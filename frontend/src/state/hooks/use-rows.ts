@@ -1,0 +1,64 @@
+import { useCallback, useMemo } from 'react';
+
+import { useHomeStore } from '../contexts';
+import { findRow, type Collection, type Rows, type Table } from '../rows/table';
+import type { HomeSnapshot } from '../sync/home-store';
+import type { RowStatus } from '../writes/queue-summary';
+import { getRowKey } from '../writes/write-definition';
+import { useSelector } from './use-observable';
+
+export type RowReader = <C extends Collection>(
+  collection: C,
+  id: string,
+) => Rows[C] | undefined;
+
+/** Returns the rows that are not deleted, in no particular order. */
+export function useRows<C extends Collection>(
+  collection: C,
+): readonly Rows[C][] {
+  const rows = useRowsWithDeleted(collection);
+  return useMemo(() => rows.filter((row) => row.deletedAt === null), [rows]);
+}
+
+export function useRowsWithDeleted<C extends Collection>(
+  collection: C,
+): readonly Rows[C][] {
+  return useSelector(
+    useHomeStore().snapshot,
+    (snapshot) => getTable(snapshot, collection).rows,
+  );
+}
+
+/** Returns the row, also if it is deleted. */
+export function useRow<C extends Collection>(
+  collection: C,
+  id: string | null | undefined,
+): Rows[C] | undefined {
+  return useSelector(useHomeStore().snapshot, (snapshot) =>
+    id ? findRow(getTable(snapshot, collection), id) : undefined,
+  );
+}
+
+export function useRowStatus(collection: Collection, id: string): RowStatus {
+  const rowKey = getRowKey({ collection, id });
+  return useSelector(
+    useHomeStore().snapshot,
+    ({ queue }) => queue.rowStatuses.get(rowKey) ?? 'synced',
+  );
+}
+
+/** Returns a function for event handlers that reads the current row without subscribing to it. */
+export function useRowReader(): RowReader {
+  const { snapshot } = useHomeStore();
+  return useCallback(
+    (collection, id) => findRow(getTable(snapshot.get(), collection), id),
+    [snapshot],
+  );
+}
+
+function getTable<C extends Collection>(
+  snapshot: HomeSnapshot,
+  collection: C,
+): Table<Rows[C]> {
+  return snapshot.tables[collection];
+}

@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+
+import type { SettlementInput } from '@/api/types';
+
+import { useHomeStore, useUserSession } from '../contexts';
+import type { HomeRequest } from '../sync/home-store';
+import type { PhotoWrite } from '../writes/photo-writes';
+import type { RejectedWrite } from '../writes/queue-summary';
+import type { Write } from '../writes/write';
+import { useSelector } from './use-observable';
+
+export interface Writes {
+  /** Shows the writes at once and resolves when they are stored. Rejects with `storage_full`. */
+  enqueue: (writes: Write | readonly Write[]) => Promise<void>;
+  /** Like `enqueue`, with the picked photo at `photoUri`, if any. */
+  enqueueWithPhoto: (
+    write: PhotoWrite,
+    photoUri: string | null,
+  ) => Promise<void>;
+  /** Sends a request that needs a connection and applies the ChangeSet that it returns. */
+  request: (send: HomeRequest) => Promise<void>;
+  /** Needs a connection. Rejects with `pending_writes` until the queue is sent or discarded. */
+  leaveHome: (closingSettlements?: SettlementInput[]) => Promise<void>;
+  /** Drops every queued write, rejected write and waiting photo of the home. */
+  discardUnsent: () => Promise<void>;
+  generateId: () => string;
+}
+
+export interface RejectedWrites {
+  rejectedWrites: readonly RejectedWrite[];
+  retry: (id: number) => void;
+  discard: (id: number) => Promise<void>;
+}
+
+/** The result keeps its identity while the same home is selected, and never causes a render. */
+export function useWrites(): Writes {
+  const { homes } = useUserSession();
+  const store = useHomeStore();
+  return useMemo(
+    () => ({
+      enqueue: (writes) => store.enqueue('type' in writes ? [writes] : writes),
+      enqueueWithPhoto: (write, photoUri) =>
+        photoUri === null
+          ? store.enqueue([write])
+          : store.enqueueWithPhoto(write, photoUri),
+      request: (send) => store.request(send),
+      leaveHome: (settlements = []) => homes.leaveHome(store, settlements),
+      discardUnsent: () => store.queue.discard(() => true),
+      generateId: store.context.generateId,
+    }),
+    [homes, store],
+  );
+}
+
+export function useRejectedWrites(): RejectedWrites {
+  const store = useHomeStore();
+  const rejectedWrites = useSelector(
+    store.snapshot,
+    ({ queue }) => queue.rejectedWrites,
+  );
+  return useMemo(
+    () => ({
+      rejectedWrites,
+      retry: (id) => store.retryRejected(id),
+      discard: (id) => store.discardRejected(id),
+    }),
+    [rejectedWrites, store],
+  );
+}
+
+/** Returns the number of the home's queued writes and waiting photos. */
+export function usePendingCount(): number {
+  return useSelector(
+    useHomeStore().snapshot,
+    ({ queue }) => queue.pendingCount,
+  );
+}

@@ -1,0 +1,31 @@
+import { addDays, startOfDay } from 'date-fns';
+
+import type { CancelTimer, Clock } from '@/api/clock';
+import { toPlainDate, type PlainDate } from '@/domain/dates';
+
+import { Observable } from '../observable';
+
+/** The device's date, which rolls over at midnight. */
+export class CurrentDate extends Observable<PlainDate> {
+  private cancelTimer: CancelTimer | null = null;
+
+  constructor(private readonly clock: Clock) {
+    super(toPlainDate(new Date(clock.getTime())));
+  }
+
+  /** Call it again on foreground, since timers do not run while the app is suspended. */
+  start(): void {
+    this.stop();
+    const now = new Date(this.clock.getTime());
+    const midnight = startOfDay(addDays(now, 1));
+    this.cancelTimer = this.clock.setTimer(
+      () => this.start(),
+      midnight.getTime() - now.getTime(),
+    );
+    this.set(toPlainDate(now));
+  }
+
+  stop(): void {
+    this.cancelTimer?.();
+  }
+}

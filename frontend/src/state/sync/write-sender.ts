@@ -1,0 +1,75 @@
+import { ApiError } from '@/api/api-error';
+import type { ChangeSet } from '@/api/types';
+
+import type { UserContext } from '../dependencies';
+import { includesChangeSet } from '../rows/confirmed-home';
+import { runInBackground } from '../state-error';
+import type { QueueEntry } from '../writes/queue-entry';
+import { confirmEntry, rejectEntry } from '../writes/queue-transitions';
+import { sendWrite } from '../writes/write-definitions';
+import type { HomeReplica } from './home-replica';
+import { RetryingTask } from './retrying-task';
+import type { WriteQueue } from './write-queue';
+
+/** Sends the queued writes of one home in order, with one request in flight. */
+export class WriteSender {
+  readonly task: RetryingTask;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly homeId: string,
+    private readonly queue: WriteQueue,
+    private readonly replica: HomeReplica,
+  ) {
+    this.task = new RetryingTask(context, () => this.sendNext());
+  }
+
+  private async sendNext(): Promise<boolean> {
+    const entry = this.queue.findNextEntry();
+    if (!entry) return false;
+
+    const result = await this.send(entry);
+    if (result instanceof ApiError) {
+      this.runInBackground(
+        this.queue.update((entries) => rejectEntry(entries, entry, result)),
+      );
+      // A refusal suggests stale rows or access, and a sync detects removal from the home.
+      this.runInBackground(this.replica.sync());
+      return true;
+    }
+
+    await this.replica.receive(result);
+    // The result is missing only if the epoch has changed since, and then the write is sent again.
+    if (includesChangeSet(this.replica.confirmed, result)) {
+      this.runInBackground(
+        this.queue.update((entries) => confirmEntry(entries, entry)),
+      );
+    }
+    return true;
+  }
+
+  /** Returns a refusal, and throws a failure that keeps the write in the queue. */
+  private async send({
+    write,
+    idempotencyKey,
+    createdAt,
+  }: QueueEntry): Promise<ChangeSet | ApiError> {
+    const { homeId } = this;
+    try {
+      return await this.context.api.call((client) =>
+        sendWrite(write, { client, homeId, idempotencyKey, createdAt }),
+      );
+    } catch (error) {
+      const isRefusal =
+        error instanceof ApiError &&
+        !error.isRetryable &&
+        error.code !== 'unauthenticated';
+      if (isRefusal) return error;
+      throw error;
+    }
+  }
+
+  private runInBackground(task: Promise<void>): void {
+    runInBackground(task, this.context.crashReporter);
+  }
+}

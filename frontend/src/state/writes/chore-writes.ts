@@ -1,0 +1,107 @@
+import type { Chore, ChorePatch } from '@/api/types';
+import { getChoreSchedule } from '@/domain/chore-schedule';
+import { getDayOfMonth } from '@/domain/dates';
+import { getFirstOccurrenceFrom, getNextOccurrence } from '@/domain/recurrence';
+
+import type { HomeDraft } from '../rows/home-draft';
+import { createParams, type WriteDefinition } from './write-definition';
+
+type Assignment = Pick<Chore, 'assigneeId' | 'rotation' | 'rotationIndex'>;
+
+export const createChore: WriteDefinition<'createChore'> = {
+  getRows: ({ body }) => [
+    { collection: 'chores', id: body.id, isCreated: true },
+  ],
+  send: ({ body }, request) =>
+    request.client.POST('/homes/{homeId}/chores', {
+      params: createParams(request, {}),
+      body,
+    }),
+  apply(draft, { body }, { userId, createdAt }) {
+    draft.insertRow('chores', {
+      notes: '',
+      repeatRule: 'none',
+      repeatInterval: 1,
+      photoRequired: false,
+      ...body,
+      ...resolveAssignment(draft, body),
+      anchorDay: getDayOfMonth(body.dueAt),
+      status: 'pending',
+      createdBy: userId,
+      createdAt,
+      deletedAt: null,
+    });
+  },
+};
+
+export const updateChore: WriteDefinition<'updateChore'> = {
+  getRows: ({ id }) => [{ collection: 'chores', id }],
+  send: ({ id, body }, request) =>
+    request.client.PATCH('/homes/{homeId}/chores/{id}', {
+      params: createParams(request, { id }),
+      body,
+    }),
+  apply(draft, { id, body }) {
+    draft.updateRow('chores', id, (chore) => {
+      const updated = { ...chore, ...body };
+      if (
+        'assigneeId' in body ||
+        'rotation' in body ||
+        'rotationIndex' in body
+      ) {
+        Object.assign(updated, resolveAssignment(draft, body));
+      }
+      if (updated.dueAt !== chore.dueAt) {
+        updated.anchorDay = getDayOfMonth(updated.dueAt);
+        updated.status = 'pending';
+      }
+      if (updated.repeatRule !== 'none') updated.status = 'pending';
+      return updated;
+    });
+  },
+};
+
+export const skipChore: WriteDefinition<'skipChore'> = {
+  getRows: ({ id }) => [{ collection: 'chores', id }],
+  send: ({ id, body }, request) =>
+    request.client.POST('/homes/{homeId}/chores/{id}/skip', {
+      params: createParams(request, { id }),
+      body,
+    }),
+  apply(draft, { id, body }) {
+    draft.updateRow('chores', id, (chore) => {
+      const recurrence = getChoreSchedule(chore)?.recurrence;
+      if (!recurrence || chore.dueAt !== body.dueAt) return {};
+      const nextDueAt = getNextOccurrence(chore.dueAt, recurrence);
+      return {
+        dueAt: getFirstOccurrenceFrom(nextDueAt, recurrence, body.today),
+      };
+    });
+  },
+};
+
+/** Drops members who have left. If one of them has the turn, the next in order takes it. */
+function resolveAssignment(
+  draft: HomeDraft,
+  { assigneeId = null, rotation = [], rotationIndex = 0 }: ChorePatch,
+): Assignment {
+  const isCurrent = (userId: string): boolean => draft.isCurrentMember(userId);
+  const remaining = rotation.filter(isCurrent);
+  if (remaining.length === 0) {
+    const isAssigned =
+      rotation.length === 0 && assigneeId !== null && isCurrent(assigneeId);
+    return {
+      assigneeId: isAssigned ? assigneeId : null,
+      rotation: [],
+      rotationIndex: 0,
+    };
+  }
+  const index =
+    rotation.slice(0, rotationIndex).filter(isCurrent).length %
+    remaining.length;
+  return {
+    assigneeId: remaining[index] ?? null,
+    rotation: remaining,
+    rotationIndex: index,
+  };
+}

@@ -1,0 +1,14 @@
+import { createParams, type WriteDefinition } from './write-definition';
+
+export const updateHome: WriteDefinition<'updateHome'> = {
+  getRows: () => [],
+  send: ({ body }, request) =>
+    request.client.PATCH('/homes/{homeId}', {
+      params: createParams(request, {}),
+      body,
+    }),
+  apply(draft, { body }) {
+    draft.home = { ...draft.home, ...body };
+    if (body.planType === 'housemate') draft.home.coveredByUserId = null;
+  },
+};
