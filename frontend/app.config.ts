@@ -1,0 +1,123 @@
+import type { ExpoConfig } from 'expo/config';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const PRIMARY_COLOR = '#1D5FE0';
+const LIGHT_BACKGROUND_COLOR = '#F4F6FB';
+const DARK_BACKGROUND_COLOR = '#11141B';
+
+// Expo's template and libraries declare these, and the app uses none of them.
+const BLOCKED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+];
+
+/** Returns the host that serves invite links, or none for a build without an HTTPS server. */
+function getLinkHosts(): string[] {
+  const { EXPO_PUBLIC_API_URL: apiUrl, EAS_BUILD_PROFILE: profile } =
+    process.env;
+  if (apiUrl?.startsWith('https://')) {
+    return [new URL(apiUrl).hostname];
+  }
+  if (profile === 'preview' || profile === 'production') {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https URL in the ${profile} profile, got "${apiUrl ?? ''}"`,
+    );
+  }
+  return [];
+}
+
+function listPlugins(): Plugins {
+  const isBillingLinked = process.env.LINK_STORE_BILLING === 'true';
+  const plugins: Plugins = [
+    '@react-native-community/datetimepicker',
+    'expo-apple-authentication',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Hallway uses the camera when you photograph a finished chore, a receipt or your profile picture.',
+        photosPermission:
+          'Hallway uses the photo you choose for a finished chore, a receipt or your profile picture.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: PRIMARY_COLOR,
+        defaultChannel: 'announcements',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+        dark: {
+          image: './assets/splash-icon-dark.png',
+          backgroundColor: DARK_BACKGROUND_COLOR,
+        },
+      },
+    ],
+    ['./plugins/with-async-storage-size', { megabytes: 256 }],
+    [
+      './plugins/with-excluded-modules',
+      { names: isBillingLinked ? [] : ['store-billing'] },
+    ],
+  ];
+  // The Sentry plugin adds a source map upload, which fails a build that has no Sentry project.
+  return process.env.EXPO_PUBLIC_SENTRY_DSN
+    ? [...plugins, '@sentry/react-native/expo']
+    : plugins;
+}
+
+export default function createConfig(): ExpoConfig {
+  const bundleId = process.env.APP_BUNDLE_ID || 'app.hallway';
+  const linkHosts = getLinkHosts();
+
+  return {
+    name: 'Hallway',
+    slug: 'hallway',
+    version: '1.0.0',
+    scheme: 'hallway',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: PRIMARY_COLOR,
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: bundleId,
+      usesAppleSignIn: true,
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: bundleId,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        backgroundColor: '#DEE9FF',
+      },
+      // A restored copy of the write queue would be replayed from a second phone.
+      allowBackup: false,
+      blockedPermissions: BLOCKED_PERMISSIONS,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/join/' }],
+      })),
+    },
+    plugins: listPlugins(),
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
+  };
+}

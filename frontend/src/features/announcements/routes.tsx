@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/navigation/feature-routes';
+
+export const announcementsRoutes: FeatureRoutes = {};

@@ -1,0 +1,5 @@
+export type AccountParams = {
+  Welcome: undefined;
+  NameStep: undefined;
+  Account: undefined;
+};

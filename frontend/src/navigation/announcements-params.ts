@@ -1,0 +1,4 @@
+export type AnnouncementsParams = {
+  /** The feed scrolls to `announcementId`. */
+  Announcements: { announcementId?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type DashboardParams = {
+  RejectedWrites: undefined;
+};

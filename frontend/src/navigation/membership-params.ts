@@ -1,0 +1,3 @@
+export type MembershipParams = {
+  Membership: undefined;
+};

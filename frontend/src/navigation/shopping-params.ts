@@ -1,0 +1,3 @@
+export type ShoppingParams = {
+  ShoppingItemEditor: { itemId: string };
+};

@@ -1,0 +1,50 @@
+import { openSettings, openURL } from 'expo-linking';
+
+import { createI18n } from '@/i18n/create-i18n';
+import { deviceAppleSignIn } from '@/services/device/apple-sign-in';
+import { createStoreBilling } from '@/services/device/billing';
+import { deviceClipboard } from '@/services/device/clipboard';
+import { createDeviceConnectivity } from '@/services/device/connectivity';
+import { deviceDocumentPicker } from '@/services/device/document-picker';
+import { generateId } from '@/services/device/generate-id';
+import { deviceHaptics } from '@/services/device/haptics';
+import { enableForegroundNotifications } from '@/services/device/notification-center';
+import { devicePhotoFiles } from '@/services/device/photo-files';
+import { devicePhotoPicker } from '@/services/device/photo-picker';
+import { createDevicePush } from '@/services/device/push';
+import { createDeviceReminders } from '@/services/device/reminders';
+import { deviceSessionStore } from '@/services/device/session-store';
+import { deviceSharing } from '@/services/device/sharing';
+import { loadStoreModule } from '@/services/device/store-module';
+import type { CrashReporter, Services } from '@/services/services';
+
+import { NativeDateTimePicker } from './native-date-time-picker';
+
+export function createDeviceServices(
+  apiUrl: string,
+  crashReporter: CrashReporter,
+): Services {
+  const { t } = createI18n();
+  enableForegroundNotifications();
+
+  return {
+    apiUrl,
+    sessionStore: deviceSessionStore,
+    generateId,
+    connectivity: createDeviceConnectivity(apiUrl),
+    photoPicker: devicePhotoPicker,
+    photoFiles: devicePhotoFiles,
+    documentPicker: deviceDocumentPicker,
+    sharing: deviceSharing,
+    clipboard: deviceClipboard,
+    haptics: deviceHaptics,
+    openSettings,
+    openUrl: async (url) => void (await openURL(url)),
+    appleSignIn: deviceAppleSignIn,
+    DateTimePicker: NativeDateTimePicker,
+    push: createDevicePush(t('notificationChannels.announcements')),
+    reminders: createDeviceReminders(t('notificationChannels.reminders')),
+    billing: createStoreBilling(loadStoreModule(), crashReporter),
+    crashReporter,
+  };
+}

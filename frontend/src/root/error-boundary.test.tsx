@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import { renderWithProviders } from '../../test/render-with-providers';
+import { ErrorBoundary } from './error-boundary';
+
+const renderError = new Error('render failed');
+
+function renderFailingChild(): {
+  reportError: jest.Mock;
+  removeFault: () => void;
+} {
+  const reportError = jest.fn();
+  let hasFault = true;
+
+  function Child(): ReactElement {
+    if (hasFault) {
+      throw renderError;
+    }
+    return <Text>Content</Text>;
+  }
+
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  renderWithProviders(
+    <ErrorBoundary crashReporter={{ reportError }}>
+      <Child />
+    </ErrorBoundary>,
+  );
+  return { reportError, removeFault: () => (hasFault = false) };
+}
+
+it('reports a render error', () => {
+  const { reportError } = renderFailingChild();
+
+  expect(reportError).toHaveBeenCalledWith(renderError);
+});
+
+it('renders its children again after "Try again"', () => {
+  const { removeFault } = renderFailingChild();
+  removeFault();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.getByText('Content')).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { hideAsync } from 'expo-splash-screen';
+import {
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useMemo,
+  useState,
+} from 'react';
+
+import type { ScreenGroup } from '@/navigation/feature-routes';
+import type { StackParams } from '@/navigation/params';
+import { Stack } from '@/navigation/stack';
+import { createNavigationTheme } from '@/theme/library-themes';
+import { useTheme } from '@/theme/use-theme';
+
+import { FEATURES } from './features';
+import { TabNavigator } from './tab-navigator';
+
+interface StackNavigatorProps extends PropsWithChildren {
+  initialRouteName: keyof StackParams;
+  screenGroups: readonly ScreenGroup[];
+}
+
+/**
+ * A navigation history over the features' `screenGroups`. A new `key` discards
+ * the history. `children` mount once they can navigate.
+ */
+export function StackNavigator({
+  initialRouteName,
+  screenGroups,
+  children,
+}: StackNavigatorProps): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady(): void {
+    setIsReady(true);
+    void hideAsync();
+  }
+
+  return (
+    <NavigationContainer theme={navigationTheme} onReady={handleReady}>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{ headerShown: false }}
+      >
+        {screenGroups.includes('homeScreens') && (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {screenGroups.flatMap((group) =>
+          FEATURES.map((feature, index) => (
+            <Fragment key={`${group}-${index}`}>{feature[group]}</Fragment>
+          )),
+        )}
+      </Stack.Navigator>
+      {isReady && children}
+    </NavigationContainer>
+  );
+}

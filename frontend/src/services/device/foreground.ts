@@ -1,0 +1,12 @@
+import { AppState } from 'react-native';
+
+import type { Unsubscribe } from '../subscription';
+
+export function subscribeToForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}

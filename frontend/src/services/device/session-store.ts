@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { SessionStore } from '../services';
+
+const TOKEN_KEY = 'sessionToken';
+
+// THIS_DEVICE_ONLY keeps the token out of backups: a session belongs to one phone.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const deviceSessionStore: SessionStore = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};
