@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Action } from './action';
 import { IconTile } from './icon-tile';
@@ -22,6 +24,12 @@ export function ActionSheet({
   children,
   ...sheetProps
 }: ActionSheetProps): ReactElement {
+  useEffect(() => {
+    if (sheetProps.isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [sheetProps.isVisible]);
+
   return (
     <Sheet {...sheetProps}>
       {children}

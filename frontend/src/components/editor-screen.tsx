@@ -18,7 +18,8 @@ import type { ScreenHeaderProps } from './screen-header';
 import { useBottomInset } from './use-bottom-inset';
 import { useToast } from './use-toast';
 
-type EditorCommand = () => Promise<unknown> | void;
+/** A returned promise is awaited. */
+type EditorCommand = () => unknown;
 
 type EditorScreenProps = Omit<ScreenHeaderProps, 'titleAction'> & {
   children: ReactNode;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { AccessibilityProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -9,6 +9,9 @@ import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+
+/** `trailing` wraps to a second line when it would leave less than this width for the text. */
+const MIN_TEXT_WIDTH = 96;
 
 export type RowAccessibilityActions = Pick<
   AccessibilityProps,
@@ -92,6 +95,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const [isPressed, setIsPressed] = useState(false);
 
   const mainStyle = [
@@ -103,24 +107,22 @@ export function ListRow(props: ListRowProps): ReactElement {
     accessibilityActions: props.accessibilityActions,
     onAccessibilityAction: props.onAccessibilityAction,
   };
-  const trailingView = trailing ? (
-    <View style={styles.trailing}>{trailing}</View>
-  ) : null;
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <RowText {...props} />
-        {isLargeText && trailingView}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <RowText {...props} />
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {!isLargeText && trailingView}
       {hasChevron && <Icon name="chevron-right" size={22} />}
     </>
   );
 
   return (
     <View style={[!isLargeText && styles.line, isPressed && styles.pressed]}>
-      <View style={[styles.line, !isLargeText && styles.text]}>
+      <View style={[styles.line, !isLargeText && styles.fill]}>
         {leadingControl ? (
           <View style={styles.leadingControl}>{leadingControl}</View>
         ) : null}
@@ -176,7 +178,16 @@ const useStyles = createStylesHook(({ colors, spacing, size }) => ({
   },
   afterControl: { paddingLeft: spacing.xs },
   beforeControl: { paddingRight: spacing.sm },
-  text: { flex: 1 },
+  fill: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
@@ -186,7 +197,12 @@ const useStyles = createStylesHook(({ colors, spacing, size }) => ({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  trailing: {
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   leadingControl: { paddingLeft: spacing.sm - 1 },
   trailingControl: {
     flexDirection: 'row',

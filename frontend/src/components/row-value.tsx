@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { AppText } from './app-text';
 
@@ -14,21 +13,19 @@ export function RowValue({
   caption,
   color,
 }: RowValueProps): ReactElement {
-  const align = useIsLargeText() ? 'left' : 'right';
-
   return (
     <View>
       <AppText
         variant="row"
         weight="bold"
         color={color}
-        align={align}
+        align="right"
         isTabular
       >
         {value}
       </AppText>
       {caption ? (
-        <AppText variant="caption" align={align}>
+        <AppText variant="caption" align="right">
           {caption}
         </AppText>
       ) : null}

@@ -17,6 +17,7 @@ export function ScrollBody({
   return (
     <ScrollView
       {...scrollProps}
+      tabIndex={0}
       contentContainerStyle={[
         scrollProps.contentContainerStyle,
         styles.content,

@@ -190,6 +190,6 @@ const useStyles = createStylesHook(
     },
     notes: { flexDirection: 'row' },
     note: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-    counter: { marginLeft: 'auto' },
+    counter: { flexShrink: 0, marginLeft: 'auto' },
   }),
 );

@@ -75,7 +75,7 @@ export function MoneyDrawing({
       <Rect x={122} y={133} width={48} height={30} rx={12} fill={paper} />
       <Circle cx={139} cy={148} r={6} fill={purple} />
       <Circle cx={170} cy={60} r={17} fill={yellow} />
-      <Path d="M170 53v14" stroke={paper} strokeWidth={5} />
+      <Circle cx={170} cy={60} r={9} stroke={paper} strokeWidth={3.5} />
       <Rect x={170} y={175} width={32} height={12} rx={6} fill={yellow} />
     </>
   );

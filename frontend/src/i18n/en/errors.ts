@@ -1,3 +1,5 @@
+import type { ErrorCode } from '@/api/types';
+
 /** Keyed by the API's error codes, followed by the codes that the app raises itself. */
 export const errors = {
   unauthenticated: 'You’ve been signed out. Sign in again to continue.',
@@ -40,7 +42,7 @@ export const errors = {
   too_many_copies:
     'That would add more than 120 past expenses. Choose a later date.',
   import_invalid_file:
-    'That file isn’t a Splitwise export. Export your group as a spreadsheet and try again.',
+    'That file isn’t a Splitwise export. Export your group again, or save the spreadsheet as CSV UTF-8.',
   import_invalid_row:
     'A line in the file can’t be read. Export it from Splitwise again.',
   import_ambiguous_date:
@@ -59,4 +61,4 @@ export const errors = {
   pending_writes:
     'Some of your changes haven’t been sent yet. Let them sync first.',
   unknown: 'Something went wrong. Please try again.',
-} as const;
+} as const satisfies Record<ErrorCode, string> & Record<string, string>;
