@@ -19,10 +19,13 @@ func (a *App) wireHousehold(options Options, limiter *ratelimit.Limiter) {
 	services.Homes = &home.Service{DB: a.DB, Feed: feed, Limiter: limiter, Limits: options.Limits}
 	services.Lifecycle = &lifecycle.Service{Feed: feed}
 	services.Chores = &chore.Service{Feed: feed}
-	services.Expenses = &expense.Service{Feed: feed}
+	services.Expenses = &expense.Service{DB: a.DB, Clock: options.Clock, Feed: feed}
 	services.Spreadsheets = &spreadsheet.Service{DB: a.DB, Feed: feed}
 	services.Shopping = &shopping.Service{Feed: feed}
 	services.Calendar = &calendar.Service{Feed: feed}
 	services.CalendarFeeds = &calendarfeed.Service{DB: a.DB, Clock: options.Clock, PublicURL: options.PublicURL}
-	services.Media = &media.Service{DB: a.DB, Clock: options.Clock, Files: options.Files}
+	services.Media = media.NewService(a.DB, options.Clock, options.Files)
+	a.jobs = append(a.jobs,
+		job{name: "copy repeating expenses", schedule: "@hourly", run: services.Expenses.CatchUpHomes},
+		job{name: "delete unreferenced photos", schedule: "@daily", run: services.Media.DeleteUnreferenced})
 }

@@ -1,9 +1,11 @@
 package database
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"hallway/backend/internal/domain"
 )
@@ -30,6 +32,29 @@ type Chore struct {
 	RotationIndex  int              `json:"rotationIndex"`
 	PhotoRequired  bool             `json:"photoRequired"`
 	Status         string           `json:"status"`
+}
+
+// IsRepeating reports whether completing the chore moves it to another date.
+func (c *Chore) IsRepeating() bool { return domain.RepeatRule(c.RepeatRule) != domain.RepeatNone }
+
+// GetRecurrence returns the schedule of the chore.
+func (c *Chore) GetRecurrence() domain.Recurrence {
+	return domain.Recurrence{Rule: domain.RepeatRule(c.RepeatRule), Interval: c.RepeatInterval, AnchorDay: c.AnchorDay}
+}
+
+// Advance moves a repeating chore to its next occurrence and passes the turn on.
+func (c *Chore) Advance(absences []domain.Absence) {
+	c.DueAt = c.DueAt.WithDate(c.GetRecurrence().GetNextOccurrence(c.DueAt.Date()))
+	c.AssignTurn(c.RotationIndex+1, absences)
+}
+
+// AssignTurn assigns the chore to the first member of its rotation, from startIndex on, who is not
+// absent on the due date. Without a rotation it changes nothing.
+func (c *Chore) AssignTurn(startIndex int, absences []domain.Absence) {
+	if len(c.Rotation) > 0 {
+		c.RotationIndex = domain.FindAvailableIndex(c.Rotation, startIndex, c.DueAt.Date(), absences)
+		c.AssigneeID = new(c.Rotation[c.RotationIndex])
+	}
 }
 
 // AppendTo implements Row.
@@ -71,3 +96,14 @@ func (a *Absence) GetOwnerID() uuid.UUID { return a.UserID }
 
 // AppendTo implements Row.
 func (a *Absence) AppendTo(changes *ChangeSet) { changes.Absences = append(changes.Absences, a) }
+
+// ListAbsences returns the absences of a home that are not deleted.
+func ListAbsences(db *gorm.DB, homeID uuid.UUID) ([]domain.Absence, error) {
+	var absences []domain.Absence
+	err := db.Model(&Absence{}).Select("user_id, start_date AS start_on, end_date AS end_on").
+		Where("home_id = ? AND deleted_at IS NULL", homeID).Scan(&absences).Error
+	if err != nil {
+		return nil, fmt.Errorf("list the absences of home %s: %w", homeID, err)
+	}
+	return absences, nil
+}

@@ -73,6 +73,11 @@ type ExpenseSeries struct {
 	Status     string      `json:"status"`
 }
 
+// GetRecurrence returns the schedule of the series.
+func (s *ExpenseSeries) GetRecurrence() domain.Recurrence {
+	return domain.Recurrence{Rule: domain.RepeatRule(s.RepeatRule), Interval: 1, AnchorDay: s.AnchorDay}
+}
+
 // AppendTo implements Row.
 func (s *ExpenseSeries) AppendTo(changes *ChangeSet) {
 	changes.ExpenseSeries = append(changes.ExpenseSeries, s)

@@ -1,9 +1,112 @@
 // Package expense holds the rules of expenses, repeating expenses and settlements.
 package expense
 
-import "hallway/backend/internal/changefeed"
+import (
+	"context"
+	"reflect"
 
-// Service implements the expense routes.
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"hallway/backend/api"
+	"hallway/backend/internal/changefeed"
+	"hallway/backend/internal/database"
+	"hallway/backend/internal/domain"
+)
+
+// Service implements the expense routes and the job that copies repeating expenses.
 type Service struct {
-	Feed *changefeed.Feed
+	DB    *gorm.DB
+	Clock domain.Clock
+	Feed  *changefeed.Feed
+}
+
+// Create adds an expense, and its series if it repeats.
+func (s *Service) Create(ctx context.Context, actor changefeed.Actor, input api.ExpenseInput) (*database.ChangeSet, error) {
+	return s.Feed.Write(ctx, actor, changefeed.FullAccess, func(tx *changefeed.Tx) error {
+		expense := &database.Expense{
+			LedgerRecord: newLedgerRecord(input.ID),
+			Creation:     tx.NewCreation(),
+			Cost: database.Cost{
+				Title:       input.Title,
+				AmountMinor: input.AmountMinor,
+				PayerID:     input.PayerID,
+				Category:    input.Category,
+				SplitMode:   input.SplitMode,
+				Shares:      input.Shares,
+			},
+			Date:           input.Date,
+			ReceiptRef:     input.ReceiptRef,
+			ReceiptPending: input.ReceiptPending,
+		}
+		members, err := tx.ListMembers()
+		if err != nil {
+			return err
+		}
+		if err := ValidateCost(members, expense.Cost); err != nil {
+			return err
+		}
+		if err := database.RequireHomePhoto(tx.DB, tx.Home.ID, expense.ReceiptRef); err != nil {
+			return err
+		}
+		if err := startSeries(tx, members, expense, input.RepeatRule); err != nil {
+			return err
+		}
+		return changefeed.Insert(tx, expense)
+	})
+}
+
+// Update edits one expense, and never the series or the other copies that it belongs with.
+func (s *Service) Update(ctx context.Context, actor changefeed.Actor, id uuid.UUID, patch api.ExpensePatch) (*database.ChangeSet, error) {
+	return changefeed.Edit(ctx, s.Feed, actor, id, func(tx *changefeed.Tx, expense *database.Expense) error {
+		members, err := tx.ListMembers()
+		if err != nil {
+			return err
+		}
+		previous := *expense
+		err = applyCostPatch(members, &expense.Cost, costPatch{
+			title: patch.Title, amountMinor: patch.AmountMinor, payerID: patch.PayerID,
+			category: patch.Category, splitMode: patch.SplitMode, shares: patch.Shares,
+		})
+		if err != nil {
+			return err
+		}
+		if err := applyReceipt(tx, expense, patch); err != nil {
+			return err
+		}
+		domain.ApplyField(&expense.Date, patch.Date)
+		if !reflect.DeepEqual(previous, *expense) {
+			expense.UpdatedBy, expense.UpdatedAt = &tx.UserID, &tx.Now
+		}
+		if patch.RepeatRule == nil || expense.SeriesID != nil {
+			return nil
+		}
+		return startSeries(tx, members, expense, *patch.RepeatRule)
+	})
+}
+
+// Delete takes an expense out of the balances.
+func (s *Service) Delete(ctx context.Context, actor changefeed.Actor, id uuid.UUID) (*database.ChangeSet, error) {
+	return changefeed.Delete[database.Expense](ctx, s.Feed, actor, id)
+}
+
+// Restore undoes a delete.
+func (s *Service) Restore(ctx context.Context, actor changefeed.Actor, id uuid.UUID) (*database.ChangeSet, error) {
+	return changefeed.Restore[database.Expense](ctx, s.Feed, actor, id, nil)
+}
+
+func applyReceipt(tx *changefeed.Tx, expense *database.Expense, patch api.ExpensePatch) error {
+	if patch.ReceiptRef.IsSpecified() {
+		domain.ApplyNullableField(&expense.ReceiptRef, patch.ReceiptRef)
+		expense.ReceiptPending = false
+		if err := database.RequireHomePhoto(tx.DB, tx.Home.ID, expense.ReceiptRef); err != nil {
+			return err
+		}
+	}
+	domain.ApplyField(&expense.ReceiptPending, patch.ReceiptPending)
+	return nil
+}
+
+func newLedgerRecord(id uuid.UUID) database.LedgerRecord {
+	return database.LedgerRecord{Record: database.Record{ID: id}}
 }

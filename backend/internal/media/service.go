@@ -2,11 +2,35 @@
 package media
 
 import (
+	"context"
+	"errors"
+	"fmt"
 	"io"
+	"io/fs"
 
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"hallway/backend/internal/access"
+	"hallway/backend/internal/database"
 	"hallway/backend/internal/domain"
+)
+
+// MaxUploadBytes is the size of the largest file that may be uploaded as a photo.
+const MaxUploadBytes = 10 << 20
+
+// maxConcurrentDecodes bounds memory, since the largest image takes several hundred MB to decode.
+const maxConcurrentDecodes = 2
+
+// Size names one of the files that are stored for each photo.
+type Size string
+
+// The sizes of a photo.
+const (
+	SizeFull      Size = "full"
+	SizeThumbnail Size = "thumbnail"
 )
 
 // FileStore keeps files by name. Open reports a missing file as fs.ErrNotExist; Remove accepts one.
@@ -16,9 +40,108 @@ type FileStore interface {
 	Remove(name string) error
 }
 
-// Service implements the media routes.
+// Service implements the media routes and the cleanup job.
 type Service struct {
-	DB    *gorm.DB
-	Clock domain.Clock
-	Files FileStore
+	db          *gorm.DB
+	clock       domain.Clock
+	files       FileStore
+	decodeSlots *semaphore.Weighted
+}
+
+// NewService returns a service that keeps its photos in files.
+func NewService(db *gorm.DB, clock domain.Clock, files FileStore) *Service {
+	return &Service{db: db, clock: clock, files: files, decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes)}
+}
+
+// Upload stores content as a photo of a home, or as an avatar if homeID is nil, and returns its ref.
+func (s *Service) Upload(ctx context.Context, userID uuid.UUID, homeID *uuid.UUID, content []byte) (uuid.UUID, error) {
+	if homeID != nil {
+		if err := s.requireFullAccess(ctx, *homeID, userID); err != nil {
+			return uuid.Nil, err
+		}
+	}
+	contentBySize, err := s.convertInSlot(ctx, content)
+	if err != nil {
+		return uuid.Nil, err
+	}
+
+	// The row comes first, so that the cleanup job finds the files of an upload that fails halfway.
+	photo := database.Photo{Ref: uuid.New(), HomeID: homeID, UploadedBy: userID, IsAvatar: homeID == nil, CreatedAt: s.clock.Now()}
+	if err := s.db.WithContext(ctx).Create(&photo).Error; err != nil {
+		return uuid.Nil, fmt.Errorf("insert photo %s: %w", photo.Ref, err)
+	}
+	for size, encoded := range contentBySize {
+		if err := s.files.Write(getFileName(photo.Ref, size), encoded); err != nil {
+			return uuid.Nil, fmt.Errorf("write photo %s in size %s: %w", photo.Ref, size, err)
+		}
+	}
+	return photo.Ref, s.confirmUpload(ctx, photo.Ref)
+}
+
+// visibleCondition matches an avatar for its owner and for the current members of any home that
+// lists the owner, and any other photo for the current members of its home.
+const visibleCondition = `
+(is_avatar AND uploaded_by = @viewer) OR EXISTS (
+  SELECT FROM members viewer
+  WHERE viewer.user_id = @viewer AND viewer.left_at IS NULL AND (
+    viewer.home_id = photos.home_id
+    OR photos.is_avatar AND viewer.home_id IN (SELECT home_id FROM members WHERE user_id = photos.uploaded_by)))`
+
+// Open returns a photo as JPEG. One that the user may not see is reported as missing, so that refs
+// cannot be probed.
+func (s *Service) Open(ctx context.Context, userID, ref uuid.UUID, size Size) (io.ReadCloser, error) {
+	err := s.db.WithContext(ctx).Where("ref = ?", ref).Where(visibleCondition, map[string]any{"viewer": userID}).
+		Take(&database.Photo{}).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, newNotFoundError(ref)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find photo %s: %w", ref, err)
+	}
+	file, err := s.files.Open(getFileName(ref, size))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, newNotFoundError(ref)
+	}
+	return file, err
+}
+
+func (s *Service) requireFullAccess(ctx context.Context, homeID, userID uuid.UUID) error {
+	membership, err := database.LoadCurrentMembership(s.db.WithContext(ctx), homeID, userID)
+	if err != nil {
+		return err
+	}
+	if !access.Compute(membership, s.clock.Now()).IsActive() {
+		return domain.NewError(domain.CodeReadOnly, "the access of user %s to home %s has ended", userID, homeID)
+	}
+	return nil
+}
+
+func (s *Service) convertInSlot(ctx context.Context, content []byte) (map[Size][]byte, error) {
+	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
+		return nil, domain.NewError(domain.CodeUnavailable, "the server is busy decoding other photos")
+	}
+	defer s.decodeSlots.Release(1)
+	return convertImage(content)
+}
+
+// confirmUpload removes the files of a photo whose home or account was deleted while they were
+// written. The lock waits for a removal that is in progress.
+func (s *Service) confirmUpload(ctx context.Context, ref uuid.UUID) error {
+	err := s.db.WithContext(ctx).Clauses(clause.Locking{Strength: "KEY SHARE"}).Take(&database.Photo{}, "ref = ?", ref).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return errors.Join(newNotFoundError(ref), s.removeFiles(ref))
+	}
+	return err
+}
+
+func (s *Service) removeFiles(ref uuid.UUID) error {
+	return errors.Join(s.files.Remove(getFileName(ref, SizeFull)), s.files.Remove(getFileName(ref, SizeThumbnail)))
+}
+
+func getFileName(ref uuid.UUID, size Size) string {
+	return fmt.Sprintf("%s-%s.jpg", ref, size)
+}
+
+func newNotFoundError(ref uuid.UUID) error {
+	return domain.NewError(domain.CodeNotFound, "ref %s is not a photo that the caller may see", ref)
 }

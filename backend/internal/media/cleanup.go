@@ -1,0 +1,99 @@
+package media
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"hallway/backend/internal/changefeed"
+	"hallway/backend/internal/database"
+)
+
+// unreferencedLifetime is how long an upload waits for the queued write that attaches it.
+const unreferencedLifetime = 7 * 24 * time.Hour
+
+// unreferencedCondition counts deleted rows as references, since they can be restored.
+const unreferencedCondition = `
+NOT EXISTS (SELECT FROM expenses WHERE receipt_ref = photos.ref)
+AND NOT EXISTS (SELECT FROM chore_completions WHERE photo_ref = photos.ref)
+AND NOT EXISTS (SELECT FROM users WHERE avatar_ref = photos.ref)`
+
+// DeleteUnreferenced removes the photos that no row references, once they are older than
+// unreferencedLifetime or their home is deleted.
+func (s *Service) DeleteUnreferenced(ctx context.Context) error {
+	return s.deletePhotos(ctx, "created_at < ? OR (home_id IS NULL AND NOT is_avatar)", s.clock.Now().Add(-unreferencedLifetime))
+}
+
+// DeleteUserPhotos removes the rows and files of a user's photos that no row references. Account
+// deletion calls it after it has committed DetachUserPhotos and cleared the avatar.
+func (s *Service) DeleteUserPhotos(ctx context.Context, userID uuid.UUID) error {
+	return s.deletePhotos(ctx, "uploaded_by = ?", userID)
+}
+
+// DetachUserPhotos clears every reference in a locked home to a photo that the user uploaded, and
+// takes those photos out of the home, so that nobody can read or attach them again.
+func DetachUserPhotos(tx *changefeed.Tx, userID uuid.UUID) error {
+	refs := tx.Scope().Model(&database.Photo{}).Select("ref").Where("uploaded_by = ?", userID)
+	var expenses []*database.Expense
+	var completions []*database.ChoreCompletion
+	err := errors.Join(
+		tx.Scope().Find(&expenses, "receipt_ref IN (?)", refs).Error,
+		tx.Scope().Find(&completions, "photo_ref IN (?)", refs).Error)
+	if err != nil {
+		return fmt.Errorf("list the rows with photos of user %s: %w", userID, err)
+	}
+	for _, expense := range expenses {
+		expense.ReceiptRef = nil
+		if err := tx.Update(expense); err != nil {
+			return err
+		}
+	}
+	for _, completion := range completions {
+		completion.PhotoRef = nil
+		if err := tx.Update(completion); err != nil {
+			return err
+		}
+	}
+	if err := tx.Scope().Model(&database.Photo{}).Where("uploaded_by = ?", userID).Update("home_id", nil).Error; err != nil {
+		return fmt.Errorf("detach the photos of user %s: %w", userID, err)
+	}
+	return nil
+}
+
+// deletePhotos removes the unreferenced photos that match condition. One that fails does not stop the others.
+func (s *Service) deletePhotos(ctx context.Context, condition string, argument any) error {
+	var refs []uuid.UUID
+	err := s.db.WithContext(ctx).Model(&database.Photo{}).Where(condition, argument).Where(unreferencedCondition).
+		Pluck("ref", &refs).Error
+	if err != nil {
+		return fmt.Errorf("list the unreferenced photos: %w", err)
+	}
+	var failures []error
+	for _, ref := range refs {
+		if err := s.deletePhoto(ctx, ref); err != nil {
+			failures = append(failures, fmt.Errorf("delete photo %s: %w", ref, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+// deletePhoto commits only once the files are gone, so that a failure is retried by the next run.
+func (s *Service) deletePhoto(ctx context.Context, ref uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		// The lock waits for a write that is attaching the photo. Only a statement that starts
+		// afterwards sees that write's reference.
+		if err := db.Clauses(clause.Locking{Strength: "UPDATE"}).Find(&database.Photo{}, "ref = ?", ref).Error; err != nil {
+			return err
+		}
+		result := db.Where(unreferencedCondition).Delete(&database.Photo{Ref: ref})
+		if result.Error != nil || result.RowsAffected == 0 {
+			return result.Error
+		}
+		return s.removeFiles(ref)
+	})
+}
