@@ -50,6 +50,7 @@ export class SessionManager {
 
   /** Restores the stored session, without the network when its account is cached. Never rejects. */
   async start(): Promise<void> {
+    if (this.state.get().status !== 'restoring') return;
     const { stopCount } = this;
     const restoring = this.restore();
     runInBackground(restoring, this.dependencies.crashReporter);
