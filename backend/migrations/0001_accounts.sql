@@ -22,6 +22,20 @@ CREATE INDEX ON sessions (user_id);
 CREATE INDEX ON sessions (expires_at);
 COMMENT ON TABLE sessions IS 'One signed-in device. Deleting the row revokes its token.';
 
+CREATE TABLE apple_identities (
+    subject       text PRIMARY KEY,
+    user_id       uuid NOT NULL REFERENCES users,
+    refresh_token text
+);
+CREATE INDEX ON apple_identities (user_id);
+COMMENT ON TABLE apple_identities IS 'An Apple sign-in of an account. refresh_token serves only to revoke it.';
+
+CREATE TABLE apple_nonces (
+    nonce      text PRIMARY KEY,
+    expires_at timestamptz NOT NULL
+);
+COMMENT ON TABLE apple_nonces IS 'A nonce that no Apple sign-in has used yet.';
+
 CREATE TABLE verification_codes (
     subject_hash  bytea PRIMARY KEY,
     user_id       uuid REFERENCES users,
@@ -47,10 +61,14 @@ CREATE TABLE entitlements (
     product_id        text,
     expires_at        timestamptz NOT NULL,
     verified_at       timestamptz NOT NULL,
+    period_started_at timestamptz NOT NULL,
+    is_replaced       boolean NOT NULL,
+    is_unacknowledged boolean NOT NULL,
     PRIMARY KEY (source, external_id)
 );
 CREATE INDEX ON entitlements (user_id);
+CREATE INDEX ON entitlements (expires_at) WHERE source = 'play';
 COMMENT ON TABLE entitlements IS 'A verified subscription or university address, owned by one account.';
 
 -- +goose Down
-DROP TABLE entitlements, rate_limit_counters, verification_codes, sessions, users;
+DROP TABLE entitlements, rate_limit_counters, verification_codes, apple_nonces, apple_identities, sessions, users;

@@ -17,6 +17,10 @@ func addDevRoutes(server *app.App, standIns *StandIns) {
 		c.JSON(http.StatusOK, standIns.Mailbox.ListMails(strings.ToLower(strings.TrimSpace(c.Query("to")))))
 	})
 
+	routes.GET("/pushes", func(c *gin.Context) {
+		c.JSON(http.StatusOK, standIns.Pushes.ListNotifications())
+	})
+
 	routes.PUT("/clock", func(c *gin.Context) {
 		var body struct {
 			Now time.Time `json:"now" binding:"required"`

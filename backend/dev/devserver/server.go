@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"hallway/backend/dev/standin"
+	"hallway/backend/internal/announcement"
 	"hallway/backend/internal/app"
 	"hallway/backend/internal/ratelimit"
 )
@@ -28,11 +29,20 @@ type StandIns struct {
 	Clock   *standin.Clock
 	Mailbox *standin.Mailbox
 	Files   *standin.MemoryFiles
+	Pushes  *standin.PushRecorder
+	Store   *standin.Store
 }
 
 // NewStandIns returns empty stand-ins.
 func NewStandIns(logger *slog.Logger) *StandIns {
-	return &StandIns{Clock: &standin.Clock{}, Mailbox: standin.NewMailbox(logger), Files: &standin.MemoryFiles{}}
+	clock := &standin.Clock{}
+	return &StandIns{
+		Clock:   clock,
+		Mailbox: standin.NewMailbox(logger),
+		Files:   &standin.MemoryFiles{},
+		Pushes:  &standin.PushRecorder{},
+		Store:   standin.NewStore(clock),
+	}
 }
 
 // NewOptions returns the options of an app that uses standIns, with the production rate limits.
@@ -57,6 +67,10 @@ func NewOptions(database *pgx.ConnConfig, publicURL string, standIns *StandIns, 
 		Clock:         standIns.Clock.Now,
 		Mailer:        standIns.Mailbox,
 		Files:         standIns.Files,
+		PushSenders:   map[string]announcement.PushSender{"ios": standIns.Pushes, "android": standIns.Pushes},
+		Apple:         standin.Apple{},
+		AppStore:      standIns.Store,
+		PlayStore:     standIns.Store,
 	}, err
 }
 

@@ -2,8 +2,13 @@ package app
 
 import (
 	"hallway/backend/internal/account"
+	"hallway/backend/internal/announcement"
+	"hallway/backend/internal/billing"
+	"hallway/backend/internal/invite"
 	"hallway/backend/internal/mailcode"
 	"hallway/backend/internal/ratelimit"
+	"hallway/backend/internal/student"
+	"hallway/backend/internal/university"
 )
 
 // wireAccounts builds the services and jobs for what belongs to a user.
@@ -14,8 +19,21 @@ func (a *App) wireAccounts(options Options, limiter *ratelimit.Limiter) {
 	}
 	services.Accounts = &account.Service{
 		DB: a.DB, Clock: options.Clock, Feed: services.Feed, Hub: services.Hub, Codes: codes, SessionSecret: options.SessionSecret,
+		Logger: options.Logger, Limiter: limiter, Limits: options.Limits, Apple: options.Apple,
 	}
+	services.Billing = &billing.Service{
+		DB: a.DB, Clock: options.Clock, Logger: options.Logger, Feed: services.Feed, AppStore: options.AppStore, PlayStore: options.PlayStore,
+	}
+	services.Students = &student.Service{Feed: services.Feed, Codes: codes, Universities: university.NewDirectory(options.UniversityDomains)}
+	services.InviteLinks = invite.NewLinks(options.InviteLinks)
+	outbox := announcement.NewOutbox(a.DB, options.Clock, options.Logger, options.PushSenders)
+	services.Announcements = &announcement.Service{Feed: services.Feed, Outbox: outbox}
+
+	a.workers = append(a.workers, outbox.Run)
 	a.jobs = append(a.jobs,
+		job{name: "retry push notifications", schedule: "@every 15s", run: outbox.SendDue},
+		job{name: "refresh Play subscriptions", schedule: "@every 5m", run: services.Billing.RefreshPlaySubscriptions},
+		job{name: "delete expired nonces", schedule: "@hourly", run: services.Accounts.DeleteExpiredNonces},
 		job{name: "delete expired sessions", schedule: "@daily", run: services.Accounts.DeleteExpiredSessions},
 		job{name: "delete expired codes", schedule: "@hourly", run: codes.DeleteExpired},
 		job{name: "delete expired rate limit counters", schedule: "@hourly", run: limiter.DeleteExpired})

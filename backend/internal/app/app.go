@@ -10,10 +10,14 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 	"gorm.io/gorm"
 
+	"hallway/backend/internal/account"
+	"hallway/backend/internal/announcement"
+	"hallway/backend/internal/billing"
 	"hallway/backend/internal/changefeed"
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/domain"
 	"hallway/backend/internal/httpapi"
+	"hallway/backend/internal/invite"
 	"hallway/backend/internal/mailcode"
 	"hallway/backend/internal/media"
 	"hallway/backend/internal/ratelimit"
@@ -29,6 +33,9 @@ type Options struct {
 	PublicURL      string
 	TrustedProxies []string
 	Limits         ratelimit.Limits
+	InviteLinks    invite.Settings
+	// UniversityDomains extends the built-in list.
+	UniversityDomains []string
 	// Middleware runs before the API's own.
 	Middleware []gin.HandlerFunc
 
@@ -36,6 +43,12 @@ type Options struct {
 	Clock  domain.Clock
 	Mailer mailcode.Mailer
 	Files  media.FileStore
+
+	// The adapters below are optional. PushSenders is keyed by platform, "ios" or "android".
+	PushSenders map[string]announcement.PushSender
+	Apple       account.AppleClient
+	AppStore    billing.AppStore
+	PlayStore   billing.PlayStore
 }
 
 // App is a wired server that is not yet listening.

@@ -37,7 +37,8 @@ type Config struct {
 // Identity is the user that an identity token describes.
 type Identity struct {
 	Subject string
-	// Email is empty unless Apple has verified the address.
+	// Email is empty if Apple has not verified it, or if it is a private relay address: the user
+	// cannot be expected to know that one, and may add their own instead.
 	Email string
 }
 
@@ -64,10 +65,15 @@ func NewClient(ctx context.Context, config Config) (*Client, error) {
 
 type identityClaims struct {
 	jwt.RegisteredClaims
-	Nonce string `json:"nonce"`
-	Email string `json:"email"`
-	// EmailVerified is a boolean or a string.
-	EmailVerified any `json:"email_verified"`
+	Nonce          string `json:"nonce"`
+	Email          string `json:"email"`
+	EmailVerified  any    `json:"email_verified"`
+	IsPrivateEmail any    `json:"is_private_email"`
+}
+
+// isTrue reads a claim that Apple sends as a boolean or as a string.
+func isTrue(claim any) bool {
+	return claim == true || claim == "true"
 }
 
 // VerifyIdentityToken checks the signature, issuer, audience, expiry and nonce of identityToken.
@@ -92,7 +98,7 @@ func (c *Client) VerifyIdentityToken(ctx context.Context, identityToken, nonce s
 	}
 
 	identity := Identity{Subject: claims.Subject}
-	if claims.EmailVerified == true || claims.EmailVerified == "true" {
+	if isTrue(claims.EmailVerified) && !isTrue(claims.IsPrivateEmail) {
 		identity.Email = claims.Email
 	}
 	return identity, nil

@@ -31,6 +31,16 @@ func TestVerifyIdentityTokenReturnsOnlyVerifiedEmail(t *testing.T) {
 	}
 }
 
+func TestVerifyIdentityTokenOmitsPrivateRelayAddress(t *testing.T) {
+	server := appleidtest.NewServer(t, getFixedTime)
+	token := server.SignIdentityToken(t, "nonce", jwt.MapClaims{"email": "x7@privaterelay.appleid.com", "email_verified": true, "is_private_email": "true"})
+
+	identity, err := server.NewClient(t).VerifyIdentityToken(t.Context(), token, "nonce")
+
+	require.NoError(t, err)
+	assert.Empty(t, identity.Email)
+}
+
 func TestVerifyIdentityTokenRefusesInvalidClaims(t *testing.T) {
 	server := appleidtest.NewServer(t, getFixedTime)
 	client := server.NewClient(t)

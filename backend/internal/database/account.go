@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 )
 
 // User is an account.
@@ -26,6 +27,24 @@ type Session struct {
 	PushPlatform *string
 }
 
+// ClearPushToken removes token from the session that has it, if any.
+func ClearPushToken(db *gorm.DB, token string) error {
+	return db.Exec("UPDATE sessions SET push_token = NULL, push_platform = NULL WHERE push_token = ?", token).Error
+}
+
+// AppleIdentity is an Apple sign-in of an account.
+type AppleIdentity struct {
+	Subject      string `gorm:"primaryKey"`
+	UserID       uuid.UUID
+	RefreshToken *string
+}
+
+// AppleNonce is a nonce that no Apple sign-in has used yet.
+type AppleNonce struct {
+	Nonce     string `gorm:"primaryKey"`
+	ExpiresAt time.Time
+}
+
 // VerificationCode is the latest mailed code for one purpose and subject.
 type VerificationCode struct {
 	SubjectHash  []byte `gorm:"primaryKey"`
@@ -34,23 +53,4 @@ type VerificationCode struct {
 	CodeHash     []byte
 	AttemptCount int
 	ExpiresAt    time.Time
-}
-
-// The kinds of access. A trial has no Entitlement row.
-const (
-	KindTrial     = "trial"
-	KindHousemate = "housemate"
-	KindWholeHome = "wholeHome"
-	KindStudent   = "student"
-)
-
-// Entitlement is a verified subscription or university address.
-type Entitlement struct {
-	Source     string `gorm:"primaryKey"`
-	ExternalID string `gorm:"primaryKey"`
-	UserID     uuid.UUID
-	Kind       string
-	ProductID  *string
-	ExpiresAt  time.Time
-	VerifiedAt time.Time
 }

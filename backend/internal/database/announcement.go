@@ -23,3 +23,11 @@ func (a *Announcement) GetOwnerID() uuid.UUID { return a.AuthorID }
 func (a *Announcement) AppendTo(changes *ChangeSet) {
 	changes.Announcements = append(changes.Announcements, a)
 }
+
+// PushDelivery is an announcement that one device has yet to be notified of.
+type PushDelivery struct {
+	AnnouncementID uuid.UUID `gorm:"primaryKey"`
+	SessionID      uuid.UUID `gorm:"primaryKey"`
+	AttemptCount   int
+	NextAttemptAt  time.Time
+}

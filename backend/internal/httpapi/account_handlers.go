@@ -42,3 +42,37 @@ func (h *Handlers) UpdateProfile(ctx context.Context, request api.UpdateProfileR
 	}
 	return api.UpdateProfile200JSONResponse(*user), nil
 }
+
+// CreateAppleNonce handles POST /auth/apple/nonce.
+func (h *Handlers) CreateAppleNonce(ctx context.Context, _ api.CreateAppleNonceRequestObject) (api.CreateAppleNonceResponseObject, error) {
+	nonce, err := h.Accounts.CreateAppleNonce(ctx, getClientIP(ctx))
+	return api.CreateAppleNonce200JSONResponse{Nonce: nonce}, err
+}
+
+// SignInWithApple handles POST /auth/apple.
+func (h *Handlers) SignInWithApple(ctx context.Context, request api.SignInWithAppleRequestObject) (api.SignInWithAppleResponseObject, error) {
+	session, err := h.Accounts.SignInWithApple(ctx, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.SignInWithApple200JSONResponse(*session), nil
+}
+
+// StartEmailLink handles POST /me/email/start.
+func (h *Handlers) StartEmailLink(ctx context.Context, request api.StartEmailLinkRequestObject) (api.StartEmailLinkResponseObject, error) {
+	return api.StartEmailLink204Response{}, h.Accounts.StartEmailLink(ctx, getUserID(ctx), *request.Body, getClientIP(ctx))
+}
+
+// VerifyEmailLink handles POST /me/email/verify.
+func (h *Handlers) VerifyEmailLink(ctx context.Context, request api.VerifyEmailLinkRequestObject) (api.VerifyEmailLinkResponseObject, error) {
+	user, err := h.Accounts.VerifyEmailLink(ctx, getUserID(ctx), *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.VerifyEmailLink200JSONResponse(*user), nil
+}
+
+// SetPushToken handles PUT /me/push-token.
+func (h *Handlers) SetPushToken(ctx context.Context, request api.SetPushTokenRequestObject) (api.SetPushTokenResponseObject, error) {
+	return api.SetPushToken204Response{}, h.Accounts.SetPushToken(ctx, getSession(ctx).ID, *request.Body)
+}

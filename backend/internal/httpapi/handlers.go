@@ -5,6 +5,8 @@ import (
 
 	"hallway/backend/api"
 	"hallway/backend/internal/account"
+	"hallway/backend/internal/announcement"
+	"hallway/backend/internal/billing"
 	"hallway/backend/internal/calendar"
 	"hallway/backend/internal/calendarfeed"
 	"hallway/backend/internal/changefeed"
@@ -12,11 +14,13 @@ import (
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/expense"
 	"hallway/backend/internal/home"
+	"hallway/backend/internal/invite"
 	"hallway/backend/internal/lifecycle"
 	"hallway/backend/internal/media"
 	"hallway/backend/internal/realtime"
 	"hallway/backend/internal/shopping"
 	"hallway/backend/internal/spreadsheet"
+	"hallway/backend/internal/student"
 )
 
 // Handlers implements api.StrictServerInterface, with one file for each resource. The OpenAPI file
@@ -28,6 +32,10 @@ type Handlers struct {
 	Feed          *changefeed.Feed
 	Hub           *realtime.Hub
 	Accounts      *account.Service
+	Billing       *billing.Service
+	Students      *student.Service
+	InviteLinks   *invite.Links
+	Announcements *announcement.Service
 	Homes         *home.Service
 	Lifecycle     *lifecycle.Service
 	Chores        *chore.Service

@@ -26,13 +26,6 @@ const (
 	SecurityNone Security = "none"
 )
 
-// Message is a plain-text mail to one recipient.
-type Message struct {
-	To      string
-	Subject string
-	Text    string
-}
-
 // Config describes an SMTP server. Without a Username, the mailer does not authenticate.
 type Config struct {
 	Host     string
@@ -73,20 +66,20 @@ func NewSMTP(config Config) (*SMTP, error) {
 	return &SMTP{client: client, from: config.From}, nil
 }
 
-// Send returns once the SMTP server has accepted message.
-func (s *SMTP) Send(ctx context.Context, message Message) error {
-	envelope := mail.NewMsg()
-	envelope.FromMailAddress(&s.from)
-	if err := envelope.To(message.To); err != nil {
+// Send returns once the SMTP server has accepted the mail.
+func (s *SMTP) Send(ctx context.Context, to, subject, text string) error {
+	message := mail.NewMsg()
+	message.FromMailAddress(&s.from)
+	if err := message.To(to); err != nil {
 		return fmt.Errorf("set recipient: %w", err)
 	}
-	envelope.Subject(message.Subject)
-	envelope.SetGenHeader("Auto-Submitted", "auto-generated")
-	envelope.SetBodyString(mail.TypeTextPlain, message.Text)
+	message.Subject(subject)
+	message.SetGenHeader("Auto-Submitted", "auto-generated")
+	message.SetBodyString(mail.TypeTextPlain, text)
 
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
-	if err := s.client.DialAndSendWithContext(ctx, envelope); err != nil {
+	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
 		return fmt.Errorf("send mail: %w", err)
 	}
 	return nil

@@ -59,13 +59,13 @@ func (s *smtpServer) serveSession(connection *textproto.Conn) {
 	}
 }
 
-func (s *smtpServer) sendMessage(t *testing.T, security mailer.Security, message mailer.Message) error {
+func (s *smtpServer) sendMessage(t *testing.T, security mailer.Security, subject, text string) error {
 	t.Helper()
 	smtp, err := mailer.NewSMTP(mailer.Config{
 		Host: "127.0.0.1", Port: s.port, Security: security, From: mail.Address{Name: "Hallway", Address: "hello@example.com"},
 	})
 	require.NoError(t, err)
-	return smtp.Send(t.Context(), message)
+	return smtp.Send(t.Context(), "ana@example.com", subject, text)
 }
 
 func (s *smtpServer) readMessage(t *testing.T) *mail.Message {
@@ -78,7 +78,7 @@ func (s *smtpServer) readMessage(t *testing.T) *mail.Message {
 func TestSendDeliversMessage(t *testing.T) {
 	server := startSMTPServer(t, "250 ok")
 
-	err := server.sendMessage(t, mailer.SecurityNone, mailer.Message{To: "ana@example.com", Subject: "Your code", Text: "Grüße: 123456"})
+	err := server.sendMessage(t, mailer.SecurityNone, "Your code", "Grüße: 123456")
 
 	require.NoError(t, err)
 	message := server.readMessage(t)
@@ -93,7 +93,7 @@ func TestSendDeliversMessage(t *testing.T) {
 func TestSendEncodesLineBreaksInSubject(t *testing.T) {
 	server := startSMTPServer(t, "250 ok")
 
-	err := server.sendMessage(t, mailer.SecurityNone, mailer.Message{To: "ana@example.com", Subject: "Code\r\nBcc: ben@example.com"})
+	err := server.sendMessage(t, mailer.SecurityNone, "Code\r\nBcc: ben@example.com", "123456")
 
 	require.NoError(t, err)
 	assert.Empty(t, server.readMessage(t).Header.Get("Bcc"))
@@ -102,7 +102,7 @@ func TestSendEncodesLineBreaksInSubject(t *testing.T) {
 func TestSendReportsRefusedRecipient(t *testing.T) {
 	server := startSMTPServer(t, "550 no such mailbox")
 
-	err := server.sendMessage(t, mailer.SecurityNone, mailer.Message{To: "ana@example.com"})
+	err := server.sendMessage(t, mailer.SecurityNone, "Your code", "123456")
 
 	assert.ErrorContains(t, err, "550")
 }
@@ -110,7 +110,7 @@ func TestSendReportsRefusedRecipient(t *testing.T) {
 func TestSendRefusesServerWithoutSTARTTLS(t *testing.T) {
 	server := startSMTPServer(t, "250 ok")
 
-	err := server.sendMessage(t, mailer.SecuritySTARTTLS, mailer.Message{To: "ana@example.com"})
+	err := server.sendMessage(t, mailer.SecuritySTARTTLS, "Your code", "123456")
 
 	assert.ErrorContains(t, err, "STARTTLS")
 	assert.Empty(t, server.messages)

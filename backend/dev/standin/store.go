@@ -1,0 +1,57 @@
+package standin
+
+import (
+	"context"
+	"encoding/json"
+	"strings"
+	"sync"
+	"time"
+
+	"hallway/backend/internal/domain"
+)
+
+// Store stands in for both app stores. It accepts the receipt {"productId", "transactionId"} as a
+// subscription that starts when it is first seen and does not renew.
+type Store struct {
+	clock           *Clock
+	startsByReceipt sync.Map
+}
+
+// NewStore returns a store that has sold nothing.
+func NewStore(clock *Clock) *Store {
+	return &Store{clock: clock}
+}
+
+// VerifyPurchase implements billing.AppStore and billing.PlayStore.
+func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purchase, error) {
+	var transaction struct {
+		ProductID     string `json:"productId"`
+		TransactionID string `json:"transactionId"`
+	}
+	if json.Unmarshal([]byte(receipt), &transaction) != nil || transaction.TransactionID == "" {
+		return domain.Purchase{}, domain.NewError(domain.CodeInvalidPurchase, "receipt must be JSON with productId and transactionId")
+	}
+	monthCount := 1
+	if strings.HasSuffix(transaction.ProductID, ".annual") {
+		monthCount = 12
+	}
+	now := s.clock.Now()
+	startedAt, _ := s.startsByReceipt.LoadOrStore(receipt, now)
+	// As with a Play purchase token, the receipt is the id by which the subscription is read again.
+	return domain.Purchase{
+		SubscriptionID: receipt,
+		ProductID:      transaction.ProductID,
+		ExpiresAt:      startedAt.(time.Time).AddDate(0, monthCount, 0),
+		ReportedAt:     now,
+	}, nil
+}
+
+// VerifyNotification implements billing.AppStore.
+func (s *Store) VerifyNotification(context.Context, string) (*domain.Purchase, error) {
+	return nil, domain.NewError(domain.CodeInvalidPurchase, "the stand-in store signs no notifications")
+}
+
+// AcknowledgePurchase implements billing.PlayStore.
+func (s *Store) AcknowledgePurchase(context.Context, domain.Purchase) error {
+	return nil
+}
