@@ -10,6 +10,7 @@ export const LIMITS = {
   announcementBody: 1000,
   amountMinor: 1_000_000_000_000,
   repeatInterval: 12,
+  splitWeight: 10_000,
   membersPerHome: 100,
   backdatedCopies: 120,
   firstDate: '2000-01-01',

@@ -63,7 +63,10 @@ export class HomeStore {
       new CacheStorage(storage.createChild('cache')),
       {
         onChange: () => this.updateSnapshot(),
-        onSyncSuccess: () => this.resendIfAccessReturned(),
+        onSyncSuccess: () => {
+          this.resendIfAccessReturned();
+          this.runInBackground(this.queue.save());
+        },
         onSyncFailure: (error) => {
           if (!this.isClosed && hasErrorCode(error, 'not_member'))
             listener.onRemoved();

@@ -68,6 +68,11 @@ export class WriteQueue {
   /** Applies `transition` in memory, and resolves once the result is stored. */
   update(transition: (entries: Entries) => Entries): Promise<void> {
     this.entries.set(transition(this.entries.get()));
+    return this.save();
+  }
+
+  /** Stores the changes that are only in memory, including those of a save that failed. */
+  save(): Promise<void> {
     return this.saveTask.run();
   }
 

@@ -14,6 +14,7 @@ export const createAbsence: WriteDefinition<'createAbsence'> = {
     }),
   apply(draft, { body }, { userId, createdAt }) {
     const absence = { ...body, createdBy: userId, createdAt, deletedAt: null };
+    if (!draft.isCurrentMember(absence.userId)) return;
     if (!draft.insertRow('absences', absence)) return;
 
     const absences = draft.filterRows('absences', () => true);

@@ -51,11 +51,11 @@ export const updateChore: WriteDefinition<'updateChore'> = {
       ) {
         Object.assign(updated, resolveAssignment(draft, body));
       }
-      if (updated.dueAt !== chore.dueAt) {
+      const hasMoved = updated.dueAt !== chore.dueAt;
+      if (hasMoved || updated.repeatRule !== chore.repeatRule) {
         updated.anchorDay = getDayOfMonth(updated.dueAt);
-        updated.status = 'pending';
       }
-      if (updated.repeatRule !== 'none') updated.status = 'pending';
+      if (hasMoved || updated.repeatRule !== 'none') updated.status = 'pending';
       return updated;
     });
   },

@@ -20,10 +20,10 @@ export const completeChore: WriteDefinition<'completeChore'> = {
     }),
   apply(draft, { choreId, body }, { userId, createdAt }) {
     const chore = draft.findRow('chores', choreId);
-    if (!chore || draft.findRow('choreCompletions', body.id)) return;
+    if (chore?.deletedAt !== null || draft.findRow('choreCompletions', body.id))
+      return;
 
     const advances =
-      chore.deletedAt === null &&
       chore.status === 'pending' &&
       (chore.repeatRule === 'none' || chore.dueAt === body.dueAt);
     const first = advances

@@ -19,7 +19,10 @@ export const updateExpenseSeries: WriteDefinition<'updateExpenseSeries'> = {
   apply(draft, { id, body }, context) {
     draft.updateRow('expenseSeries', id, (series) => {
       const updated = { ...series, ...body };
-      if (updated.nextRunOn !== series.nextRunOn) {
+      if (
+        updated.nextRunOn !== series.nextRunOn ||
+        updated.repeatRule !== series.repeatRule
+      ) {
         updated.anchorDay = getDayOfMonth(updated.nextRunOn);
       }
       return scheduleSeries(draft, updated, context);

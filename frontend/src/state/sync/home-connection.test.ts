@@ -1,0 +1,68 @@
+import { buildItem } from '../../../test/state/builders';
+import { flushTasks } from '../../../test/state/manual-clock';
+import { createTestDevice } from '../../../test/state/test-device';
+import { getBackoffDelay } from './backoff';
+import { POLL_INTERVAL_MS, SOCKET_IDLE_TIMEOUT_MS } from './home-connection';
+
+const MILK = buildItem();
+
+it('shows a change made in the background when the app returns', async () => {
+  const device = await createTestDevice({ shoppingItems: [MILK] });
+  device.server.commit(
+    { shoppingItems: [{ ...MILK, status: 'purchased' }] },
+    false,
+  );
+
+  device.connectivity.enterForeground();
+  await flushTasks();
+
+  expect(device.getRows('shoppingItems')).toMatchObject([
+    { status: 'purchased' },
+  ]);
+});
+
+it('polls while the socket is down', async () => {
+  const device = await createTestDevice();
+  device.server.acceptsSockets = false;
+  device.server.closeSockets();
+  await flushTasks();
+  device.server.commit({ shoppingItems: [MILK] });
+
+  await device.clock.advance(POLL_INTERVAL_MS);
+
+  expect(device.getRows('shoppingItems')).toEqual([MILK]);
+});
+
+it('does not poll while the socket is up', async () => {
+  const device = await createTestDevice();
+  device.server.requests.length = 0;
+
+  await device.clock.advance(3 * POLL_INTERVAL_MS);
+
+  expect(device.server.requests).toEqual([]);
+});
+
+it('reconnects after the socket closes', async () => {
+  const device = await createTestDevice();
+  device.server.closeSockets();
+
+  await device.clock.advance(1000);
+
+  expect(device.server.sockets.size).toBe(1);
+});
+
+it('closes a socket that misses its heartbeats', async () => {
+  const device = await createTestDevice();
+
+  await device.clock.advance(SOCKET_IDLE_TIMEOUT_MS);
+
+  expect(device.server.sockets.size).toBe(0);
+});
+
+it('doubles the retry delay up to 30 s', () => {
+  const delays = [0, 1, 2, 10].map((failureCount) =>
+    getBackoffDelay(failureCount, 1),
+  );
+
+  expect(delays).toEqual([1000, 2000, 4000, 30_000]);
+});

@@ -1,0 +1,113 @@
+import { buildItem } from '../../../test/state/builders';
+import { flushTasks } from '../../../test/state/manual-clock';
+import {
+  createTestDevice,
+  type TestDevice,
+} from '../../../test/state/test-device';
+import type { Write } from '../writes/write';
+
+const RICE = buildItem({ name: 'Rice' });
+const ADD_RICE: Write = {
+  type: 'createShoppingItem',
+  body: { id: RICE.id, name: 'Rice' },
+};
+
+function fillDisk({ storage }: TestDevice): void {
+  storage.capacityBytes = storage.usedBytes;
+}
+
+it('shows a write before it is stored', async () => {
+  const device = await createTestDevice();
+
+  void device.store.enqueue([ADD_RICE]);
+
+  expect(device.getRows('shoppingItems')).toMatchObject([{ name: 'Rice' }]);
+});
+
+it('ignores an undefined field of an edit', async () => {
+  const device = await createTestDevice({ shoppingItems: [RICE] });
+
+  await device.enqueue({
+    type: 'updateShoppingItem',
+    id: RICE.id,
+    body: { name: undefined, urgent: true },
+  });
+
+  expect(device.getRows('shoppingItems')).toEqual([{ ...RICE, urgent: true }]);
+});
+
+it('keeps and reports an entry that it cannot read', async () => {
+  const device = await createTestDevice();
+  await device.enqueue(ADD_RICE);
+  const [key = ''] = device.storage.findKeys('/queue/');
+  await device.storage.multiSet([[key, '{"formatVersion":99}']]);
+
+  await device.restart();
+  await device.enqueue(ADD_RICE);
+
+  expect(device.storage.values.get(key)).toBe('{"formatVersion":99}');
+  expect(device.reportedErrors).toHaveLength(1);
+});
+
+describe('on a full disk', () => {
+  it('rejects a write with storage_full', async () => {
+    const device = await createTestDevice();
+    fillDisk(device);
+
+    await expect(device.enqueue(ADD_RICE)).rejects.toMatchObject({
+      code: 'storage_full',
+    });
+  });
+
+  it('neither shows nor sends the rejected write', async () => {
+    const device = await createTestDevice();
+    fillDisk(device);
+
+    await device.enqueue(ADD_RICE).catch(flushTasks);
+
+    expect(device.getRows('shoppingItems')).toEqual([]);
+    expect(device.server.getWrites()).toEqual([]);
+  });
+
+  it("still shows other members' changes", async () => {
+    const device = await createTestDevice();
+    fillDisk(device);
+
+    device.server.commit({ shoppingItems: [RICE] });
+    await flushTasks();
+
+    expect(device.getRows('shoppingItems')).toEqual([RICE]);
+  });
+
+  describe('when the result of a write cannot be stored', () => {
+    async function createDeviceWithUnstoredResult(): Promise<TestDevice> {
+      const device = await createTestDevice();
+      await device.enqueue(ADD_RICE);
+      fillDisk(device);
+      device.server.onWrite((request) =>
+        device.server.acceptWrite(request, { shoppingItems: [RICE] }),
+      );
+      await device.clock.advance(1000);
+      return device;
+    }
+
+    it('keeps the write for an offline restart', async () => {
+      const device = await createDeviceWithUnstoredResult();
+      await device.setOnline(false);
+
+      await device.restart();
+
+      expect(device.getQueuedWrites()).toEqual([ADD_RICE]);
+    });
+
+    it('removes the write once there is space', async () => {
+      const device = await createDeviceWithUnstoredResult();
+      device.storage.capacityBytes = Infinity;
+
+      await device.store.refresh();
+      await flushTasks();
+
+      expect(device.storage.findKeys('/queue/')).toEqual([]);
+    });
+  });
+});
