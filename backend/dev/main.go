@@ -15,24 +15,36 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"hallway/backend/dev/demo"
 	"hallway/backend/dev/devserver"
 	"hallway/backend/internal/app"
+	"hallway/backend/internal/filestore"
 )
 
-const defaultPort = "8080"
+const (
+	defaultPort = "8080"
+	// photoDirectory is relative to the working directory, and ignored by Git.
+	photoDirectory = ".dev-photos"
+)
+
+type flags struct {
+	isEphemeral, isOnLAN, hasDemo bool
+}
 
 func main() {
-	isEphemeral := flag.Bool("ephemeral", false, "use a throwaway schema and keep photos in memory")
-	isOnLAN := flag.Bool("lan", false, "listen on every interface, for a phone on the local network")
+	var parsed flags
+	flag.BoolVar(&parsed.isEphemeral, "ephemeral", false, "use a throwaway schema and keep photos in memory")
+	flag.BoolVar(&parsed.isOnLAN, "lan", false, "listen on every interface, for a phone on the local network")
+	flag.BoolVar(&parsed.hasDemo, "demo", false, "seed the demo home with -ephemeral too")
 	flag.Parse()
 
-	if err := runServer(*isEphemeral, *isOnLAN); err != nil {
+	if err := runServer(parsed); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func runServer(isEphemeral, isOnLAN bool) (err error) {
+func runServer(flags flags) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	gin.SetMode(gin.ReleaseMode)
@@ -42,7 +54,7 @@ func runServer(isEphemeral, isOnLAN bool) (err error) {
 	if err != nil {
 		return err
 	}
-	if isEphemeral {
+	if flags.isEphemeral {
 		var dropSchema func() error
 		if database, dropSchema, err = devserver.CreateThrowawaySchema(ctx, database); err != nil {
 			return err
@@ -51,7 +63,7 @@ func runServer(isEphemeral, isOnLAN bool) (err error) {
 	}
 
 	host := "127.0.0.1"
-	if isOnLAN {
+	if flags.isOnLAN {
 		host = ""
 	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(host, cmp.Or(os.Getenv("PORT"), defaultPort)))
@@ -66,12 +78,23 @@ func runServer(isEphemeral, isOnLAN bool) (err error) {
 		return err
 	}
 	devserver.RaiseLimits(&options.Limits)
+	if !flags.isEphemeral {
+		if options.Files, err = filestore.New(photoDirectory); err != nil {
+			return err
+		}
+	}
 	server, err := devserver.New(ctx, options, standIns)
 	if err != nil {
 		return err
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
 
+	if flags.hasDemo || !flags.isEphemeral {
+		// An interrupt would leave half a home, which no later start completes.
+		if err := demo.Seed(context.WithoutCancel(ctx), server, standIns); err != nil {
+			return err
+		}
+	}
 	server.ScheduleJobs()
 	server.Start()
 	logger.Info("listening", "url", publicURL)
