@@ -8,16 +8,18 @@ import typescript from 'typescript-eslint';
 const SOURCE_DIRECTORY = 'frontend/src';
 const PRESENTATION_LAYERS = ['navigation', 'theme', 'i18n'];
 const BASE_LAYERS = ['api', 'services', 'domain'];
-const FEATURE_DEPENDENCIES = [
+const HOUSEHOLD_DEPENDENCIES = [
   'components',
   'state',
   ...BASE_LAYERS,
   ...PRESENTATION_LAYERS,
 ];
+const FEATURE_DEPENDENCIES = ['household', ...HOUSEHOLD_DEPENDENCIES];
 
 /** For each directory in src, the other directories that it may import. */
 const ALLOWED_IMPORTS = {
   root: ['features', ...FEATURE_DEPENDENCIES],
+  household: HOUSEHOLD_DEPENDENCIES,
   components: [...BASE_LAYERS, ...PRESENTATION_LAYERS],
   state: BASE_LAYERS,
   api: ['domain'],
@@ -75,7 +77,7 @@ export default defineConfig(
     '**/.expo/',
     '**/*.gen.ts',
     'backend/',
-    'frontend/{android,ios,test-results}/',
+    'frontend/{.cache,android,ios,test-results}/',
   ]),
   js.configs.recommended,
   {

@@ -7,9 +7,9 @@ const LIGHT_BACKGROUND_COLOR = '#F4F6FB';
 const DARK_BACKGROUND_COLOR = '#11141B';
 
 // Expo's template and libraries declare these, and the app uses none of them.
+// WRITE_EXTERNAL_STORAGE stays, because the camera needs it on Android 9 and earlier.
 const BLOCKED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',

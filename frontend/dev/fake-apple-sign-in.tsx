@@ -34,7 +34,7 @@ export function createFakeAppleSignIn(store: DevStore): AppleSignIn {
     // Only the dev server accepts this identity token.
     requestCredential: async (nonce) => ({
       identityToken: JSON.stringify({
-        sub: store.getState().appleSubject,
+        subject: store.getState().appleSubject,
         nonce,
       }),
       displayName: 'Alex',

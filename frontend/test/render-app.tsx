@@ -28,6 +28,8 @@ export async function renderApp({
 }: AppOptions = {}): Promise<DevStore> {
   // Queries wait for real requests, and for modules that Babel transforms on first use.
   configure({ asyncUtilTimeout: 30_000 });
+  // Sockets and responses update the app at any time, which act() cannot enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await AsyncStorage.clear();
   const store = createDevStore({
     sessionToken: user?.token ?? null,

@@ -1,0 +1,143 @@
+/** @jest-environment ./test/server-environment.ts */
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { Linking, Text } from 'react-native';
+
+import type { FeatureRoutes } from '@/navigation/feature-routes';
+import type { StackParams } from '@/navigation/params';
+import { Stack } from '@/navigation/stack';
+import { useHome } from '@/state/hooks/use-home';
+import { useSessionActions } from '@/state/hooks/use-session';
+
+import { renderApp } from '../../test/render-app';
+import { TestApi } from '../../test/test-api';
+
+// Each screen is replaced by a line of text that identifies its route.
+jest.mock('./features', () => ({
+  get FEATURES() {
+    return [mockRoutes];
+  },
+}));
+jest.mock('./tab-navigator', () => ({
+  get TabNavigator() {
+    return mockHomeScreen;
+  },
+}));
+
+type RouteProps = { route: { name: string; params?: object } };
+
+const api = new TestApi(devServerUrl);
+
+function RouteScreen({ route }: RouteProps): ReactElement {
+  return (
+    <Text>{[route.name, ...Object.values(route.params ?? {})].join(' ')}</Text>
+  );
+}
+
+function HomeScreen({ route }: RouteProps): ReactElement {
+  return (
+    <RouteScreen
+      route={{ ...route, name: `${useHome().name}: ${route.name}` }}
+    />
+  );
+}
+
+function WelcomeScreen(): ReactElement {
+  const { signIn } = useSessionActions();
+
+  async function signInNewUser(): Promise<void> {
+    const { token, ...user } = await api.createUser('Maya');
+    await signIn({ token, user });
+  }
+
+  return <Text onPress={() => void signInNewUser()}>Welcome</Text>;
+}
+
+function createScreens(
+  component: typeof RouteScreen,
+  names: (keyof StackParams)[],
+): ReactElement {
+  return (
+    <>
+      {names.map((name) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </>
+  );
+}
+
+const mockHomeScreen = HomeScreen;
+const mockRoutes: FeatureRoutes = {
+  signedOutScreens: createScreens(WelcomeScreen, ['Welcome']),
+  onboardingScreens: createScreens(RouteScreen, ['NameStep']),
+  userScreens: createScreens(RouteScreen, ['HomePicker', 'JoinHome']),
+  homeScreens: createScreens(HomeScreen, ['Announcements', 'ChoreDetail']),
+};
+
+it('asks a user without a display name for one', async () => {
+  await renderApp({ user: await api.signIn(api.createEmail()) });
+
+  expect(await screen.findByText('NameStep')).toBeOnTheScreen();
+});
+
+it('shows the Home picker while no home is open', async () => {
+  await renderApp({ user: await api.createUser('Maya') });
+
+  expect(await screen.findByText('HomePicker')).toBeOnTheScreen();
+});
+
+it("keeps an invite link's code through sign-in", async () => {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValueOnce('hallway://join/K7M4QX');
+  await renderApp();
+
+  fireEvent.press(await screen.findByText('Welcome'));
+
+  expect(await screen.findByText('JoinHome K7M4QX')).toBeOnTheScreen();
+});
+
+it('opens the post of the push that launched the app', async () => {
+  const user = await api.createUser('Maya');
+  const home = await api.createHome([user]);
+
+  await renderApp({
+    user,
+    state: { unhandledTap: { homeId: home.id, announcementId: 'post-1' } },
+  });
+
+  expect(
+    await screen.findByText('Flat 2: Announcements post-1'),
+  ).toBeOnTheScreen();
+});
+
+it("switches to a tapped reminder's home", async () => {
+  const user = await api.createUser('Maya');
+  const otherHome = await api.createHome([user], { name: 'Cabin' });
+  const store = await renderApp({ user, home: await api.createHome([user]) });
+  await screen.findByText('Flat 2: Tabs');
+
+  act(() =>
+    store.updateState({
+      unhandledTap: { homeId: otherHome.id, choreId: 'chore-1' },
+    }),
+  );
+
+  expect(
+    await screen.findByText('Cabin: ChoreDetail chore-1'),
+  ).toBeOnTheScreen();
+});
+
+it('stays in the open home after a tap for a home that the user has left', async () => {
+  const user = await api.createUser('Maya');
+  const store = await renderApp({ user, home: await api.createHome([user]) });
+  await screen.findByText('Flat 2: Tabs');
+
+  act(() =>
+    store.updateState({
+      unhandledTap: { homeId: 'former-home', choreId: 'chore-1' },
+    }),
+  );
+
+  expect(screen.getByText('Flat 2: Tabs')).toBeOnTheScreen();
+});
