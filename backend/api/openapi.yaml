@@ -4,7 +4,7 @@ info:
   version: 1.0.0
   description: >-
     Strings in request bodies are trimmed before validation, lengths count Unicode code points, and
-    unknown properties are ignored. A JSON body holds at most 256 KiB. A write to a home needs full
+    unknown properties are ignored. UUIDs are lowercase. A JSON body holds at most 256 KiB. A write to a home needs full
     access unless its description says otherwise. An edit of a deleted row succeeds and changes
     nothing. Creating a row with an id that exists fails with `conflict`.
 security:
@@ -287,9 +287,13 @@ paths:
       operationId: getPhoto
       description: >-
         Returns a home's photo to its members, or an avatar to anyone who shares a home with its
-        owner.
+        owner. Anyone else gets `not_found`.
       parameters:
-        - { name: size, in: query, schema: { type: string, enum: [full, thumbnail] } }
+        - {
+            name: size,
+            in: query,
+            schema: { type: string, enum: [full, thumbnail] },
+          }
       responses:
         '200':
           description: The image.
@@ -413,7 +417,7 @@ paths:
       operationId: removeMember
       description: >-
         Admin only, and allowed when read-only. Removes another member whatever their balance, and
-        regenerates the invite code.
+        regenerates the invite code. The caller's own id is invalid input.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -476,7 +480,8 @@ paths:
       description: >-
         Creator or admin. `rotation`, `rotationIndex` and `assigneeId` are replaced together if
         any is present. A different `dueAt` resets `anchorDay`. A different `dueAt`, or a
-        `repeatRule` other than none, makes a completed chore pending.
+        `repeatRule` other than none, makes a completed chore pending. A different `repeatRule`
+        also resets `anchorDay`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -502,7 +507,9 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: restoreChore
-      description: Clears `deletedAt`. Same callers as the delete, with full access.
+      description: >-
+        Clears `deletedAt`. Same callers as the delete, with full access. Members who left
+        meanwhile are dropped from the assignment.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -538,7 +545,8 @@ paths:
         Any member. Always adds a history row. A pending one-time chore becomes completed. A
         repeating chore that is still due at `dueAt` advances one interval, and its turn passes to
         the next member who is not absent on the new date. Fails with `photo_required` unless
-        `photoRef` or `photoPending` is set where the chore asks for one.
+        `photoRef` or `photoPending` is set where the chore asks for one. A deleted chore stays as
+        it is.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -574,7 +582,7 @@ paths:
         completion of its `dueAt` remains, the chore is pending again at that `dueAt`, and the
         completion's `assigneeId` has the turn again if still in the rotation. Fails with
         `not_latest_completion` if a live completion of another occurrence has `advanced` and a
-        later `doneAt`.
+        later `doneAt`. Allowed on one's own row when read-only.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -587,7 +595,8 @@ paths:
       operationId: createAbsence
       description: >-
         For oneself, or by an admin. Each pending rotating chore that is assigned to the member
-        and due in the range passes to the next member who is not absent on that date.
+        and due in the range passes to the next member who is not absent on that date. For a
+        former member it changes nothing.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -606,6 +615,7 @@ paths:
       operationId: deleteAbsence
       description: >-
         Sets `deletedAt`. The absent member or an admin. Turns that were passed on stay passed on.
+        Allowed on one's own row when read-only.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -693,7 +703,7 @@ paths:
         Creator or admin. Changes future copies only. `amountMinor`, `splitMode` and `shares` are
         sent together. A different `nextRunOn` resets `anchorDay`. The series is active afterwards
         if its payer and participants are current members, else paused. Copies that are due are
-        created (at most 120).
+        created (at most 120). A different `repeatRule` also resets `anchorDay`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -706,7 +716,9 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteExpenseSeries
-      description: Stops repeating by setting `deletedAt`. Creator or admin.
+      description: >-
+        Stops repeating by setting `deletedAt`. Creator or admin. Allowed on one's own row when
+        read-only.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -718,7 +730,9 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: restoreExpenseSeries
-      description: Clears `deletedAt`. Creator or admin.
+      description: >-
+        Clears `deletedAt`. Creator or admin. Members who left meanwhile are dropped, or the
+        series is paused.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -1071,11 +1085,41 @@ components:
   securitySchemes:
     session: { type: http, scheme: bearer }
   parameters:
-    HomeId: { name: homeId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
-    Id: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
-    UserId: { name: userId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
-    CompletionId: { name: completionId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
-    Ref: { name: ref, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+    HomeId:
+      {
+        name: homeId,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Uuid' },
+      }
+    Id:
+      {
+        name: id,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Uuid' },
+      }
+    UserId:
+      {
+        name: userId,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Uuid' },
+      }
+    CompletionId:
+      {
+        name: completionId,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Uuid' },
+      }
+    Ref:
+      {
+        name: ref,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Uuid' },
+      }
     Token: { name: token, in: path, required: true, schema: { type: string } }
     Code: { name: code, in: path, required: true, schema: { type: string } }
     IdempotencyKey:
@@ -1211,20 +1255,56 @@ components:
     Difficulty: { type: integer, minimum: 1, maximum: 3 }
     RepeatInterval: { type: integer, minimum: 1, maximum: 12 }
     RotationIndex: { type: integer, minimum: 0, maximum: 99 }
-    Rotation: { type: array, maxItems: 100, uniqueItems: true, items: { $ref: '#/components/schemas/Uuid' } }
-    Shares: { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/Share' } }
-    DefaultSplit: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/SplitWeight' } }
+    Rotation:
+      {
+        type: array,
+        maxItems: 100,
+        uniqueItems: true,
+        items: { $ref: '#/components/schemas/Uuid' },
+      }
+    Shares:
+      {
+        type: array,
+        minItems: 1,
+        maxItems: 100,
+        items: { $ref: '#/components/schemas/Share' },
+      }
+    DefaultSplit:
+      {
+        type: array,
+        maxItems: 100,
+        items: { $ref: '#/components/schemas/SplitWeight' },
+      }
     Role: { type: string, x-go-type: string, enum: [admin, member] }
     PlanType: { type: string, x-go-type: string, enum: [housemate, wholeHome] }
-    EntitlementKind: { type: string, x-go-type: string, enum: [trial, housemate, wholeHome, student] }
+    EntitlementKind:
+      {
+        type: string,
+        x-go-type: string,
+        enum: [trial, housemate, wholeHome, student],
+      }
     Store: { type: string, x-go-type: string, enum: [appStore, play] }
-    ChoreRepeatRule: { type: string, x-go-type: string, enum: [none, daily, weekly, monthly] }
-    ExpenseRepeatRule: { type: string, x-go-type: string, enum: [none, weekly, monthly, yearly] }
-    SeriesRepeatRule: { type: string, x-go-type: string, enum: [weekly, monthly, yearly] }
-    ExpenseCategory: { type: string, x-go-type: string, enum: [rent, utilities, groceries, other] }
+    ChoreRepeatRule:
+      { type: string, x-go-type: string, enum: [none, daily, weekly, monthly] }
+    ExpenseRepeatRule:
+      { type: string, x-go-type: string, enum: [none, weekly, monthly, yearly] }
+    SeriesRepeatRule:
+      { type: string, x-go-type: string, enum: [weekly, monthly, yearly] }
+    ExpenseCategory:
+      {
+        type: string,
+        x-go-type: string,
+        enum: [rent, utilities, groceries, other],
+      }
     SplitMode: { type: string, x-go-type: string, enum: [equal, custom] }
-    ShoppingCategory: { type: string, x-go-type: string, enum: [groceries, cleaning, essentials, other] }
-    ShoppingStatus: { type: string, x-go-type: string, enum: [pending, purchased] }
+    ShoppingCategory:
+      {
+        type: string,
+        x-go-type: string,
+        enum: [groceries, cleaning, essentials, other],
+      }
+    ShoppingStatus:
+      { type: string, x-go-type: string, enum: [pending, purchased] }
     EventType: { type: string, x-go-type: string, enum: [event, meeting] }
     Share:
       type: object
@@ -1233,7 +1313,8 @@ components:
       required: [userId, shareMinor]
       properties:
         userId: { $ref: '#/components/schemas/Uuid' }
-        shareMinor: { type: integer, format: int64, minimum: 0, maximum: 1000000000000 }
+        shareMinor:
+          { type: integer, format: int64, minimum: 0, maximum: 1000000000000 }
     SplitWeight:
       type: object
       x-go-type: database.SplitWeight
@@ -1289,8 +1370,14 @@ components:
       properties:
         identityToken: { type: string, minLength: 1, maxLength: 8192 }
         nonce: { type: string, minLength: 1, maxLength: 128 }
-        authorizationCode: { type: string, maxLength: 1024, x-go-type-skip-optional-pointer: true }
-        displayName: { type: string, maxLength: 40, x-go-type-skip-optional-pointer: true }
+        authorizationCode:
+          {
+            type: string,
+            maxLength: 1024,
+            x-go-type-skip-optional-pointer: true,
+          }
+        displayName:
+          { type: string, maxLength: 40, x-go-type-skip-optional-pointer: true }
     ProfilePatch:
       type: object
       properties:
@@ -1317,7 +1404,8 @@ components:
         checkedAt:
           allOf: [{ $ref: '#/components/schemas/Instant' }]
           description: The server's time, for deciding which entitlements are active.
-        entitlements: { type: array, items: { $ref: '#/components/schemas/Entitlement' } }
+        entitlements:
+          { type: array, items: { $ref: '#/components/schemas/Entitlement' } }
         coveredHomeId:
           type: string
           format: uuid
@@ -1361,7 +1449,18 @@ components:
       type: object
       x-go-type: database.Home
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, name, currency, timeZone, planType, coveredByUserId, inviteCode, defaultSplit, createdAt]
+      required:
+        [
+          id,
+          name,
+          currency,
+          timeZone,
+          planType,
+          coveredByUserId,
+          inviteCode,
+          defaultSplit,
+          createdAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { $ref: '#/components/schemas/Name' }
@@ -1423,7 +1522,25 @@ components:
       type: object
       x-go-type: database.Chore
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, title, notes, difficulty, dueAt, anchorDay, repeatRule, repeatInterval, assigneeId, rotation, rotationIndex, photoRequired, status, createdBy, createdAt, deletedAt]
+      required:
+        [
+          id,
+          title,
+          notes,
+          difficulty,
+          dueAt,
+          anchorDay,
+          repeatRule,
+          repeatInterval,
+          assigneeId,
+          rotation,
+          rotationIndex,
+          photoRequired,
+          status,
+          createdBy,
+          createdAt,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         title: { $ref: '#/components/schemas/Title' }
@@ -1493,7 +1610,20 @@ components:
       type: object
       x-go-type: database.ChoreCompletion
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, choreId, dueAt, doneBy, doneAt, difficulty, assigneeId, advanced, photoRef, photoPending, deletedAt]
+      required:
+        [
+          id,
+          choreId,
+          dueAt,
+          doneBy,
+          doneAt,
+          difficulty,
+          assigneeId,
+          advanced,
+          photoRef,
+          photoPending,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         choreId: { $ref: '#/components/schemas/Uuid' }
@@ -1535,7 +1665,8 @@ components:
       description: A range of dates, both ends included, in which a member is away.
       x-go-type: database.Absence
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, userId, startDate, endDate, createdBy, createdAt, deletedAt]
+      required:
+        [id, userId, startDate, endDate, createdBy, createdAt, deletedAt]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         userId: { $ref: '#/components/schemas/Uuid' }
@@ -1556,7 +1687,26 @@ components:
       type: object
       x-go-type: database.Expense
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, title, amountMinor, payerId, category, splitMode, shares, date, receiptRef, receiptPending, seriesId, createdBy, createdAt, updatedBy, updatedAt, deletedBy, deletedAt]
+      required:
+        [
+          id,
+          title,
+          amountMinor,
+          payerId,
+          category,
+          splitMode,
+          shares,
+          date,
+          receiptRef,
+          receiptPending,
+          seriesId,
+          createdBy,
+          createdAt,
+          updatedBy,
+          updatedAt,
+          deletedBy,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         title: { $ref: '#/components/schemas/Title' }
@@ -1577,7 +1727,8 @@ components:
         deletedAt: { type: string, format: date-time, nullable: true }
     ExpenseInput:
       type: object
-      required: [id, title, amountMinor, payerId, category, splitMode, shares, date]
+      required:
+        [id, title, amountMinor, payerId, category, splitMode, shares, date]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         title: { $ref: '#/components/schemas/Title' }
@@ -1611,7 +1762,23 @@ components:
       description: The template from which the copies of a repeating expense are made.
       x-go-type: database.ExpenseSeries
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, title, amountMinor, payerId, category, splitMode, shares, repeatRule, anchorDay, nextRunOn, status, createdBy, createdAt, deletedAt]
+      required:
+        [
+          id,
+          title,
+          amountMinor,
+          payerId,
+          category,
+          splitMode,
+          shares,
+          repeatRule,
+          anchorDay,
+          nextRunOn,
+          status,
+          createdBy,
+          createdAt,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         title: { $ref: '#/components/schemas/Title' }
@@ -1642,7 +1809,18 @@ components:
       type: object
       x-go-type: database.Settlement
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, fromUserId, toUserId, amountMinor, at, createdBy, createdAt, deletedBy, deletedAt]
+      required:
+        [
+          id,
+          fromUserId,
+          toUserId,
+          amountMinor,
+          at,
+          createdBy,
+          createdAt,
+          deletedBy,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         fromUserId: { $ref: '#/components/schemas/Uuid' }
@@ -1668,7 +1846,21 @@ components:
       type: object
       x-go-type: database.ShoppingItem
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, name, quantity, category, urgent, status, addedBy, createdAt, purchaseId, purchasedBy, purchasedAt, deletedAt]
+      required:
+        [
+          id,
+          name,
+          quantity,
+          category,
+          urgent,
+          status,
+          addedBy,
+          createdAt,
+          purchaseId,
+          purchasedBy,
+          purchasedAt,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { $ref: '#/components/schemas/ItemName' }
@@ -1709,7 +1901,20 @@ components:
       type: object
       x-go-type: database.Event
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [id, title, startAt, endAt, allDay, type, location, notes, createdBy, createdAt, deletedAt]
+      required:
+        [
+          id,
+          title,
+          startAt,
+          endAt,
+          allDay,
+          type,
+          location,
+          notes,
+          createdBy,
+          createdAt,
+          deletedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         title: { $ref: '#/components/schemas/Title' }
@@ -1811,14 +2016,24 @@ components:
         home: { $ref: '#/components/schemas/Home' }
         members: { type: array, items: { $ref: '#/components/schemas/Member' } }
         chores: { type: array, items: { $ref: '#/components/schemas/Chore' } }
-        choreCompletions: { type: array, items: { $ref: '#/components/schemas/ChoreCompletion' } }
-        absences: { type: array, items: { $ref: '#/components/schemas/Absence' } }
-        expenses: { type: array, items: { $ref: '#/components/schemas/Expense' } }
-        expenseSeries: { type: array, items: { $ref: '#/components/schemas/ExpenseSeries' } }
-        settlements: { type: array, items: { $ref: '#/components/schemas/Settlement' } }
-        shoppingItems: { type: array, items: { $ref: '#/components/schemas/ShoppingItem' } }
+        choreCompletions:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ChoreCompletion' },
+          }
+        absences:
+          { type: array, items: { $ref: '#/components/schemas/Absence' } }
+        expenses:
+          { type: array, items: { $ref: '#/components/schemas/Expense' } }
+        expenseSeries:
+          { type: array, items: { $ref: '#/components/schemas/ExpenseSeries' } }
+        settlements:
+          { type: array, items: { $ref: '#/components/schemas/Settlement' } }
+        shoppingItems:
+          { type: array, items: { $ref: '#/components/schemas/ShoppingItem' } }
         events: { type: array, items: { $ref: '#/components/schemas/Event' } }
-        announcements: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+        announcements:
+          { type: array, items: { $ref: '#/components/schemas/Announcement' } }
     ImportUpload:
       type: object
       required: [file]
@@ -1860,17 +2075,24 @@ components:
           enum: [otherCurrency, noBalanceChange, zeroCost, unbalanced]
     ImportReport:
       type: object
-      required: [columns, expenseCount, settlementCount, duplicateCount, skippedRows]
+      required:
+        [columns, expenseCount, settlementCount, duplicateCount, skippedRows]
       properties:
-        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        columns:
+          { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         expenseCount: { type: integer }
         settlementCount: { type: integer }
         duplicateCount: { type: integer }
-        skippedRows: { type: array, items: { $ref: '#/components/schemas/ImportSkippedRow' } }
+        skippedRows:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ImportSkippedRow' },
+          }
     CalendarFeed:
       type: object
       required: [url]
       properties:
         url: { type: string, nullable: true }
     AppleAssociation: { type: object, additionalProperties: true }
-    AndroidAssociation: { type: array, items: { type: object, additionalProperties: true } }
+    AndroidAssociation:
+      { type: array, items: { type: object, additionalProperties: true } }

@@ -1,0 +1,92 @@
+package splitwise
+
+import (
+	"errors"
+	"fmt"
+	"regexp"
+	"strconv"
+	"strings"
+	"unicode"
+)
+
+const (
+	maxAmountMinor  = 1_000_000_000_000
+	digitsPerGroup  = 3
+	unknownMark     = ""
+	separatorMarks  = ".,"
+	groupingSpacers = " '’"
+)
+
+// groupedDigits matches the integer part of an amount, in Western or Indian grouping.
+var groupedDigits = regexp.MustCompile(`^(\d*|\d{1,3}([.,]\d{2,3})*[.,]\d{3})$`)
+
+// amountFormat reads the amounts of one file.
+type amountFormat struct {
+	exponent    int
+	decimalMark string
+}
+
+// detectAmountFormat takes the decimal mark from the first amount that shows it beyond doubt.
+func detectAmountFormat(records []record, exponent int) amountFormat {
+	for _, row := range records {
+		for _, cell := range row.cells[costColumn:] {
+			number, _ := splitSign(cell)
+			if mark := findDecimalMark(number, exponent); mark != unknownMark {
+				return amountFormat{exponent: exponent, decimalMark: mark}
+			}
+		}
+	}
+	return amountFormat{exponent: exponent, decimalMark: unknownMark}
+}
+
+func findDecimalMark(number string, exponent int) string {
+	index := strings.LastIndexAny(number, separatorMarks)
+	if index < 0 {
+		return unknownMark
+	}
+	mark := number[index : index+1]
+	otherMark := strings.Trim(separatorMarks, mark)
+	switch {
+	case len(number)-index-1 != digitsPerGroup || strings.Contains(number, otherMark):
+		return mark
+	case strings.Count(number, mark) > 1:
+		return otherMark
+	case exponent == digitsPerGroup:
+		return mark
+	default:
+		return unknownMark
+	}
+}
+
+// splitSign removes what a spreadsheet's number formats add: currency symbols, spaces, and a
+// minus sign or parentheses.
+func splitSign(cell string) (number string, isNegative bool) {
+	isDecoration := func(r rune) bool { return unicode.Is(unicode.Sc, r) || strings.ContainsRune(groupingSpacers, r) }
+	number = strings.Join(strings.FieldsFunc(cell, isDecoration), "")
+	return strings.Trim(number, "+-−–()"), strings.ContainsAny(number, "-−–(")
+}
+
+// parseAmount returns minor units. An empty cell is zero.
+func (f amountFormat) parseAmount(cell string) (int64, error) {
+	number, isNegative := splitSign(cell)
+	whole, fraction := number, ""
+	if f.decimalMark != unknownMark {
+		whole, fraction, _ = strings.Cut(number, f.decimalMark)
+	} else if strings.ContainsAny(number, separatorMarks) && f.exponent > 0 {
+		return 0, errors.New("its separator may mark decimals or thousands")
+	}
+	fraction = strings.TrimRight(fraction, "0")
+	if len(fraction) > f.exponent {
+		return 0, fmt.Errorf("the currency has %d decimals", f.exponent)
+	}
+
+	digits := strings.NewReplacer(".", "", ",", "").Replace(whole) + fraction + strings.Repeat("0", f.exponent-len(fraction))
+	amountMinor, err := strconv.ParseInt("0"+digits, 10, 64)
+	if err != nil || !groupedDigits.MatchString(whole) || amountMinor > maxAmountMinor {
+		return 0, fmt.Errorf("it is not an amount of at most %d minor units", maxAmountMinor)
+	}
+	if isNegative {
+		return -amountMinor, nil
+	}
+	return amountMinor, nil
+}

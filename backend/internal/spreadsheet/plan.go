@@ -1,0 +1,179 @@
+package spreadsheet
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+	"gorm.io/gorm"
+
+	"hallway/backend/api"
+	"hallway/backend/internal/database"
+	"hallway/backend/internal/domain"
+	"hallway/backend/internal/splitwise"
+)
+
+const (
+	maxTitleLength = 80
+	fallbackTitle  = "Imported expense"
+	// paymentHour puts a payment, which has only a date, on that date in every nearby time zone.
+	paymentHour = 12
+)
+
+// importPlan is everything that an import would store.
+type importPlan struct {
+	report       api.ImportReport
+	members      database.Members
+	columns      []*column
+	importedRows []database.ImportedRow
+	expenses     []*database.Expense
+	settlements  []*database.Settlement
+
+	creation database.Creation
+	location *time.Location
+}
+
+func planImport(db *gorm.DB, home *database.Home, export *splitwise.Export, memberIDs *string, creation database.Creation) (_ *importPlan, err error) {
+	plan := &importPlan{creation: creation}
+	if plan.location, err = time.LoadLocation(home.TimeZone); err != nil {
+		return nil, err
+	}
+	if plan.members, err = database.ListMembers(db, home.ID); err != nil {
+		return nil, err
+	}
+	if plan.columns, err = mapColumns(home.ID, export.MemberNames, plan.members, memberIDs); err != nil {
+		return nil, err
+	}
+	isImported, err := loadFingerprints(db, home.ID)
+	if err != nil {
+		return nil, err
+	}
+
+	plan.startReport(export)
+	for index, fingerprint := range computeFingerprints(export) {
+		if isImported[fingerprint] {
+			plan.report.DuplicateCount++
+			continue
+		}
+		plan.importedRows = append(plan.importedRows, database.ImportedRow{HomeID: home.ID, Fingerprint: fingerprint})
+		plan.addRow(export.Rows[index])
+	}
+	plan.report.ExpenseCount, plan.report.SettlementCount = len(plan.expenses), len(plan.settlements)
+	return plan, nil
+}
+
+func (p *importPlan) startReport(export *splitwise.Export) {
+	for _, column := range p.columns {
+		userID := nullable.NewNullNullable[uuid.UUID]()
+		if p.members.Find(column.userID) != nil {
+			userID.Set(column.userID)
+		}
+		p.report.Columns = append(p.report.Columns, api.ImportColumn{Name: column.name, UserID: userID})
+	}
+	p.report.SkippedRows = make([]api.ImportSkippedRow, len(export.SkippedRows))
+	for index, row := range export.SkippedRows {
+		p.report.SkippedRows[index] = api.ImportSkippedRow{
+			Line:        row.Line,
+			Description: domain.TruncateText(row.Description, maxTitleLength),
+			Currency:    row.Currency,
+			Reason:      api.ImportSkippedRowReason(row.Reason),
+		}
+	}
+}
+
+func (p *importPlan) addRow(row splitwise.Row) {
+	for index, net := range row.Nets {
+		p.report.Columns[index].NetMinor += net
+		if net != 0 {
+			p.columns[index].hasAmounts = true
+		}
+	}
+	for _, contribution := range row.ListContributions() {
+		payerID := p.columns[contribution.PayerIndex].userID
+		var shares []domain.Share
+		for index, shareMinor := range contribution.Shares {
+			if shareMinor > 0 {
+				shares = append(shares, domain.Share{UserID: p.columns[index].userID, ShareMinor: shareMinor})
+			}
+		}
+		if row.IsPayment() {
+			p.addSettlements(row, payerID, shares)
+		} else {
+			p.addExpense(row, payerID, shares)
+		}
+	}
+}
+
+// addExpense uses a custom split, since the file's remainder cents follow no order.
+func (p *importPlan) addExpense(row splitwise.Row, payerID uuid.UUID, shares []domain.Share) {
+	p.expenses = append(p.expenses, &database.Expense{
+		LedgerRecord: newLedgerRecord(),
+		Creation:     p.creation,
+		Date:         row.Date,
+		Cost: database.Cost{
+			Title:       domain.TruncateText(cmp.Or(row.Description, row.Category, fallbackTitle), maxTitleLength),
+			AmountMinor: domain.SumShares(shares),
+			PayerID:     payerID,
+			Category:    row.GetExpenseCategory(),
+			SplitMode:   database.SplitCustom,
+			Shares:      shares,
+		},
+	})
+}
+
+func (p *importPlan) addSettlements(row splitwise.Row, senderID uuid.UUID, shares []domain.Share) {
+	year, month, day := row.Date.Time().Date()
+	for _, share := range shares {
+		if share.UserID == senderID {
+			continue
+		}
+		p.settlements = append(p.settlements, &database.Settlement{
+			LedgerRecord: newLedgerRecord(),
+			Creation:     p.creation,
+			FromUserID:   senderID,
+			ToUserID:     share.UserID,
+			AmountMinor:  share.ShareMinor,
+			At:           time.Date(year, month, day, paymentHour, 0, 0, 0, p.location).UTC(),
+		})
+	}
+}
+
+func newLedgerRecord() database.LedgerRecord {
+	return database.LedgerRecord{Record: database.Record{ID: uuid.New()}}
+}
+
+// computeFingerprints identifies each row by its content, since rows have no ids. Equal rows are
+// told apart by their count, so two equal coffees on one day are both imported, once.
+func computeFingerprints(export *splitwise.Export) []uuid.UUID {
+	fingerprints := make([]uuid.UUID, len(export.Rows))
+	countByContent := map[string]int{}
+	for rowIndex, row := range export.Rows {
+		var nets []string
+		for index, net := range row.Nets {
+			if net != 0 {
+				nets = append(nets, fmt.Sprintf("%q=%d", export.MemberNames[index], net))
+			}
+		}
+		slices.Sort(nets)
+		content := strings.ToLower(fmt.Sprintf("%s %q %d %v", row.Date, row.Description, row.CostMinor, nets))
+		countByContent[content]++
+		fingerprints[rowIndex] = uuid.NewSHA1(uuid.Nil, fmt.Appendf(nil, "%s %d", content, countByContent[content]))
+	}
+	return fingerprints
+}
+
+func loadFingerprints(db *gorm.DB, homeID uuid.UUID) (map[uuid.UUID]bool, error) {
+	var rows []database.ImportedRow
+	if err := db.Find(&rows, "home_id = ?", homeID).Error; err != nil {
+		return nil, fmt.Errorf("load the imported rows of home %s: %w", homeID, err)
+	}
+	isImported := make(map[uuid.UUID]bool, len(rows))
+	for _, row := range rows {
+		isImported[row.Fingerprint] = true
+	}
+	return isImported, nil
+}
