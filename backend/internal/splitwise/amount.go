@@ -1,6 +1,7 @@
 package splitwise
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"regexp"
@@ -70,8 +71,9 @@ func splitSign(cell string) (number string, isNegative bool) {
 func (f amountFormat) parseAmount(cell string) (int64, error) {
 	number, isNegative := splitSign(cell)
 	whole, fraction := number, ""
-	if f.decimalMark != unknownMark {
-		whole, fraction, _ = strings.Cut(number, f.decimalMark)
+	// A spreadsheet converts only the cells that it recognizes, so one file can have both marks.
+	if mark := cmp.Or(findDecimalMark(number, f.exponent), f.decimalMark); mark != unknownMark {
+		whole, fraction, _ = strings.Cut(number, mark)
 	} else if strings.ContainsAny(number, separatorMarks) && f.exponent > 0 {
 		return 0, errors.New("its separator may mark decimals or thousands")
 	}

@@ -55,6 +55,8 @@ func TestResavedFileGivesTheSameRows(t *testing.T) {
 		"byte order mark":     "\uFEFF" + cleanFile,
 		"UTF-16":              utf16File,
 		"CRLF":                replaceAll("\n", "\r\n"),
+		"CR":                  replaceAll("\n", "\r"),
+		"mixed decimal marks": replaceAll("4.50", `"4,50"`),
 		"note and blank rows": "Note: does not include group expenses\n,,,,,,\n" + replaceAll("\n", "\n,,,,,,\n"),
 		"tabs":                replaceAll("Tea, milk", "Tea, milk", ",", "\t"),
 		"semicolons":          replaceAll("Tea, milk", "Tea, milk", "1250.00", "1.250,00", ",", ";", ".", ","),

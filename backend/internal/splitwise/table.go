@@ -54,6 +54,9 @@ func readTable(content []byte) (header record, records []record, err error) {
 		return record{}, nil, domain.NewError(domain.CodeImportInvalidFile, "file is not UTF-8 text; save it as CSV UTF-8")
 	}
 
+	// Excel for Mac ends lines with a lone CR, which encoding/csv takes for text.
+	content = []byte(strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(string(content)))
+
 	// A spreadsheet saves with the delimiter of its locale. The right one finds the header first.
 	var reader *csv.Reader
 	for _, delimiter := range ",;\t" {
