@@ -147,3 +147,21 @@ func TestMailServerOutageIsReportedAsUnavailable(t *testing.T) {
 
 	startSignIn(server, anaEmail).RequireError(http.StatusServiceUnavailable, domain.CodeUnavailable)
 }
+
+func TestCodeWorksOnAnotherReplica(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	submitCode(server.StartReplica(), requestCode(server)).RequireSuccess()
+}
+
+func TestFiveHousematesBehindOneAddressCanAllResend(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for _, name := range []string{"ana", "ben", "cleo", "dara", "eli"} {
+		for range 5 {
+			startSignIn(server, name+"@example.com").RequireSuccess()
+		}
+	}
+}

@@ -5,6 +5,7 @@ import (
 	"hallway/backend/internal/announcement"
 	"hallway/backend/internal/billing"
 	"hallway/backend/internal/invite"
+	"hallway/backend/internal/lifecycle"
 	"hallway/backend/internal/mailcode"
 	"hallway/backend/internal/ratelimit"
 	"hallway/backend/internal/student"
@@ -20,6 +21,9 @@ func (a *App) wireAccounts(options Options, limiter *ratelimit.Limiter) {
 	services.Accounts = &account.Service{
 		DB: a.DB, Clock: options.Clock, Feed: services.Feed, Hub: services.Hub, Codes: codes, SessionSecret: options.SessionSecret,
 		Logger: options.Logger, Limiter: limiter, Limits: options.Limits, Apple: options.Apple,
+	}
+	services.AccountDeleter = &lifecycle.AccountDeleter{
+		Feed: services.Feed, Hub: services.Hub, Logger: options.Logger, Accounts: services.Accounts, Media: services.Media,
 	}
 	services.Billing = &billing.Service{
 		DB: a.DB, Clock: options.Clock, Logger: options.Logger, Feed: services.Feed, AppStore: options.AppStore, PlayStore: options.PlayStore,

@@ -76,3 +76,8 @@ func (h *Handlers) VerifyEmailLink(ctx context.Context, request api.VerifyEmailL
 func (h *Handlers) SetPushToken(ctx context.Context, request api.SetPushTokenRequestObject) (api.SetPushTokenResponseObject, error) {
 	return api.SetPushToken204Response{}, h.Accounts.SetPushToken(ctx, getSession(ctx).ID, *request.Body)
 }
+
+// DeleteAccount handles DELETE /me.
+func (h *Handlers) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.AccountDeleter.DeleteAccount(ctx, getUserID(ctx))
+}

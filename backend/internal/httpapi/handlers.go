@@ -28,23 +28,24 @@ import (
 type Handlers struct {
 	api.StrictServerInterface
 
-	DB            *gorm.DB
-	Feed          *changefeed.Feed
-	Hub           *realtime.Hub
-	Accounts      *account.Service
-	Billing       *billing.Service
-	Students      *student.Service
-	InviteLinks   *invite.Links
-	Announcements *announcement.Service
-	Homes         *home.Service
-	Lifecycle     *lifecycle.Service
-	Chores        *chore.Service
-	Expenses      *expense.Service
-	Spreadsheets  *spreadsheet.Service
-	Shopping      *shopping.Service
-	Calendar      *calendar.Service
-	CalendarFeeds *calendarfeed.Service
-	Media         *media.Service
+	DB             *gorm.DB
+	Feed           *changefeed.Feed
+	Hub            *realtime.Hub
+	Accounts       *account.Service
+	AccountDeleter *lifecycle.AccountDeleter
+	Billing        *billing.Service
+	Students       *student.Service
+	InviteLinks    *invite.Links
+	Announcements  *announcement.Service
+	Homes          *home.Service
+	Lifecycle      *lifecycle.Service
+	Chores         *chore.Service
+	Expenses       *expense.Service
+	Spreadsheets   *spreadsheet.Service
+	Shopping       *shopping.Service
+	Calendar       *calendar.Service
+	CalendarFeeds  *calendarfeed.Service
+	Media          *media.Service
 }
 
 // changesResponse is the shape of every generated response type that holds a change set.
