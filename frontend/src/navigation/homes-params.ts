@@ -4,4 +4,6 @@ export type HomesParams = {
   /** `code` comes from an invite link. */
   JoinHome: { code?: string } | undefined;
   HomeSettings: undefined;
+  HomeEditor: undefined;
+  LeaveHome: undefined;
 };

@@ -1,3 +1,5 @@
 export type MembershipParams = {
   Membership: undefined;
+  StudentEmail: undefined;
+  StudentCode: { email: string };
 };

@@ -1,15 +1,27 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/screen';
 import type { FeatureRoutes } from '@/navigation/feature-routes';
-import { Stack } from '@/navigation/stack';
+import { MODAL_OPTIONS, Stack } from '@/navigation/stack';
 
-function HomePickerScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('appName')}>{null}</Screen>;
-}
+import { CreateHomeScreen } from './create-home-screen';
+import { HomePickerScreen } from './home-picker-screen';
+import { JoinHomeScreen } from './join-home-screen';
+import { RemovedHomeDialog } from './removed-home-dialog';
 
 export const homesRoutes: FeatureRoutes = {
-  userScreens: <Stack.Screen name="HomePicker" component={HomePickerScreen} />,
+  userScreens: (
+    <>
+      <Stack.Screen name="HomePicker" component={HomePickerScreen} />
+      <Stack.Screen
+        name="CreateHome"
+        component={CreateHomeScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen
+        name="JoinHome"
+        component={JoinHomeScreen}
+        options={MODAL_OPTIONS}
+        getId={({ params }) => params?.code}
+      />
+    </>
+  ),
+  UserBackground: RemovedHomeDialog,
 };

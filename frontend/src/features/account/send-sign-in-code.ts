@@ -1,0 +1,7 @@
+import type { Api } from '@/api/api';
+
+export async function sendSignInCode(api: Api, email: string): Promise<void> {
+  await api.call((client) =>
+    client.POST('/auth/email/start', { body: { email } }),
+  );
+}

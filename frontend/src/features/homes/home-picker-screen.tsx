@@ -1,0 +1,51 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scroll-body';
+import { ConnectionNotice } from '@/household/connection-notice';
+import type { ScreenProps } from '@/navigation/params';
+import { useHomeActions, useHomes } from '@/state/hooks/use-homes';
+
+import { AccountSection } from './account-section';
+import { HomeList } from './home-list';
+
+export function HomePickerScreen({
+  navigation,
+}: ScreenProps<'HomePicker'>): ReactElement {
+  const { t } = useTranslation('homes');
+  const { homes, selectedHomeId } = useHomes();
+  const { refreshHomes } = useHomeActions();
+
+  useEffect(() => void refreshHomes(), [refreshHomes]);
+
+  return (
+    <Screen
+      title={t('picker.title')}
+      leading={selectedHomeId === null ? undefined : 'back'}
+      footer={
+        <>
+          <Button
+            variant={homes.length === 0 ? 'primary' : 'tonal'}
+            icon="plus"
+            label={t('create.title')}
+            onPress={() => navigation.navigate('CreateHome')}
+          />
+          <Button
+            variant="tonal"
+            icon="key-outline"
+            label={t('join.title')}
+            onPress={() => navigation.navigate('JoinHome')}
+          />
+        </>
+      }
+    >
+      <ScrollBody onRefresh={refreshHomes}>
+        <ConnectionNotice message={t('picker.needsConnection')} />
+        <HomeList />
+        <AccountSection />
+      </ScrollBody>
+    </Screen>
+  );
+}
