@@ -16,19 +16,28 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
 ];
 
+const RELEASE_PROFILES = ['preview', 'production'];
+const RELEASE_URL_SETTINGS = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_TERMS_URL',
+  'EXPO_PUBLIC_PRIVACY_URL',
+];
+
+function validateReleaseSettings(): void {
+  for (const name of RELEASE_URL_SETTINGS) {
+    const value = process.env[name] ?? '';
+    if (!value.startsWith('https://')) {
+      throw new Error(
+        `${name} must be an https URL in a release, got "${value}"`,
+      );
+    }
+  }
+}
+
 /** Returns the host that serves invite links, or none for a build without an HTTPS server. */
 function getLinkHosts(): string[] {
-  const { EXPO_PUBLIC_API_URL: apiUrl, EAS_BUILD_PROFILE: profile } =
-    process.env;
-  if (apiUrl?.startsWith('https://')) {
-    return [new URL(apiUrl).hostname];
-  }
-  if (profile === 'preview' || profile === 'production') {
-    throw new Error(
-      `EXPO_PUBLIC_API_URL must be an https URL in the ${profile} profile, got "${apiUrl ?? ''}"`,
-    );
-  }
-  return [];
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  return apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 }
 
 function listPlugins(): Plugins {
@@ -81,6 +90,9 @@ function listPlugins(): Plugins {
 }
 
 export default function createConfig(): ExpoConfig {
+  if (RELEASE_PROFILES.includes(process.env.EAS_BUILD_PROFILE ?? '')) {
+    validateReleaseSettings();
+  }
   const bundleId = process.env.APP_BUNDLE_ID || 'app.hallway';
   const linkHosts = getLinkHosts();
 

@@ -2,13 +2,14 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { generateId } from '@/services/device/generate-id';
-import type { CrashReporter, Services } from '@/services/services';
+import type { CrashReporter, Services, Settings } from '@/services/services';
 
 import { loadBrowserServices } from './browser/browser-services';
 import type { LaunchOptions } from './dev-globals';
 import { type DevStore, loadDevStore } from './dev-store';
 import { createFakeBilling } from './fake-billing';
 import { createFakePush, startPushPolling } from './fake-push';
+import { EXAMPLE_LEGAL_URLS } from './legal-urls';
 
 export interface DevEnvironment {
   services: Services;
@@ -28,20 +29,21 @@ function getDefaultLaunchOptions(): LaunchOptions {
   return { apiUrl: `http://${host}:${port}`, hasDevTools: true };
 }
 
-async function loadDeviceServices(apiUrl: string): Promise<Services> {
+async function loadDeviceServices(settings: Settings): Promise<Services> {
   // Imported on demand, because these modules log warnings when a browser loads them.
   const { createDeviceServices } = await import('@/root/device-services');
-  return createDeviceServices(apiUrl, crashReporter);
+  return createDeviceServices(settings, crashReporter);
 }
 
 /** A phone uses its real modules, except for billing and push, which need store credentials. */
 export async function loadDevEnvironment(): Promise<DevEnvironment> {
   const { apiUrl, hasDevTools } =
     globalThis.devLaunchOptions ?? getDefaultLaunchOptions();
+  const settings = { apiUrl, legalUrls: EXAMPLE_LEGAL_URLS };
   const store = await loadDevStore();
   const platformServices = IS_BROWSER
     ? await loadBrowserServices(store)
-    : await loadDeviceServices(apiUrl);
+    : await loadDeviceServices(settings);
 
   startPushPolling(store, apiUrl);
   globalThis.devStore = store;
@@ -51,7 +53,7 @@ export async function loadDevEnvironment(): Promise<DevEnvironment> {
     hasDevTools,
     services: {
       ...platformServices,
-      apiUrl,
+      ...settings,
       crashReporter,
       billing: createFakeBilling(store, generateId),
       push: createFakePush(store, generateId),

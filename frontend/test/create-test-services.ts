@@ -6,6 +6,7 @@ import { createDevStore, type DevStore } from '../dev/dev-store';
 import { createFakeAppleSignIn } from '../dev/fake-apple-sign-in';
 import { createFakeBilling } from '../dev/fake-billing';
 import { createFakePush } from '../dev/fake-push';
+import { EXAMPLE_LEGAL_URLS } from '../dev/legal-urls';
 import { createRecordingServices } from '../dev/recording-services';
 
 /** Returns services without native modules. `store` controls them and records their effects. */
@@ -16,6 +17,7 @@ export function createTestServices(
   return {
     ...createRecordingServices(store),
     apiUrl: 'http://api.invalid',
+    legalUrls: EXAMPLE_LEGAL_URLS,
     generateId: randomUUID,
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' }) },
     photoFiles: {

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { generateId } from '@/services/device/generate-id';
 import { devicePhotoPicker } from '@/services/device/photo-picker';
 import type { PickedDocument } from '@/services/files';
-import type { Services, SharedFile } from '@/services/services';
+import type { Services, Settings, SharedFile } from '@/services/services';
 
 import type { DevStore } from '../dev-store';
 import { createFakeAppleSignIn } from '../fake-apple-sign-in';
@@ -30,7 +30,9 @@ async function downloadFile(file: SharedFile): Promise<void> {
 /** Stand-ins for the device modules that a browser lacks. */
 export async function loadBrowserServices(
   store: DevStore,
-): Promise<Omit<Services, 'apiUrl' | 'billing' | 'push' | 'crashReporter'>> {
+): Promise<
+  Omit<Services, keyof Settings | 'billing' | 'push' | 'crashReporter'>
+> {
   return {
     ...createRecordingServices(store),
     generateId,

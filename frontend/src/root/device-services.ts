@@ -16,22 +16,22 @@ import { createDeviceReminders } from '@/services/device/reminders';
 import { deviceSessionStore } from '@/services/device/session-store';
 import { deviceSharing } from '@/services/device/sharing';
 import { loadStoreModule } from '@/services/device/store-module';
-import type { CrashReporter, Services } from '@/services/services';
+import type { CrashReporter, Services, Settings } from '@/services/services';
 
 import { NativeDateTimePicker } from './native-date-time-picker';
 
 export function createDeviceServices(
-  apiUrl: string,
+  settings: Settings,
   crashReporter: CrashReporter,
 ): Services {
   const { t } = createI18n();
   enableForegroundNotifications();
 
   return {
-    apiUrl,
+    ...settings,
     sessionStore: deviceSessionStore,
     generateId,
-    connectivity: createDeviceConnectivity(apiUrl),
+    connectivity: createDeviceConnectivity(settings.apiUrl),
     photoPicker: devicePhotoPicker,
     photoFiles: devicePhotoFiles,
     documentPicker: deviceDocumentPicker,

@@ -40,10 +40,15 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
-/** Every effect outside the app's process. An entry point supplies the implementations. */
-export interface Services {
+export interface Settings {
   /** The server's origin, without a trailing slash. Invite links use it too. */
   apiUrl: string;
+  /** The stores require both links beside a subscription offer. */
+  legalUrls: { terms: string; privacy: string };
+}
+
+/** Every effect outside the app's process. An entry point supplies the implementations. */
+export interface Services extends Settings {
   sessionStore: SessionStore;
   /** Returns a random UUID. */
   generateId: () => string;

@@ -1,0 +1,4 @@
+export const EXAMPLE_LEGAL_URLS = {
+  terms: 'https://example.com/terms',
+  privacy: 'https://example.com/privacy',
+};
