@@ -8,8 +8,15 @@ import { useAccess, useHome } from '@/state/hooks/use-home';
 import { useIsOffline } from '@/state/hooks/use-sync-status';
 import { useRejectedWrites } from '@/state/hooks/use-writes';
 
+type HomeStatusProps = {
+  /** For the screen that lists the rejected writes itself. */
+  hidesRejectedWrites?: boolean;
+};
+
 /** The read-only, rejected-write and offline notices. The parent supplies the gap between them. */
-export function HomeStatus(): ReactElement {
+export function HomeStatus({
+  hidesRejectedWrites = false,
+}: HomeStatusProps): ReactElement {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const home = useHome();
@@ -32,7 +39,7 @@ export function HomeStatus(): ReactElement {
           }}
         />
       )}
-      {rejectedWrites.length > 0 && (
+      {rejectedWrites.length > 0 && !hidesRejectedWrites && (
         <Banner
           tone="error"
           title={t('rejected.banner', { count: rejectedWrites.length })}

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/screen';
 import type { TabFeatureRoutes } from '@/navigation/feature-routes';
+import { Stack } from '@/navigation/stack';
 
-function DashboardScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.home')}>{null}</Screen>;
-}
+import { DashboardScreen } from './dashboard-screen';
+import { RejectedWritesScreen } from './rejected-writes-screen';
 
-export const dashboardRoutes: TabFeatureRoutes = { TabScreen: DashboardScreen };
+export const dashboardRoutes: TabFeatureRoutes = {
+  TabScreen: DashboardScreen,
+  homeScreens: (
+    <Stack.Screen name="RejectedWrites" component={RejectedWritesScreen} />
+  ),
+};

@@ -1,12 +1,16 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/screen';
 import type { TabFeatureRoutes } from '@/navigation/feature-routes';
+import { MODAL_OPTIONS, Stack } from '@/navigation/stack';
 
-function ShoppingScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.shopping')}>{null}</Screen>;
-}
+import { ItemEditorScreen } from './item-editor-screen';
+import { ShoppingScreen } from './shopping-screen';
 
-export const shoppingRoutes: TabFeatureRoutes = { TabScreen: ShoppingScreen };
+export const shoppingRoutes: TabFeatureRoutes = {
+  TabScreen: ShoppingScreen,
+  homeScreens: (
+    <Stack.Screen
+      name="ShoppingItemEditor"
+      component={ItemEditorScreen}
+      options={MODAL_OPTIONS}
+    />
+  ),
+};

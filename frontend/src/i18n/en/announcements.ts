@@ -1,1 +1,47 @@
-export const announcements = {} as const;
+export const announcements = {
+  title: 'Announcements',
+  new: 'New',
+  pinned: 'Pinned',
+  edited: '{{time}} · edited',
+  compose: 'New announcement',
+  empty: {
+    title: 'No announcements yet',
+    message: 'Tell everyone at once about a visitor, a repair or a party.',
+    action: 'Write one',
+  },
+  menu: {
+    title: 'Announcement',
+    open: 'Options for this announcement',
+    pin: 'Pin to the top',
+    unpin: 'Unpin',
+    copy: 'Copy text',
+  },
+  copied: 'Copied',
+  deleted: 'Announcement deleted',
+  targetDeleted: 'That announcement has been deleted.',
+  editor: {
+    editTitle: 'Edit announcement',
+    body: 'Announcement',
+    placeholder: 'What should everyone know?',
+    bodyRequired: 'Write something first.',
+    bodyTooLong_one: 'That’s {{count}} character too long.',
+    bodyTooLong_other: 'That’s {{count}} characters too long.',
+    pinHint: 'Stays above newer announcements',
+    post: 'Post',
+    postNote: 'Everyone else in {{homeName}} is notified.',
+    editNote: 'Editing doesn’t notify anyone again.',
+  },
+  permission: {
+    undetermined: {
+      title: 'Don’t miss an announcement',
+      message: 'Get a notification when a housemate posts one.',
+      action: 'Turn on',
+    },
+    denied: {
+      title: 'Notifications are off',
+      message: 'New announcements still appear here.',
+      action: 'Open Settings',
+    },
+    dismiss: 'Not now',
+  },
+} as const;

@@ -1,1 +1,65 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  announcements: 'Announcements',
+  announcementsUnread: 'Announcements, {{count}} unread',
+  settings: 'Home settings',
+  homes: {
+    open: '{{homeName}}, switch home',
+    title: 'Your homes',
+    create: 'Create home',
+    join: 'Join with code',
+  },
+  accessWarning: {
+    title: {
+      trial_one: 'Your trial ends within a day.',
+      trial_other: 'Your trial ends in {{count}} days.',
+      student_one: 'Your Student access ends within a day.',
+      student_other: 'Your Student access ends in {{count}} days.',
+      housemate_one: 'Your membership is due within a day.',
+      housemate_other: 'Your membership is due in {{count}} days.',
+      wholeHome_one: 'Whole Home is due within a day.',
+      wholeHome_other: 'Whole Home is due in {{count}} days.',
+    },
+    message: {
+      trial: 'Nothing is charged. This home then becomes read-only for you.',
+      student: 'Verify your university email again to keep it.',
+      housemate: 'Unless it renews, this home becomes read-only for you.',
+      wholeHome: 'Unless it renews, this home becomes read-only for you.',
+    },
+  },
+  gettingStarted: {
+    title: 'Get started · {{doneCount}} of {{stepCount}}',
+    hide: 'Hide',
+    done: '{{title}}, done',
+    invite: { title: 'Invite someone', hint: 'Share your home’s code' },
+    chore: { title: 'Add a chore', hint: 'Hallway tracks whose turn it is' },
+    bill: { title: 'Add a bill', hint: 'Split rent, power or groceries' },
+  },
+  chores: {
+    title: 'To do today',
+    all: 'All chores',
+    more: '{{count}} more to do',
+    none: { title: 'No chores yet', hint: 'What’s due will show up here' },
+    clear: 'Nothing due today',
+    next: 'Next: {{title}} · {{date}}',
+    allDone: 'Every chore is done',
+  },
+  shopping: {
+    urgent_one: '{{count}} urgent item',
+    urgent_other: '{{count}} urgent items',
+    noUrgent: 'Nothing urgent',
+    pending_one: '{{count}} item on the list',
+    pending_other: '{{count}} items on the list',
+    empty: 'Shopping list is empty',
+  },
+  event: {
+    none: 'Nothing planned',
+    noneHint: 'Open the calendar',
+    until: 'Ends: {{time}}',
+    withLocation: '{{time}} · {{location}}',
+  },
+  announcement: {
+    title: 'Latest announcement',
+    none: 'No announcements yet',
+    noneHint: 'Tell everyone something at once',
+  },
+} as const;

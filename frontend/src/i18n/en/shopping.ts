@@ -1,1 +1,62 @@
-export const shopping = {} as const;
+export const shopping = {
+  urgent: 'Urgent',
+  live: 'Live',
+  count: '×{{value}}',
+  categories: {
+    groceries: 'Groceries',
+    cleaning: 'Cleaning',
+    essentials: 'Essentials',
+    other: 'Other',
+  },
+  purchased: {
+    title: 'Purchased · {{total}}',
+    showMore: 'Show more',
+    addAsExpense: 'Add as expense',
+    expenseTitle: '{{names}} and {{count}} more',
+  },
+  empty: {
+    title: 'Nothing on the list',
+    message: 'Add what the home needs, and everyone sees it straight away.',
+    startWith: 'Start with',
+    starters: { milk: 'Milk', bread: 'Bread', toiletPaper: 'Toilet paper' },
+  },
+  allPurchased: {
+    title: 'All bought',
+    message: 'There’s nothing left to get.',
+  },
+  quickAdd: {
+    label: 'Add an item',
+    placeholder: 'Add an item, like “2 lemons”',
+    submit: 'Add to list',
+    suggestion: 'Add {{name}}',
+    nameTooLong: 'Keep the name to {{count}} characters.',
+    quantityTooLong: 'Keep the quantity to {{count}} characters.',
+    duplicate: '{{name}} is already on the list',
+    duplicateUpdated: 'Updated {{name}}, which was already on the list',
+    duplicateLocked:
+      '{{name}} is already on the list. Only the person who added it, or an admin, can change it.',
+  },
+  menu: {
+    open: 'Options for {{name}}',
+    addedBy: 'Added by {{name}}',
+    addedByYou: 'Added by you',
+    purchasedBy: 'Bought by {{name}}',
+    purchasedByYou: 'Bought by you',
+    details: '{{category}} · {{time}}',
+    markPurchased: 'Mark as purchased',
+    markUrgent: 'Mark as urgent',
+    clearUrgent: 'Not urgent',
+    addAgain: 'Buy again',
+  },
+  deleted: 'Deleted {{name}}',
+  editor: {
+    title: 'Edit item',
+    name: 'Name',
+    quantity: 'Quantity',
+    quantityPlaceholder: 'Like 2 or 500 g',
+    category: 'Category',
+    urgentHint: 'Goes to the top of everyone’s list',
+    nameRequired: 'Give the item a name.',
+    nameInUse: 'That’s already on the list.',
+  },
+} as const;

@@ -1,0 +1,128 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Announcement } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { EditorScreen } from '@/components/editor-screen';
+import { FormTextField } from '@/components/form-text-field';
+import { IconTile } from '@/components/icon-tile';
+import { RowGroup } from '@/components/row-group';
+import { Screen } from '@/components/screen';
+import { SwitchRow } from '@/components/switch-row';
+import { getChangedFields } from '@/domain/changed-fields';
+import { LIMITS } from '@/domain/limits';
+import { EditorStatus } from '@/household/editor-status';
+import { MissingRow } from '@/household/missing-row';
+import type { ScreenProps } from '@/navigation/params';
+import { useAccess, useHome } from '@/state/hooks/use-home';
+import { useRow } from '@/state/hooks/use-rows';
+import { useWrites } from '@/state/hooks/use-writes';
+
+import {
+  type AnnouncementFields,
+  createAnnouncementSchema,
+} from './announcement-schema';
+
+function AnnouncementForm({
+  announcement,
+}: {
+  /** Undefined for a new announcement. */
+  announcement: Announcement | undefined;
+}): ReactElement {
+  const { t } = useTranslation('announcements');
+  const navigation = useNavigation();
+  const home = useHome();
+  const { isReadOnly } = useAccess();
+  const { enqueue, generateId } = useWrites();
+  const [original] = useState<AnnouncementFields>({
+    body: announcement?.body ?? '',
+    pinned: announcement?.pinned ?? false,
+  });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: original,
+    resolver: zodResolver(createAnnouncementSchema(t)),
+  });
+  const isDeleted = Boolean(announcement?.deletedAt);
+
+  async function saveAnnouncement(fields: AnnouncementFields): Promise<void> {
+    const changedFields = getChangedFields(original, fields);
+    if (!announcement) {
+      await enqueue({
+        type: 'createAnnouncement',
+        body: { id: generateId(), ...fields },
+      });
+    } else if (changedFields) {
+      await enqueue({
+        type: 'updateAnnouncement',
+        id: announcement.id,
+        body: changedFields,
+      });
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <EditorScreen
+      title={t(announcement ? 'editor.editTitle' : 'compose')}
+      hasChanges={formState.isDirty}
+      submitLabel={announcement ? undefined : t('editor.post')}
+      isSubmitDisabled={isReadOnly || isDeleted}
+      onSubmit={handleSubmit(saveAnnouncement)}
+      footer={
+        <AppText variant="caption" align="center">
+          {announcement
+            ? t('editor.editNote')
+            : t('editor.postNote', { homeName: home.name })}
+        </AppText>
+      }
+    >
+      <EditorStatus isDeleted={isDeleted} />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('editor.body')}
+        placeholder={t('editor.placeholder')}
+        limit={LIMITS.announcementBody}
+        isCounterAlwaysVisible
+        multiline
+        minLineCount={6}
+        autoFocus
+      />
+      <RowGroup>
+        <Controller
+          control={control}
+          name="pinned"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              title={t('menu.pin')}
+              subtitle={t('editor.pinHint')}
+              leading={<IconTile icon="pin-outline" />}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </RowGroup>
+    </EditorScreen>
+  );
+}
+
+export function AnnouncementEditorScreen({
+  route,
+}: ScreenProps<'AnnouncementEditor'>): ReactElement {
+  const { t } = useTranslation('announcements');
+  const announcementId = route.params?.announcementId;
+  const announcement = useRow('announcements', announcementId);
+
+  if (announcementId !== undefined && !announcement) {
+    return (
+      <Screen title={t('editor.editTitle')} leading="close">
+        <MissingRow />
+      </Screen>
+    );
+  }
+  return <AnnouncementForm announcement={announcement} />;
+}

@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ShoppingItem } from '@/api/types';
+import { ChipSelect } from '@/components/chip';
+import { EditorScreen } from '@/components/editor-screen';
+import { FormTextField } from '@/components/form-text-field';
+import { IconTile } from '@/components/icon-tile';
+import { RowGroup } from '@/components/row-group';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { SwitchRow } from '@/components/switch-row';
+import { getChangedFields } from '@/domain/changed-fields';
+import { LIMITS } from '@/domain/limits';
+import { EditorStatus } from '@/household/editor-status';
+import { MissingRow } from '@/household/missing-row';
+import type { ScreenProps } from '@/navigation/params';
+import { useAccess } from '@/state/hooks/use-home';
+import { useRow, useRows } from '@/state/hooks/use-rows';
+import { useWrites } from '@/state/hooks/use-writes';
+
+import { findItemByName, getItemKey } from './item-key';
+import { createItemSchema, type ItemFields } from './item-schema';
+import { useCategoryOptions } from './use-category-options';
+
+function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
+  const { t } = useTranslation(['shopping', 'common']);
+  const navigation = useNavigation();
+  const { enqueue } = useWrites();
+  const { isReadOnly } = useAccess();
+  const items = useRows('shoppingItems');
+  const categoryOptions = useCategoryOptions();
+  const [original] = useState<ItemFields>(() => {
+    const { name, quantity, category, urgent } = item;
+    return { name, quantity, category, urgent };
+  });
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: original,
+    resolver: zodResolver(createItemSchema(t, isNameInUse)),
+  });
+  const isDeleted = item.deletedAt !== null;
+
+  function isNameInUse(name: string): boolean {
+    const isRenamed = getItemKey(name) !== getItemKey(original.name);
+    if (!isRenamed || item.status === 'purchased') return false;
+    const otherPendingItems = items.filter(
+      ({ id, status }) => status === 'pending' && id !== item.id,
+    );
+    return findItemByName(otherPendingItems, name) !== undefined;
+  }
+
+  async function saveItem(fields: ItemFields): Promise<void> {
+    const body = getChangedFields(original, fields);
+    if (body) await enqueue({ type: 'updateShoppingItem', id: item.id, body });
+    navigation.goBack();
+  }
+
+  return (
+    <EditorScreen
+      title={t('editor.title')}
+      hasChanges={formState.isDirty}
+      isSubmitDisabled={isReadOnly || isDeleted}
+      onSubmit={handleSubmit(saveItem)}
+    >
+      <EditorStatus isDeleted={isDeleted} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('editor.name')}
+        limit={LIMITS.itemName}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('quantity')}
+      />
+      <FormTextField
+        control={control}
+        name="quantity"
+        label={t('editor.quantity')}
+        placeholder={t('editor.quantityPlaceholder')}
+        limit={LIMITS.itemQuantity}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Section title={t('editor.category')}>
+        <Controller
+          control={control}
+          name="category"
+          render={({ field: { value, onChange } }) => (
+            <ChipSelect
+              label={t('editor.category')}
+              options={categoryOptions}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </Section>
+      <RowGroup>
+        <Controller
+          control={control}
+          name="urgent"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              title={t('urgent')}
+              subtitle={t('editor.urgentHint')}
+              leading={<IconTile icon="flag-outline" tone="error" />}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </RowGroup>
+    </EditorScreen>
+  );
+}
+
+export function ItemEditorScreen({
+  route,
+}: ScreenProps<'ShoppingItemEditor'>): ReactElement {
+  const { t } = useTranslation('shopping');
+  const item = useRow('shoppingItems', route.params.itemId);
+
+  return item ? (
+    <ItemForm item={item} />
+  ) : (
+    <Screen title={t('editor.title')} leading="close">
+      <MissingRow />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ShoppingItem } from '@/api/types';
+import { Badge } from '@/components/badge';
+import { CheckIndicator } from '@/components/checkbox';
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
+import { SwipeRow } from '@/components/swipe-row';
+import { Touchable } from '@/components/touchable';
+import { MemberAvatar } from '@/household/member-avatar';
+import { RowStatus } from '@/household/row-status';
+import { createStylesHook } from '@/theme/create-styles-hook';
+
+import type { ItemActions } from './use-item-actions';
+
+const COUNT_PATTERN = /^[x×]? ?(\d+)$/i;
+
+type ItemRowProps = {
+  item: ShoppingItem;
+  actions: ItemActions;
+  onOpenMenu: (itemId: string) => void;
+};
+
+export const ItemRow = memo(function ItemRow({
+  item,
+  actions,
+  onOpenMenu,
+}: ItemRowProps): ReactElement {
+  const { t } = useTranslation('shopping');
+  const styles = useStyles();
+  const isPurchased = item.status === 'purchased';
+  const count = COUNT_PATTERN.exec(item.quantity)?.[1];
+
+  return (
+    <SwipeRow
+      isEnabled={actions.canDelete(item)}
+      onDelete={() => actions.deleteItem(item)}
+    >
+      {(accessibilityActions) => (
+        <ListRow
+          {...accessibilityActions}
+          role="checkbox"
+          isChecked={isPurchased}
+          isStruckThrough={isPurchased}
+          title={item.name}
+          titleSuffix={count ? t('count', { value: count }) : item.quantity}
+          onPress={() => actions.toggleStatus(item)}
+          onLongPress={() => onOpenMenu(item.id)}
+          leading={<CheckIndicator isChecked={isPurchased} />}
+          trailing={
+            <>
+              <RowStatus collection="shoppingItems" id={item.id} isIconOnly />
+              {item.urgent && !isPurchased && (
+                <Badge label={t('urgent')} tone="error" />
+              )}
+            </>
+          }
+          trailingControl={
+            <Touchable
+              aria-label={t('menu.open', { name: item.name })}
+              onPress={() => onOpenMenu(item.id)}
+              style={styles.menuButton}
+            >
+              <MemberAvatar
+                userId={item.purchasedBy ?? item.addedBy}
+                size="small"
+              />
+              <Icon name="dots-vertical" size={18} />
+            </Touchable>
+          }
+        />
+      )}
+    </SwipeRow>
+  );
+});
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  menuButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    marginRight: -spacing.sm,
+  },
+}));

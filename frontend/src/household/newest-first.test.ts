@@ -1,0 +1,44 @@
+import { createNewestFirstSorter } from './newest-first';
+
+const NINE = { at: '2027-01-11T09:00:00Z' };
+const TEN = { at: '2027-01-11T10:00:00Z' };
+const ELEVEN = { at: '2027-01-11T11:00:00Z' };
+const NOON = { at: '2027-01-11T12:00:00Z' };
+
+function getInstant(row: { at: string }): string {
+  return row.at;
+}
+
+describe('createNewestFirstSorter', () => {
+  it('orders instants that differ only in their fraction digits', () => {
+    const later = { at: '2027-01-11T09:00:00.5Z' };
+
+    expect(createNewestFirstSorter(getInstant)([NINE, later])).toEqual([
+      later,
+      NINE,
+    ]);
+  });
+
+  it.each([
+    ['an appended row', [TEN, NOON, ELEVEN], [NOON, ELEVEN, TEN]],
+    ['a replaced row', [TEN, NINE], [TEN, NINE]],
+    ['a removed row', [NOON], [NOON]],
+    ['reordered rows', [NOON, TEN], [NOON, TEN]],
+  ])('stays sorted after %s', (_, rows, expected) => {
+    const sortRows = createNewestFirstSorter(getInstant);
+    sortRows([TEN, NOON]);
+
+    expect(sortRows(rows)).toEqual(expected);
+  });
+
+  it('reads the instant of a changed row only', () => {
+    const readInstant = jest.fn(getInstant);
+    const sortRows = createNewestFirstSorter(readInstant);
+    sortRows([NINE, TEN, ELEVEN]);
+    readInstant.mockClear();
+
+    sortRows([NINE, NOON, ELEVEN]);
+
+    expect(readInstant.mock.calls).toEqual([[NOON]]);
+  });
+});
