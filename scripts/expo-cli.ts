@@ -7,12 +7,13 @@ export const EXPO_CLI_PATH = require.resolve('expo/bin/cli', {
   paths: [FRONTEND_DIRECTORY],
 });
 
-/** Keeps Expo from contacting its servers and from downloading the debugger's desktop shell. */
+/** Keeps Expo from contacting its servers. */
 export const OFFLINE_EXPO_ENV = {
   ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode skips the debugger's download, but also hides the QR code that a terminal needs.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
 };
 
 /** Runs `expo export` in `projectDirectory`. A rejection carries the command's output. */
