@@ -147,7 +147,6 @@ export const homes = {
     paysYou: '{{name}} pays you',
     balanceHint:
       'Leaving records these as paid. Hallway doesn’t move money, so sort them out together first.',
-    balanceChanged: 'Your balance has changed. Check it and try again.',
     leave: {
       action: 'Leave home',
       message: 'You’ll need the invite code to come back.',

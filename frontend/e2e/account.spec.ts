@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test';
+
+import {
+  getButton,
+  getDialogButton,
+  verifyEmail,
+} from './support/account-steps';
+import { test } from './support/fixtures';
+
+test('a revoked session returns to Welcome with a notice', async ({
+  api,
+  openDevice,
+}) => {
+  const user = await api.createUser('Maya');
+  const device = await openDevice({ user, home: await api.createHome([user]) });
+
+  await api.sendRequest(user, 'POST', '/auth/sign-out');
+
+  await expect(device.page.getByText('You’ve been signed out.')).toBeVisible();
+  await expect(getButton(device.page, 'Send me a code')).toBeVisible();
+});
+
+test('an Apple account gains an email address that signs in to it', async ({
+  api,
+  openDevice,
+}) => {
+  const email = api.createEmail();
+  const { page } = await openDevice({ state: { appleSubject: email } });
+  await getButton(page, 'Sign in with Apple').click();
+  await getButton(page, /^Account/).click();
+
+  await getButton(page, 'Add an email address').click();
+  await verifyEmail(page, api, email);
+
+  await expect(page.getByText('Email address added')).toBeVisible();
+  expect((await api.signIn(email)).displayName).toBe('Alex');
+});
+
+test('deleting an account removes it from its home', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const home = await api.createHome([maya, jonas]);
+  const { page } = await openDevice({ user: jonas });
+  await getButton(page, /^Account/).click();
+  await getButton(page, 'Delete account').click();
+
+  await getButton(page, 'Delete my account').click();
+  await getDialogButton(page, 'Delete').click();
+
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
+  expect((await api.fetchRows(maya, home)).members).toContainEqual(
+    expect.objectContaining({ userId: jonas.id, displayName: '' }),
+  );
+});

@@ -1,0 +1,110 @@
+import { expect } from '@playwright/test';
+
+import {
+  getButton,
+  getDialogButton,
+  openSettingsRow,
+  signUp,
+} from './support/account-steps';
+import { test } from './support/fixtures';
+
+test('acceptance check 1: a new home has empty states and an invite code', async ({
+  api,
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+  await signUp(page, api, 'Maya');
+
+  await getButton(page, 'Create home').click();
+  await page.getByRole('textbox', { name: 'Home name' }).fill('Flat 2');
+  await getButton(page, /^Currency/).click();
+  await page.getByLabel('Search currencies').fill('eur');
+  await page.getByRole('radio', { name: /^Euro/ }).click();
+  await getButton(page, 'Create home').click();
+
+  await expect(page.getByText('No chores yet')).toBeVisible();
+  await getButton(page, 'Home settings').click();
+  await expect(getButton(page, 'Copy invite code')).toHaveText(/^[A-Z2-9]{6}$/);
+  await expect(page.getByText('Flat 2 · EUR · UTC')).toBeVisible();
+});
+
+test('acceptance check 2: both users see two members after a join', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const home = await api.createHome([maya]);
+  const { page: mayaPage } = await openDevice({ user: maya, home });
+  await getButton(mayaPage, 'Home settings').click();
+  const { page } = await openDevice({ user: await api.createUser('Jonas') });
+  const typedCode = home.inviteCode.toLowerCase().replace(/^.{3}/, '$& ');
+
+  await getButton(page, 'Join with code').click();
+  await page.getByLabel('Invite code').pressSequentially(typedCode);
+
+  await getButton(page, 'Home settings').click();
+  await expect(page.getByText('2 members')).toBeVisible();
+  await expect(mayaPage.getByText('2 members')).toBeVisible();
+});
+
+test('an invite link survives sign-in', async ({ api, openDevice }) => {
+  const home = await api.createHome([await api.createUser('Maya')]);
+  const { page } = await openDevice({ urlPath: `/join/${home.inviteCode}` });
+
+  await signUp(page, api, 'Jonas');
+  await getButton(page, 'Join home').click();
+
+  await expect(getButton(page, 'Flat 2, switch home')).toBeVisible();
+});
+
+test('a removed member loses the home and is told', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const home = await api.createHome([maya, jonas]);
+  const { page: jonasPage } = await openDevice({ user: jonas, home });
+  const { page } = await openDevice({ user: maya, home });
+
+  await openSettingsRow(page, 'Jonas');
+  await getButton(page, 'Remove from home').click();
+  await getDialogButton(page, 'Remove').click();
+
+  await expect(jonasPage.getByText('You’re no longer in Flat 2')).toBeVisible();
+  await getDialogButton(jonasPage, 'OK').click();
+  await expect(jonasPage.getByText('No homes yet')).toBeVisible();
+});
+
+test('the last admin settles, names a successor and leaves', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const home = await api.createHome([maya, jonas]);
+  await api.createRow(jonas, home, 'expenses', {
+    title: 'Internet',
+    amountMinor: 2000,
+    date: '2027-01-05',
+    payerId: jonas.id,
+    category: 'utilities',
+    splitMode: 'custom',
+    shares: [{ userId: maya.id, shareMinor: 2000 }],
+  });
+  const { page } = await openDevice({ user: maya, home });
+  await openSettingsRow(page, 'Leave home');
+
+  await page.getByRole('radio', { name: 'Jonas' }).click();
+  await getButton(page, 'Settle and leave').click();
+  await getDialogButton(page, 'Settle and leave').click();
+
+  await expect(page.getByText('No homes yet')).toBeVisible();
+  const { members, settlements } = await api.fetchRows(jonas, home);
+  expect(settlements).toMatchObject([
+    { fromUserId: maya.id, toUserId: jonas.id, amountMinor: 2000 },
+  ]);
+  expect(members).toContainEqual(
+    expect.objectContaining({ userId: jonas.id, role: 'admin' }),
+  );
+});

@@ -1,0 +1,14 @@
+import type { Absence } from '@/api/types';
+
+type DatedAbsence = Pick<Absence, 'userId' | 'startDate' | 'endDate'>;
+
+/** Returns the absence of `userId` that includes `today`, or else the earliest later one. */
+export function findNextAbsence<Row extends DatedAbsence>(
+  absences: readonly Row[],
+  userId: string,
+  today: string,
+): Row | undefined {
+  return absences
+    .filter((absence) => absence.userId === userId && absence.endDate >= today)
+    .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))[0];
+}

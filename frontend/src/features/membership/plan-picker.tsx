@@ -1,0 +1,140 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/badge';
+import { Banner } from '@/components/banner';
+import { FieldGroup } from '@/components/picker-field';
+import { RadioCard } from '@/components/radio-card';
+import { RowValue } from '@/components/row-value';
+import { SegmentedSwitch } from '@/components/segmented-switch';
+import { SelectField } from '@/components/select-field';
+import { SkeletonList } from '@/components/skeleton-list';
+import type { Product } from '@/services/billing';
+import { useHomes } from '@/state/hooks/use-homes';
+
+import { calculateSavingPercent } from './products';
+import type { PlanSelection } from './use-plan-selection';
+
+const PERIODS = ['monthly', 'annual'] as const;
+
+interface PlanCardProps {
+  product: Product;
+  savingPercent: number;
+  selection: PlanSelection;
+}
+
+function PlanCard({
+  product,
+  savingPercent,
+  selection,
+}: PlanCardProps): ReactElement {
+  const { t } = useTranslation('membership');
+  const { id, plan, period, displayPrice } = product;
+  const { home, ownedProduct } = selection;
+
+  return (
+    <RadioCard
+      title={t(`kinds.${plan}`)}
+      titleAccessory={
+        id === ownedProduct?.id ? (
+          <Badge label={t('plans.current')} tone="primary" />
+        ) : (
+          savingPercent > 0 && (
+            <Badge
+              label={t('plans.saving', { percent: savingPercent })}
+              tone="success"
+            />
+          )
+        )
+      }
+      subtitle={
+        plan === 'wholeHome' && home
+          ? t('plans.namedHomeHint', { homeName: home.name })
+          : t(`plans.${plan}Hint`)
+      }
+      trailing={
+        <RowValue
+          value={displayPrice}
+          caption={t(`plans.perPeriod.${period}`)}
+        />
+      }
+      isSelected={plan === selection.plan}
+      onSelect={() => selection.select({ plan })}
+    />
+  );
+}
+
+interface PlanPickerProps {
+  productsQuery: UseQueryResult<Product[]>;
+  selection: PlanSelection;
+}
+
+/** The store's products in each of their load states. The parent supplies the gaps. */
+export function PlanPicker({
+  productsQuery: { data: products, isFetching, refetch },
+  selection,
+}: PlanPickerProps): ReactElement {
+  const { t } = useTranslation(['membership', 'common']);
+  const { homes } = useHomes();
+  const { plan, period, home, ownedProduct, select } = selection;
+
+  if (!products) {
+    return isFetching ? (
+      <SkeletonList rowCount={2} />
+    ) : (
+      <Banner
+        tone="error"
+        title={t('plans.failedTitle')}
+        message={t('plans.failedMessage')}
+        action={{ label: t('common:retry'), onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (products.length === 0) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="store-off-outline"
+        title={t('purchase.unavailable.title')}
+        message={t('purchase.unavailable.message')}
+      />
+    );
+  }
+
+  const hasHomeChoice =
+    plan === 'wholeHome' && ownedProduct?.plan !== plan && homes.length > 1;
+  return (
+    <>
+      <SegmentedSwitch
+        label={t('plans.period')}
+        options={PERIODS.map((value) => ({
+          value,
+          label: t(`plans.${value}`),
+        }))}
+        value={period}
+        onChange={(newPeriod) => select({ period: newPeriod })}
+      />
+      {products
+        .filter((product) => product.period === period)
+        .map((product) => (
+          <PlanCard
+            key={product.plan}
+            product={product}
+            savingPercent={calculateSavingPercent(product, products)}
+            selection={selection}
+          />
+        ))}
+      {hasHomeChoice && (
+        <FieldGroup>
+          <SelectField
+            label={t('plans.homeToCover')}
+            options={homes.map(({ id, name }) => ({ value: id, label: name }))}
+            value={home?.id}
+            onChange={(homeId) => select({ homeId })}
+          />
+        </FieldGroup>
+      )}
+    </>
+  );
+}
