@@ -60,18 +60,16 @@ it('reports a failed connection as a retryable network error', async () => {
 
 it('times out while the response body is stalled', async () => {
   const clock = new ManualClock(0);
-  const api = createApi(
-    async ({ signal }) =>
-      new Response(
-        new ReadableStream({
-          start: (stream) =>
-            signal.addEventListener('abort', () =>
-              stream.error(new Error('aborted')),
-            ),
-        }),
-      ),
-    { clock },
-  );
+  const fetch = jest.fn(async ({ signal }: Request) => {
+    const body = new ReadableStream({
+      start: (stream) =>
+        signal.addEventListener('abort', () =>
+          stream.error(new Error('aborted')),
+        ),
+    });
+    return new Response(body);
+  });
+  const api = createApi(fetch, { clock });
 
   const result = getProfile(api).catch((error: unknown) => error);
   await clock.advance(REQUEST_TIMEOUT_MS);

@@ -17,6 +17,8 @@ export interface RecordedRequest {
   token: string | undefined;
   idempotencyKey: string | null;
   body: unknown;
+  /** Node stops passing an abort on to a request's signal once the request is garbage collected. */
+  original: Request;
 }
 
 /** Returns the response, or undefined to leave the request to the default behavior. */
@@ -173,5 +175,6 @@ async function recordRequest(request: Request): Promise<RecordedRequest> {
     token: request.headers.get('Authorization')?.replace('Bearer ', ''),
     idempotencyKey: request.headers.get('Idempotency-Key'),
     body: isJson ? await request.json() : undefined,
+    original: request,
   };
 }

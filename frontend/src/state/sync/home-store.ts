@@ -96,9 +96,14 @@ export class HomeStore {
     this.runInBackground(this.connectAndRefresh());
   }
 
+  /** Resolves once the stored queue and cache are in the snapshot. */
+  waitUntilLoaded(): Promise<void> {
+    return this.loadTask.run();
+  }
+
   /** Rejects when the sync fails. */
   async refresh(): Promise<void> {
-    await this.loadTask.run();
+    await this.waitUntilLoaded();
     this.startWorkers();
     await this.replica.sync();
   }
@@ -129,7 +134,7 @@ export class HomeStore {
 
   /** Sends a request that needs a connection, bypassing the queue, and applies its changes. */
   async request(send: HomeRequest): Promise<void> {
-    await this.loadTask.run();
+    await this.waitUntilLoaded();
     const changeSet = await this.context.api.call((client) =>
       send(client, this.homeId),
     );
@@ -182,7 +187,7 @@ export class HomeStore {
   }
 
   private async connectAndRefresh(): Promise<void> {
-    await this.loadTask.run();
+    await this.waitUntilLoaded();
     if (this.isOnScreen && !this.isClosed) this.connection.start();
     if (this.isOnScreen || this.queue.entries.get().length > 0)
       await this.refresh();
@@ -192,7 +197,7 @@ export class HomeStore {
     writes: readonly Write[],
     photoId: string | null,
   ): Promise<void> {
-    if (!this.isLoaded) await this.loadTask.run();
+    if (!this.isLoaded) await this.waitUntilLoaded();
     const createdAt = new Date(this.replica.getServerTime()).toISOString();
     // The round trip drops undefined fields, as the request and the stored entry do.
     const normalizedWrites = JSON.parse(JSON.stringify(writes)) as Write[];
