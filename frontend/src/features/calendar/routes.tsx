@@ -1,12 +1,22 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/screen';
 import type { TabFeatureRoutes } from '@/navigation/feature-routes';
+import { MODAL_OPTIONS, Stack } from '@/navigation/stack';
 
-function CalendarScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.calendar')}>{null}</Screen>;
-}
+import { CalendarFeedScreen } from './calendar-feed-screen';
+import { CalendarScreen } from './calendar-screen';
+import { EventDetailScreen } from './event-detail-screen';
+import { EventEditorScreen } from './event-editor-screen';
 
-export const calendarRoutes: TabFeatureRoutes = { TabScreen: CalendarScreen };
+export const calendarRoutes: TabFeatureRoutes = {
+  TabScreen: CalendarScreen,
+  homeScreens: (
+    <>
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen
+        name="EventEditor"
+        component={EventEditorScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
+    </>
+  ),
+};

@@ -1,12 +1,33 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/screen';
 import type { TabFeatureRoutes } from '@/navigation/feature-routes';
+import { MODAL_OPTIONS, Stack } from '@/navigation/stack';
 
-function ChoresScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.chores')}>{null}</Screen>;
-}
+import { AbsenceEditorScreen } from './absence-editor-screen';
+import { AbsencesScreen } from './absences-screen';
+import { ChoreDetailScreen } from './chore-detail-screen';
+import { ChoreEditorScreen } from './chore-editor-screen';
+import { ChoresScreen } from './chores-screen';
+import { ReminderPlanner, ReminderScheduler } from './reminder-backgrounds';
+import { WorkloadScreen } from './workload-screen';
 
-export const choresRoutes: TabFeatureRoutes = { TabScreen: ChoresScreen };
+export const choresRoutes: TabFeatureRoutes = {
+  TabScreen: ChoresScreen,
+  homeScreens: (
+    <>
+      <Stack.Screen name="ChoreDetail" component={ChoreDetailScreen} />
+      <Stack.Screen
+        name="ChoreEditor"
+        component={ChoreEditorScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen name="Workload" component={WorkloadScreen} />
+      <Stack.Screen name="Absences" component={AbsencesScreen} />
+      <Stack.Screen
+        name="AbsenceEditor"
+        component={AbsenceEditorScreen}
+        options={MODAL_OPTIONS}
+      />
+    </>
+  ),
+  HomeBackground: ReminderPlanner,
+  UserBackground: ReminderScheduler,
+};

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/banner';
+import { DateField } from '@/components/date-time-fields';
+import { EditorScreen } from '@/components/editor-screen';
+import { FieldGroup } from '@/components/picker-field';
+import { SelectField } from '@/components/select-field';
+import { addCalendarDays, type PlainDate } from '@/domain/dates';
+import { HomeStatus } from '@/household/home-status';
+import type { ScreenProps } from '@/navigation/params';
+import { useAccess, useMembers } from '@/state/hooks/use-home';
+import { useToday } from '@/state/hooks/use-today';
+import { useWrites } from '@/state/hooks/use-writes';
+
+import { type AbsenceValues, createAbsenceSchema } from './absence-form';
+import { useMemberOptions } from './use-member-options';
+
+const DEFAULT_DAY_COUNT = 7;
+
+export function AbsenceEditorScreen({
+  navigation,
+}: ScreenProps<'AbsenceEditor'>): ReactElement {
+  const { t } = useTranslation('chores');
+  const { myId, isAdmin } = useMembers();
+  const { isReadOnly } = useAccess();
+  const { enqueue, generateId } = useWrites();
+  const memberOptions = useMemberOptions();
+  const today = useToday();
+  const { control, handleSubmit, formState, trigger } = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(createAbsenceSchema(t)),
+    defaultValues: {
+      userId: myId,
+      startDate: today,
+      endDate: addCalendarDays(today, DEFAULT_DAY_COUNT - 1),
+    },
+  });
+  const { field: member } = useController({ control, name: 'userId' });
+  const { field: start } = useController({ control, name: 'startDate' });
+  const { field: end } = useController({ control, name: 'endDate' });
+
+  function changeStartDate(date: PlainDate): void {
+    start.onChange(date);
+    if (date > end.value) end.onChange(date);
+    void trigger('endDate');
+  }
+
+  async function saveAbsence(values: AbsenceValues): Promise<void> {
+    const body = { id: generateId(), ...values };
+    await enqueue({ type: 'createAbsence', body });
+    navigation.goBack();
+  }
+
+  return (
+    <EditorScreen
+      title={t('away.editorTitle')}
+      hasChanges={formState.isDirty}
+      isSubmitDisabled={isReadOnly}
+      onSubmit={handleSubmit(saveAbsence)}
+    >
+      <HomeStatus />
+      {isAdmin && (
+        <FieldGroup>
+          <SelectField
+            label={t('away.member')}
+            options={memberOptions}
+            value={member.value}
+            onChange={member.onChange}
+          />
+        </FieldGroup>
+      )}
+      <FieldGroup error={formState.errors.endDate?.message}>
+        <DateField
+          label={t('away.startDate')}
+          value={start.value}
+          onChange={changeStartDate}
+        />
+        <DateField
+          label={t('away.endDate')}
+          minimumDate={today}
+          value={end.value}
+          onChange={end.onChange}
+        />
+      </FieldGroup>
+      <Banner tone="neutral" message={t('away.editorHint')} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/banner';
+import { FieldGroup } from '@/components/picker-field';
+import { Section } from '@/components/section';
+import { SegmentedSwitch } from '@/components/segmented-switch';
+import { SelectField } from '@/components/select-field';
+import { isAbsent } from '@/domain/rotation';
+import { MemberAvatar } from '@/household/member-avatar';
+import { useMemberName } from '@/household/use-member-name';
+import { useMembers } from '@/state/hooks/use-home';
+import { useRows } from '@/state/hooks/use-rows';
+
+import { type ChoreValues, isRotating, startRotationAt } from './chore-form';
+import { RotationField } from './rotation-field';
+import { useMemberOptions } from './use-member-options';
+import { useAssigneeSuggestion } from './use-workload';
+
+const ASSIGNMENTS = ['single', 'rotating'] as const;
+/** Options cannot have the value null. */
+const UNASSIGNED = '';
+
+type AssignmentFieldsProps = {
+  control: Control<ChoreValues>;
+  /** Only a new chore gets a suggestion of who should start. */
+  isNew: boolean;
+};
+
+export function AssignmentFields({
+  control,
+  isNew,
+}: AssignmentFieldsProps): ReactElement {
+  const { t } = useTranslation('chores');
+  const { myId } = useMembers();
+  const getMemberName = useMemberName();
+  const memberOptions = useMemberOptions();
+  const absences = useRows('absences');
+  const [repeatRule, dueDate] = useWatch({
+    control,
+    name: ['repeatRule', 'dueDate'],
+  });
+  const { field: assignment } = useController({ control, name: 'assignment' });
+  const { field: assignee } = useController({ control, name: 'assigneeId' });
+  const { field: rotation, fieldState } = useController({
+    control,
+    name: 'rotation',
+  });
+
+  const hasRotation = isRotating({ assignment: assignment.value, repeatRule });
+  const firstId = hasRotation ? rotation.value[0] : assignee.value;
+  const suggestion = useAssigneeSuggestion(
+    hasRotation ? rotation.value : memberOptions.map(({ value }) => value),
+    dueDate,
+  );
+
+  function startWith(userId: string): void {
+    assignee.onChange(userId);
+    rotation.onChange(startRotationAt(rotation.value, userId));
+  }
+
+  return (
+    <Section title={t('editor.who')}>
+      {repeatRule !== 'none' && (
+        <SegmentedSwitch
+          label={t('editor.who')}
+          options={ASSIGNMENTS.map((value) => ({
+            value,
+            label: t(`editor.${value}`),
+          }))}
+          value={assignment.value}
+          onChange={assignment.onChange}
+        />
+      )}
+      {hasRotation ? (
+        <RotationField
+          value={rotation.value}
+          onChange={rotation.onChange}
+          error={fieldState.error?.message}
+        />
+      ) : (
+        <FieldGroup>
+          <SelectField
+            label={t('editor.assignee')}
+            options={[
+              ...memberOptions,
+              {
+                value: UNASSIGNED,
+                label: getMemberName(null),
+                leading: <MemberAvatar userId={null} />,
+              },
+            ]}
+            value={assignee.value ?? UNASSIGNED}
+            onChange={(value) =>
+              assignee.onChange(value === UNASSIGNED ? null : value)
+            }
+          />
+        </FieldGroup>
+      )}
+      {firstId && isAbsent(firstId, dueDate, absences) ? (
+        <Banner
+          tone="warning"
+          icon="bag-suitcase-outline"
+          message={
+            firstId === myId
+              ? t('editor.awayYou')
+              : t('editor.awayOther', { name: getMemberName(firstId) })
+          }
+        />
+      ) : null}
+      {isNew && suggestion && suggestion.userId !== firstId && (
+        <Banner
+          icon="scale-balance"
+          message={suggestion.reason}
+          action={{
+            label: hasRotation
+              ? t('editor.startWithSuggested')
+              : t('editor.assignSuggested'),
+            onPress: () => startWith(suggestion.userId),
+          }}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChoreCompletion } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { DifficultyDots } from '@/components/difficulty-dots';
+import { EmptyState } from '@/components/empty-state';
+import { GroupedList } from '@/components/grouped-list';
+import { ListRow } from '@/components/list-row';
+import { MemberAvatar } from '@/household/member-avatar';
+import { RowStatus } from '@/household/row-status';
+import { useMemberName } from '@/household/use-member-name';
+import { useNewestRows } from '@/household/use-newest-rows';
+import { useFormatters } from '@/i18n/use-formatters';
+import { useMembers } from '@/state/hooks/use-home';
+import { useRow } from '@/state/hooks/use-rows';
+import { useRefresh } from '@/state/hooks/use-sync-status';
+
+import type { ChoreListProps } from './chore-list-props';
+import { getDoneAt, getDoneDate, groupByMonth } from './completion-history';
+import { CompletionPhoto, hasPhoto } from './completion-photo';
+
+const CompletionRow = memo(function CompletionRow({
+  completion,
+}: {
+  completion: ChoreCompletion;
+}): ReactElement {
+  const { t } = useTranslation('chores');
+  const { formatNamedDate } = useFormatters();
+  const navigation = useNavigation();
+  const getMemberName = useMemberName();
+  const { id, choreId, doneBy, difficulty } = completion;
+  const chore = useRow('chores', choreId);
+
+  return (
+    <ListRow
+      title={chore?.title ?? t('detail.title')}
+      leading={<MemberAvatar userId={doneBy} />}
+      subtitle={
+        <>
+          <AppText variant="caption">
+            {t('list.completion', {
+              name: getMemberName(doneBy),
+              date: formatNamedDate(getDoneDate(completion)),
+            })}
+          </AppText>
+          <DifficultyDots difficulty={difficulty} />
+          <RowStatus collection="choreCompletions" id={id} />
+        </>
+      }
+      trailingControl={
+        hasPhoto(completion) && <CompletionPhoto completion={completion} />
+      }
+      onPress={() => navigation.navigate('ChoreDetail', { choreId })}
+    />
+  );
+});
+
+function getCompletionKey({ id }: ChoreCompletion): string {
+  return id;
+}
+
+export function CompletionList({
+  header,
+  scope,
+}: ChoreListProps): ReactElement {
+  const { t } = useTranslation('chores');
+  const { formatMonth } = useFormatters();
+  const { myId } = useMembers();
+  const { refresh } = useRefresh();
+  const history = useNewestRows('choreCompletions', getDoneAt);
+
+  const sections = useMemo(
+    () =>
+      groupByMonth(
+        history.filter(({ doneBy }) => scope === 'all' || doneBy === myId),
+      ).map(({ month, completions: items }) => ({
+        key: month,
+        header: { title: formatMonth(month) },
+        items,
+      })),
+    [formatMonth, history, myId, scope],
+  );
+
+  return (
+    <GroupedList
+      hasFab
+      header={header}
+      sections={sections}
+      getItemKey={getCompletionKey}
+      renderItem={(completion) => <CompletionRow completion={completion} />}
+      onRefresh={refresh}
+      emptyState={
+        <EmptyState
+          illustration="chores"
+          title={t('list.noCompletions.title')}
+          message={t(`list.noCompletions.${scope}`)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { Chore } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
+import { Section } from '@/components/section';
+import { getChoreSchedule } from '@/domain/chore-schedule';
+import { getDatePart } from '@/domain/dates';
+import { type ChoreTurn, projectTurns } from '@/domain/rotation';
+import { MemberAvatar } from '@/household/member-avatar';
+import { useMemberName } from '@/household/use-member-name';
+import { useFormatters } from '@/i18n/use-formatters';
+import { useRows } from '@/state/hooks/use-rows';
+import { useToday } from '@/state/hooks/use-today';
+import { createStylesHook } from '@/theme/create-styles-hook';
+
+const MIN_TURN_COUNT = 4;
+const TURN_WIDTH = 64;
+
+function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
+  const { t } = useTranslation(['chores', 'common']);
+  const { formatDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const getMemberName = useMemberName();
+  const today = useToday();
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}
+      >
+        {turns.map(({ dueAt, assigneeId }, index) => {
+          const name = getMemberName(assigneeId);
+          const isDue = index === 0 && getDatePart(dueAt) <= today;
+          const date = isDue ? t('detail.now') : formatDate(dueAt, 'short');
+          return (
+            <Fragment key={dueAt}>
+              {index > 0 && (
+                <View style={styles.chevron}>
+                  <Icon name="chevron-right" size={18} />
+                </View>
+              )}
+              <View
+                accessible
+                role="group"
+                aria-label={t('common:field.labelWithValue', {
+                  label: name,
+                  value: date,
+                })}
+                style={[styles.turn, { width: TURN_WIDTH * fontScale }]}
+              >
+                <View style={styles.avatar}>
+                  <MemberAvatar
+                    userId={assigneeId}
+                    size="large"
+                    hasRing={index === 0}
+                  />
+                </View>
+                <AppText variant="label" numberOfLines={1} style={styles.name}>
+                  {name}
+                </AppText>
+                <AppText variant="caption" align="center">
+                  {date}
+                </AppText>
+              </View>
+            </Fragment>
+          );
+        })}
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** The current and the projected turns of a pending chore. */
+export function TurnOrder({ chore }: { chore: Chore }): ReactElement {
+  const { t } = useTranslation(['chores', 'common']);
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const getMemberName = useMemberName();
+  const absences = useRows('absences');
+  const schedule = getChoreSchedule(chore);
+  const turnCount = Math.max(chore.rotation.length, MIN_TURN_COUNT);
+  const turns = schedule
+    ? projectTurns(chore, schedule, absences, { turnCount })
+    : [];
+
+  if (schedule && chore.rotation.length > 1) {
+    return (
+      <Section
+        title={t('detail.whoseTurn')}
+        action={{
+          label: t('away.title'),
+          onPress: () => navigation.navigate('Absences'),
+        }}
+      >
+        <TurnStrip turns={turns} />
+      </Section>
+    );
+  }
+
+  const dates = turns
+    .slice(1)
+    .map(({ dueAt }) => formatDate(dueAt, 'short'))
+    .join(t('common:list.separator'));
+  return (
+    <Section title={t('editor.who')}>
+      <RowGroup>
+        <ListRow
+          title={
+            chore.assigneeId === null
+              ? t('detail.anyone')
+              : getMemberName(chore.assigneeId)
+          }
+          subtitle={schedule && t('detail.upNext', { dates })}
+          leading={<MemberAvatar userId={chore.assigneeId} />}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+const AVATAR_SLOT_HEIGHT = 58;
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  card: { padding: 0, overflow: 'hidden' },
+  strip: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.md },
+  turn: { alignItems: 'center' },
+  avatar: { height: AVATAR_SLOT_HEIGHT, justifyContent: 'center' },
+  chevron: { height: AVATAR_SLOT_HEIGHT, justifyContent: 'center' },
+  name: { maxWidth: '100%' },
+}));
