@@ -26,8 +26,6 @@ import (
 // Handlers implements api.StrictServerInterface, with one file for each resource. The OpenAPI file
 // documents each method. A handler's response is ignored when its error is not nil.
 type Handlers struct {
-	api.StrictServerInterface
-
 	DB             *gorm.DB
 	Feed           *changefeed.Feed
 	Hub            *realtime.Hub
@@ -47,6 +45,8 @@ type Handlers struct {
 	CalendarFeeds  *calendarfeed.Service
 	Media          *media.Service
 }
+
+var _ api.StrictServerInterface = (*Handlers)(nil)
 
 // changesResponse is the shape of every generated response type that holds a change set.
 type changesResponse interface {
