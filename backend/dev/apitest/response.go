@@ -34,17 +34,17 @@ func (r *Response) RequireChanges() *database.ChangeSet {
 }
 
 // RequireError fails the test unless the response is a refusal with the status and code.
-func (r *Response) RequireError(status int, code domain.ErrorCode) *domain.Error {
+func (r *Response) RequireError(status int, code domain.ErrorCode) domain.Error {
 	r.t.Helper()
 	require.Equal(r.t, status, r.Status, "body: %s", r.Body)
 	var refusal domain.Error
 	require.NoError(r.t, json.Unmarshal(r.Body, &refusal))
 	require.Equal(r.t, code, refusal.Code, "body: %s", r.Body)
-	return &refusal
+	return refusal
 }
 
 // RequireInvalidField fails the test unless the response refuses the field as invalid input.
-func (r *Response) RequireInvalidField(field string) *domain.Error {
+func (r *Response) RequireInvalidField(field string) domain.Error {
 	r.t.Helper()
 	refusal := r.RequireError(http.StatusUnprocessableEntity, domain.CodeInvalidInput)
 	require.Equal(r.t, field, refusal.Field, "body: %s", r.Body)
