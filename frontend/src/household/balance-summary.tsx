@@ -10,7 +10,7 @@ import { useMemberName } from './use-member-name';
 import { useWriteGuard } from './use-write-guard';
 
 type BalanceSummaryProps = {
-  /** Adds the counterparties and "Settle up", for a screen that does not list the debts. */
+  /** Adds the counterparties, "Settle up" and a link to Money, for a screen that does not list the debts. */
   hasAction?: boolean;
 };
 
@@ -27,8 +27,18 @@ export function BalanceSummary({
   const guardWrite = useWriteGuard();
 
   const value = formatMoney(Math.abs(mine.netMinor), currency);
+  const onPress = hasAction
+    ? () => navigation.navigate('Tabs', { screen: 'Money' })
+    : undefined;
   if (mine.netMinor === 0) {
-    return <SummaryCard label={t('summary.settled')} value={value} />;
+    return (
+      <SummaryCard
+        label={t('summary.settled')}
+        value={value}
+        caption={hasAction ? t('summary.settledCaption') : undefined}
+        onPress={onPress}
+      />
+    );
   }
 
   const direction = mine.netMinor > 0 ? 'owed' : 'owing';
@@ -48,6 +58,7 @@ export function BalanceSummary({
       caption={t(`summary.${direction}.names`, {
         names: formatNameList(counterpartyNames),
       })}
+      onPress={onPress}
       action={{
         label: t('settleUp'),
         onPress: () => guardWrite(() => navigation.navigate('SettleUp')),

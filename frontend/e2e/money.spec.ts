@@ -1,0 +1,361 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import {
+  createHousehold,
+  getButton,
+  getField,
+  getStaticRow,
+  selectOption,
+  startExpense,
+} from './support/money-steps';
+
+test('acceptance check 5: an equal split gives the remainder to the first member', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas } = await createHousehold(api);
+  const payer = await openDevice({ user: maya, home });
+  const housemate = await openDevice({ user: jonas, home });
+  await payer.openTab('Money');
+  await housemate.openTab('Money');
+
+  await startExpense(payer.page, '100.00', 'Dinner');
+  await getButton(payer.page, 'Save').click();
+
+  await expect(getStaticRow(payer.page, /Jonas owes you€33.33/)).toBeVisible();
+  await expect(getStaticRow(payer.page, /Priya owes you€33.33/)).toBeVisible();
+  await expect(
+    getStaticRow(housemate.page, /You owe Maya€33.33/),
+  ).toBeVisible();
+  await getButton(housemate.page, /Dinner/).click();
+  await expect(getStaticRow(housemate.page, /€/)).toHaveText([
+    /Maya€33.34/,
+    /You€33.33/,
+    /Priya€33.33/,
+  ]);
+});
+
+test('acceptance check 6: Save stays disabled until a custom split adds up', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas } = await createHousehold(api);
+  const payer = await openDevice({ user: maya, home });
+  const housemate = await openDevice({ user: jonas, home });
+  const { page } = payer;
+  await payer.openTab('Money');
+  await housemate.openTab('Money');
+  await startExpense(page, '50.00', 'Pizza night');
+  await page.getByRole('radio', { name: 'Custom amounts' }).click();
+
+  await getField(page, 'Amount for you').fill('20');
+  await getField(page, 'Amount for Jonas').fill('20');
+  await expect(page.getByText('€10.00 remaining')).toBeVisible();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+
+  await getField(page, 'Amount for Priya').fill('10.01');
+  await expect(page.getByText('€0.01 over')).toBeVisible();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+
+  await getField(page, 'Amount for Priya').clear();
+  await getButton(page, 'Split the rest equally').click();
+  await getButton(page, 'Save').click();
+  await expect(
+    getStaticRow(housemate.page, /You owe Maya€20.00/),
+  ).toBeVisible();
+  await expect(
+    getStaticRow(housemate.page, /Priya owes Maya€10.00/),
+  ).toBeVisible();
+});
+
+test('acceptance check 7: recording the owed amount settles both members', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas, addExpense } = await createHousehold(api);
+  await addExpense(maya, { title: 'Dinner', amountMinor: 6666 }, [maya, jonas]);
+  const creditor = await openDevice({ user: maya, home });
+  const debtor = await openDevice({ user: jonas, home });
+  await creditor.openTab('Money');
+  await debtor.openTab('Money');
+
+  await getButton(debtor.page, 'Settle up: You owe Maya').click();
+  await expect(getField(debtor.page, 'Amount')).toHaveValue('33.33');
+  await getButton(debtor.page, 'Record payment').click();
+
+  await expect(getButton(debtor.page, /You paid Maya/)).toBeVisible();
+  await expect(getStaticRow(debtor.page, /Maya.*Settled/)).toBeVisible();
+  await expect(getStaticRow(creditor.page, /Jonas.*Settled/)).toBeVisible();
+});
+
+test('a payment past the member in the middle of a chain settles all three', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas, priya, addExpense } = await createHousehold(api);
+  await addExpense(maya, { title: 'Lunch', amountMinor: 1000 }, [jonas]);
+  await addExpense(jonas, { title: 'Cinema', amountMinor: 1000 }, [priya]);
+  const device = await openDevice({ user: priya, home });
+  const { page } = device;
+
+  await getButton(page, 'Settle up').click();
+  await getButton(page, 'Record payment').click();
+
+  await expect(getButton(page, /You’re all settled/)).toBeVisible();
+  await device.openTab('Money');
+  await expect(getStaticRow(page, /Settled/)).toHaveCount(2);
+  await getButton(page, 'All balances').click();
+  await expect(getStaticRow(page, /Settled/)).toHaveCount(3);
+});
+
+test('a second payment of the same amount is recorded only after a warning', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas, addExpense, addSettlement } =
+    await createHousehold(api);
+  await addExpense(maya, { title: 'Lunch', amountMinor: 2000 }, [jonas]);
+  await addSettlement(jonas, maya, 1000);
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Money');
+  await getButton(page, 'Settle up: Jonas owes you').click();
+
+  await getButton(page, 'Record payment').click();
+
+  await expect(page.getByText(/Jonas paid you €10.00 on/)).toBeVisible();
+  await getButton(page, 'Record anyway').click();
+  await expect(getButton(page, /Jonas paid you/)).toHaveCount(2);
+});
+
+test('a former member’s balance, moved by a delete, stays listed and can be settled', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, priya, addExpense, addSettlement } =
+    await createHousehold(api);
+  await addExpense(maya, { title: 'Dinner', amountMinor: 3000 });
+  await addSettlement(priya, maya, 1000);
+  await api.sendRequest(priya, 'POST', `/homes/${home.id}/leave`, {});
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Money');
+  await getButton(page, /Dinner/).click();
+
+  await getButton(page, 'Delete expense').click();
+  await expect(
+    page.getByText(/Priya has left this home, and will be owed €10.00/),
+  ).toBeVisible();
+  await getButton(page, 'Delete').click();
+
+  await expect(getButton(page, /Dinner.*Deleted by you/)).toBeVisible();
+  await getButton(page, 'Settle up: You owe Priya').click();
+  await expect(getField(page, 'Amount')).toHaveValue('10.00');
+  await getButton(page, 'Record payment').click();
+  await getButton(page, 'Record anyway').click();
+  await expect(getButton(page, /You paid Priya/)).toBeVisible();
+  await expect(getButton(page, /^Settle up/)).toHaveCount(0);
+});
+
+test('dates are calendar dates on a device west of UTC', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock('2027-01-11T19:00:00-08:00');
+  const { home, maya, addExpense } = await createHousehold(api);
+  await addExpense(maya, {
+    title: 'Internet',
+    amountMinor: 3000,
+    date: '2027-02-01',
+  });
+  const device = await openDevice({
+    user: maya,
+    home,
+    timezoneId: 'America/Vancouver',
+  });
+  const { page } = device;
+  await device.openTab('Money');
+
+  await startExpense(page, '9', 'Milk');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /Milk.* 11 Jan/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'February' })).toBeVisible();
+  await getButton(page, /Internet.* 1 Feb/).click();
+  await getButton(page, 'Edit').click();
+  await expect(getButton(page, /^Date, Mon,? 1 Feb$/)).toBeVisible();
+});
+
+test('a receipt that failed to upload reaches the others after Retry photo', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya } = await createHousehold(api);
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await page.route('**/media', (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'invalid_photo', message: 'refused by the test' },
+    }),
+  );
+  await device.openTab('Money');
+  await startExpense(page, '12,40', 'Groceries');
+  await getButton(page, 'Add a receipt').click();
+  await device.pickFile(() => getButton(page, 'Choose from library').click());
+  await expect(getButton(page, 'Remove receipt')).toBeVisible();
+  await getButton(page, 'Save').click();
+  await getButton(page, /Groceries.*€12.40/).click();
+  await expect(getButton(page, 'Retry photo')).toBeVisible();
+  await page.unroute('**/media');
+
+  await getButton(page, 'Retry photo').click();
+
+  await expect
+    .poll(async () => (await api.fetchRows(maya, home)).expenses?.[0])
+    .toMatchObject({ receiptRef: expect.any(String), receiptPending: false });
+});
+
+test('a back-dated bill catches up, and a change to future expenses keeps the past ones', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock('2027-03-10T12:00:00Z');
+  const { home, maya } = await createHousehold(api);
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Money');
+  await startExpense(page, '900', 'Rent');
+  await getButton(page, /^Date, /).click();
+  await device.pickDateTime('2027-01-31');
+  await selectOption(page, 'Repeat', 'Monthly');
+  await expect(page.getByText('Saving also adds 1 past expense')).toBeVisible();
+  await getButton(page, 'Save').click();
+
+  await getButton(page, /Rent.* 28 Feb/).click();
+  await getButton(page, 'Edit').click();
+  await getButton(page, /Future expenses/).click();
+  await getField(page, 'Amount').fill('960');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /Rent.*You paid €900.00/)).toHaveCount(2);
+  await getButton(page, /Repeating bills/).click();
+  await expect(getButton(page, /Rent.*Next on 31 Mar.*€960.00/)).toBeVisible();
+});
+
+test('repeating bills follow the members who move out and in', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas, priya, addExpense } = await createHousehold(api);
+  await addExpense(maya, {
+    title: 'Water',
+    amountMinor: 3000,
+    repeatRule: 'monthly',
+  });
+  await addExpense(priya, {
+    title: 'Internet',
+    amountMinor: 3000,
+    repeatRule: 'monthly',
+  });
+  await api.sendRequest(
+    maya,
+    'DELETE',
+    `/homes/${home.id}/members/${priya.id}`,
+  );
+  const [updatedHome = home] = await api.listHomes(maya);
+  const theo = await api.createUser('Theo');
+  await api.joinHome(theo, updatedHome);
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Money');
+  await expect(page.getByText('Add them to “Water”?')).toBeVisible();
+  await getButton(page, 'Review').first().click();
+
+  await getButton(page, 'Add').click();
+  await getButton(page, /Internet.*Needs review/).click();
+  await selectOption(page, 'Paid by', 'Jonas');
+  await page.getByRole('checkbox', { name: 'Theo' }).click();
+  await getButton(page, 'Save').click();
+
+  const expectedSeries = {
+    status: 'active',
+    shares: [maya, jonas, theo].map(({ id }) => ({
+      userId: id,
+      shareMinor: 1000,
+    })),
+  };
+  await expect
+    .poll(async () => (await api.fetchRows(maya, home)).expenseSeries)
+    .toMatchObject([expectedSeries, expectedSeries]);
+});
+
+test('a split by shares that an admin saves as the default applies to a housemate’s expense', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya, jonas } = await createHousehold(api);
+  const admin = await openDevice({ user: maya, home });
+  const housemate = await openDevice({ user: jonas, home });
+  await admin.openTab('Money');
+  await housemate.openTab('Money');
+  await startExpense(admin.page, '1000', 'Rent');
+  await admin.page.getByRole('radio', { name: 'Custom amounts' }).click();
+  await admin.page.getByRole('checkbox', { name: 'By shares' }).click();
+  await admin.page.getByRole('checkbox', { name: 'Priya' }).click();
+  await getField(admin.page, 'Shares for you').fill('60');
+  await getField(admin.page, 'Shares for Jonas').fill('40');
+  await getButton(admin.page, 'Save as default split').click();
+  await getButton(admin.page, 'Save').click();
+  await expect(getButton(housemate.page, /Rent.*€400.00/)).toBeVisible();
+
+  await startExpense(housemate.page, '50', 'Gas');
+  await getButton(housemate.page, 'Save').click();
+
+  await expect(getButton(admin.page, /Gas.*€30.00/)).toBeVisible();
+});
+
+test('Insights leads to a month’s expenses, which a search narrows', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock('2027-02-10T12:00:00Z');
+  const { home, maya, addExpense } = await createHousehold(api);
+  await addExpense(maya, {
+    title: 'Rent',
+    amountMinor: 9000,
+    category: 'rent',
+    date: '2027-01-01',
+  });
+  await addExpense(maya, {
+    title: 'Café visit',
+    amountMinor: 3000,
+    date: '2027-01-09',
+  });
+  await addExpense(maya, {
+    title: 'Café again',
+    amountMinor: 600,
+    date: '2027-02-02',
+  });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Money');
+  await getButton(page, 'Insights').click();
+
+  await page.getByRole('radio', { name: 'Your share' }).click();
+  await page.getByRole('radio', { name: 'Jan, €40.00' }).click();
+  await expect(page.getByRole('listitem')).toHaveText([
+    /Rent€30.00 · 75%/,
+    /Other€10.00 · 25%/,
+  ]);
+
+  await getButton(page, 'See expenses').click();
+  await page.getByRole('searchbox').fill('cafe');
+  await expect(getButton(page, /You paid/)).toHaveText([/Café visit/]);
+});

@@ -1,0 +1,113 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { ExpenseInput } from '../../src/api/types';
+import { splitEqually } from '../../src/domain/split';
+import type { TestApi, TestHome, TestUser } from '../../test/test-api';
+
+export interface Household {
+  home: TestHome;
+  /** The admin. The members joined in the order Maya, Jonas, Priya. */
+  maya: TestUser;
+  jonas: TestUser;
+  priya: TestUser;
+  /** Adds an expense that `payer` paid and created, split equally among `participants`. */
+  addExpense: (
+    payer: TestUser,
+    fields: Pick<ExpenseInput, 'title' | 'amountMinor'> & Partial<ExpenseInput>,
+    participants?: TestUser[],
+  ) => Promise<string>;
+  addSettlement: (
+    sender: TestUser,
+    recipient: TestUser,
+    amountMinor: number,
+  ) => Promise<string>;
+}
+
+export async function createHousehold(api: TestApi): Promise<Household> {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const priya = await api.createUser('Priya');
+  const home = await api.createHome([maya, jonas, priya]);
+
+  return {
+    home,
+    maya,
+    jonas,
+    priya,
+    addExpense: (payer, fields, participants = [maya, jonas, priya]) =>
+      api.createRow(payer, home, 'expenses', {
+        payerId: payer.id,
+        category: 'other',
+        date: home.createdAt.slice(0, 10),
+        splitMode: 'equal',
+        shares: splitEqually(
+          fields.amountMinor,
+          participants.map(({ id }) => id),
+        ),
+        ...fields,
+      }),
+    addSettlement: (sender, recipient, amountMinor) =>
+      api.createRow(sender, home, 'settlements', {
+        fromUserId: sender.id,
+        toUserId: recipient.id,
+        amountMinor,
+      }),
+  };
+}
+
+/** A string must equal the whole accessible name. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Returns the list row, other than a button, whose text matches `text`. */
+export function getStaticRow(page: Page, text: RegExp): Locator {
+  return page.getByRole('group').filter({ hasText: text });
+}
+
+/** Opens the editor from the Money tab and fills in its two required fields. */
+export async function startExpense(
+  page: Page,
+  amount: string,
+  title: string,
+): Promise<void> {
+  await getButton(page, 'Add an expense').click();
+  await getField(page, 'Amount').fill(amount);
+  await getField(page, 'What was it for?').fill(title);
+}
+
+/** Opens the picker field or filter chip named `label` and chooses `option`. */
+export async function selectOption(
+  page: Page,
+  label: string,
+  option: string,
+): Promise<void> {
+  await getButton(page, new RegExp(`^${label}, `)).click();
+  await page.getByRole('dialog').getByRole('radio', { name: option }).click();
+}
+
+export async function chooseMenuAction(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await getButton(page, 'More').click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+/** Returns a Splitwise export of Maya, "J. Berg" and Sam with `rows` below its header. */
+export function createSplitwiseFile(rows: readonly string[]): {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+} {
+  const header = 'Date,Description,Category,Cost,Currency,Maya,J. Berg,Sam';
+  return {
+    name: 'flat-2_export.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from([header, ...rows].join('\n')),
+  };
+}

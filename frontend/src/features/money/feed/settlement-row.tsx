@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Settlement } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { RowValue } from '@/components/row-value';
+import { RowStatus } from '@/household/row-status';
+import { useFormatters } from '@/i18n/use-formatters';
+
+import { useHomeCurrency } from '../use-home-currency';
+import { useMemberPhrases } from '../use-member-phrases';
+import { DeletedRow } from './deleted-row';
+import { getSettlementDate } from './feed-entries';
+
+export const SettlementRow = memo(function SettlementRow({
+  settlement,
+}: {
+  settlement: Settlement;
+}): ReactElement {
+  const { t } = useTranslation('money');
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { formatAmount } = useHomeCurrency();
+  const title = useMemberPhrases().describePayment(settlement);
+  const date = getSettlementDate(settlement);
+
+  function openDetail(): void {
+    navigation.navigate('SettlementDetail', { settlementId: settlement.id });
+  }
+
+  if (settlement.deletedAt !== null) {
+    return (
+      <DeletedRow
+        collection="settlements"
+        row={settlement}
+        title={title}
+        date={date}
+        onPress={openDetail}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={title}
+      leading={<IconTile icon="swap-horizontal" tone="primary" />}
+      subtitle={
+        <>
+          <AppText variant="caption">
+            {t('feed.payment', { date: formatDate(date, 'short') })}
+          </AppText>
+          <RowStatus collection="settlements" id={settlement.id} />
+        </>
+      }
+      trailing={<RowValue value={formatAmount(settlement.amountMinor)} />}
+      onPress={openDetail}
+    />
+  );
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '@/api/api-error';
+import { useToast } from '@/components/use-toast';
+import { useFormatters } from '@/i18n/use-formatters';
+import type { ScreenProps } from '@/navigation/params';
+import { useServices } from '@/services/services-context';
+
+import { serializeMapping, type ColumnMapping } from './column-mapping';
+import { DateOrderStep } from './date-order-step';
+import { FileStep } from './file-step';
+import { PreviewStep } from './preview-step';
+import { ProgressStep } from './progress-step';
+import { ResultStep } from './result-step';
+import { useImport } from './use-import';
+
+export function ImportScreen({
+  navigation,
+}: ScreenProps<'Import'>): ReactElement {
+  const { t } = useTranslation('money');
+  const { documentPicker } = useServices();
+  const toast = useToast();
+  const { formatNumber } = useFormatters();
+  const { preview, commit, isSyncing } = useImport();
+  const [editedMapping, setEditedMapping] = useState<ColumnMapping>();
+
+  async function previewPickedFile(): Promise<void> {
+    const file = await documentPicker.pickDocument();
+    if (file === null) return;
+    setEditedMapping(undefined);
+    commit.reset();
+    preview.mutate({ file });
+  }
+
+  function pickFile(): void {
+    previewPickedFile().catch(toast.showError);
+  }
+
+  if (preview.isPending) {
+    return (
+      <ProgressStep
+        message={t('import.progress.reading')}
+        caption={preview.variables.file.name}
+      />
+    );
+  }
+  if (preview.isError && hasErrorCode(preview.error, 'import_ambiguous_date')) {
+    const { file } = preview.variables;
+    return (
+      <DateOrderStep
+        error={preview.error}
+        onSubmit={(dateOrder) => preview.mutate({ file, dateOrder })}
+      />
+    );
+  }
+  if (!preview.isSuccess) {
+    return <FileStep error={preview.error} onPickFile={pickFile} />;
+  }
+
+  const { data: report, variables: request } = preview;
+  if (commit.isPending) {
+    const count = report.expenseCount + report.settlementCount;
+    const total = formatNumber(count);
+    return (
+      <ProgressStep
+        message={
+          isSyncing
+            ? t('import.progress.syncing')
+            : t('import.progress.importing', { count, total })
+        }
+        caption={t('import.progress.step', { step: isSyncing ? 2 : 1 })}
+      />
+    );
+  }
+  if (commit.isSuccess) {
+    return (
+      <ResultStep
+        report={commit.data}
+        onShowBalances={() => navigation.replace('Balances')}
+      />
+    );
+  }
+
+  const mapping = editedMapping ?? report.columns.map(({ userId }) => userId);
+  return (
+    <PreviewStep
+      fileName={request.file.name}
+      report={report}
+      mapping={mapping}
+      error={commit.error}
+      onChangeMapping={setEditedMapping}
+      onPickFile={pickFile}
+      onSubmit={() =>
+        commit.mutate({ ...request, memberIds: serializeMapping(mapping) })
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text';
+import { EmptyState } from '@/components/empty-state';
+import { GroupedList } from '@/components/grouped-list';
+import { Screen } from '@/components/screen';
+import { HomeContent } from '@/household/home-content';
+import { HomeStatus } from '@/household/home-status';
+import { useMembers } from '@/state/hooks/use-home';
+import { useRefresh } from '@/state/hooks/use-sync-status';
+
+import { useAddExpenseAction } from '../use-add-expense-action';
+import { JoinOfferCard } from './join-offer-card';
+import { SeriesRow } from './series-row';
+import { useJoinOffers } from './use-join-offers';
+import { useSortedSeries } from './use-sorted-series';
+
+export function SeriesListScreen(): ReactElement {
+  const { t } = useTranslation('money');
+  const { canEdit } = useMembers();
+  const { active, paused } = useSortedSeries();
+  const { offers, dismissOffer } = useJoinOffers();
+  const { refresh } = useRefresh();
+  const addExpenseAction = useAddExpenseAction();
+
+  const sections = [
+    { key: 'paused', header: { title: t('series.paused') }, items: paused },
+    { key: 'active', header: { title: t('series.upcoming') }, items: active },
+  ].filter(({ items }) => items.length > 0);
+  const canEditAll = [...paused, ...active].every(({ createdBy }) =>
+    canEdit(createdBy),
+  );
+
+  return (
+    <Screen title={t('series.title')} leading="back">
+      <HomeContent>
+        <GroupedList
+          sections={sections}
+          getItemKey={(series) => series.id}
+          renderItem={(series) => <SeriesRow series={series} />}
+          onRefresh={refresh}
+          header={
+            <>
+              <HomeStatus />
+              {offers.map((offer) => (
+                <JoinOfferCard
+                  key={offer.series.id}
+                  offer={offer}
+                  onDismiss={() => dismissOffer(offer)}
+                />
+              ))}
+            </>
+          }
+          footer={
+            !canEditAll && (
+              <AppText variant="caption" align="center">
+                {t('series.permission')}
+              </AppText>
+            )
+          }
+          emptyState={
+            <EmptyState
+              illustration="calendar"
+              title={t('series.emptyTitle')}
+              message={t('series.emptyMessage')}
+              action={addExpenseAction}
+            />
+          }
+        />
+      </HomeContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import type { ExpenseSeries } from '@/api/types';
+import { useRows } from '@/state/hooks/use-rows';
+
+function compareByNextRun(left: ExpenseSeries, right: ExpenseSeries): number {
+  return left.nextRunOn + left.id < right.nextRunOn + right.id ? -1 : 1;
+}
+
+/** Returns the series that were not stopped, by status and then by next date. */
+export function useSortedSeries(): Record<
+  ExpenseSeries['status'],
+  ExpenseSeries[]
+> {
+  const rows = useRows('expenseSeries');
+  return useMemo(() => {
+    const sortedRows = [...rows].sort(compareByNextRun);
+    return {
+      active: sortedRows.filter(({ status }) => status === 'active'),
+      paused: sortedRows.filter(({ status }) => status === 'paused'),
+    };
+  }, [rows]);
+}
