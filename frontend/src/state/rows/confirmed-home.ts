@@ -5,6 +5,7 @@ import { compareJoinOrder } from '@/domain/join-order';
 
 import type { StoredAccess } from './access';
 import {
+  compactTable,
   createTable,
   createTables,
   upsertRows,
@@ -69,9 +70,11 @@ export function applyChangeSet(
     home: replaceEqualDeep(confirmed.home, changeSet.home ?? confirmed.home),
     members: mergeMembers(confirmed.members, changeSet.members ?? []),
     tables: createTables((collection) =>
-      upsertRows<AnyRow>(
-        confirmed.tables[collection],
-        changeSet[collection] ?? [],
+      compactTable(
+        upsertRows<AnyRow>(
+          confirmed.tables[collection],
+          changeSet[collection] ?? [],
+        ),
       ),
     ),
   };

@@ -30,10 +30,15 @@ export type AnyRow = Rows[Collection];
 /** Immutable. A row keeps its index for good, since a delete is a tombstone. */
 export interface Table<Row> {
   readonly rows: readonly Row[];
+  /** Shared between versions of the table, because copying a large map would delay every tap. */
   readonly indexById: ReadonlyMap<string, number>;
+  /** The rows that were appended after `indexById` was built. */
+  readonly appendedIndexById: ReadonlyMap<string, number>;
 }
 
 export type Tables = { readonly [C in Collection]: Table<Rows[C]> };
+
+const MAX_APPENDED_ROW_COUNT = 200;
 
 export const COLLECTIONS: readonly Collection[] = [
   'chores',
@@ -62,33 +67,43 @@ export function createTable<Row extends AnyRow>(
   return {
     rows,
     indexById: new Map(rows.map((row, index) => [row.id, index])),
+    appendedIndexById: new Map(),
   };
 }
 
 export function findRow<Row>(table: Table<Row>, id: string): Row | undefined {
-  const index = table.indexById.get(id);
+  const index = table.indexById.get(id) ?? table.appendedIndexById.get(id);
   return index === undefined ? undefined : table.rows[index];
 }
 
 /** Returns `table` with `changedRows` replaced or appended, or `table` itself if none differs. */
 export function upsertRows<Row extends AnyRow>(
   table: Table<Row>,
-  changedRows: Iterable<Row>,
+  changedRows: readonly Row[],
 ): Table<Row> {
+  if (changedRows.length === 0) return table;
   let rows: Row[] | undefined;
-  let indexById: Map<string, number> | undefined;
+  const appendedIndexById = new Map(table.appendedIndexById);
   for (const row of changedRows) {
-    const index = (indexById ?? table.indexById).get(row.id);
+    const index = table.indexById.get(row.id) ?? appendedIndexById.get(row.id);
     if (index === undefined) {
       rows ??= table.rows.slice();
-      indexById ??= new Map(table.indexById);
-      indexById.set(row.id, rows.push(row) - 1);
+      appendedIndexById.set(row.id, rows.push(row) - 1);
     } else if (!isDeepEqual((rows ?? table.rows)[index], row)) {
       rows ??= table.rows.slice();
       rows[index] = row;
     }
   }
-  return rows ? { rows, indexById: indexById ?? table.indexById } : table;
+  return rows ? { rows, indexById: table.indexById, appendedIndexById } : table;
+}
+
+/** Rebuilds the shared index once many rows have been appended. */
+export function compactTable<Row extends AnyRow>(
+  table: Table<Row>,
+): Table<Row> {
+  return table.appendedIndexById.size > MAX_APPENDED_ROW_COUNT
+    ? createTable(table.rows)
+    : table;
 }
 
 /** Compares rows by identity. */

@@ -71,6 +71,7 @@ export class HomeDirectory {
     settlements: SettlementInput[],
   ): Promise<void> {
     const { homeId } = store;
+    await store.waitUntilLoaded();
     await store.sender.task.run();
     const unsentCount = store.queue.entries.get().length;
     if (unsentCount > 0) {

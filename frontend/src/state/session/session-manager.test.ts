@@ -182,6 +182,22 @@ describe('deleteAccount', () => {
     expect(device.storage.findKeys('')).toEqual([]);
   });
 
+  it("erases the device's data on the 401 that follows a lost response", async () => {
+    const device = await createTestDevice();
+    await device.manager.deleteAccount().catch(() => undefined);
+    device.server.handleRequest = () =>
+      createErrorResponse(401, 'unauthenticated');
+
+    device.server.closeSockets();
+    await flushTasks();
+
+    expect(device.storage.findKeys('')).toEqual([]);
+    expect(device.manager.state.get()).toEqual({
+      status: 'signedOut',
+      hasExpired: false,
+    });
+  });
+
   it('keeps the session when the request fails', async () => {
     const device = await createTestDevice();
     await device.setOnline(false);

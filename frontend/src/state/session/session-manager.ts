@@ -42,6 +42,8 @@ export class SessionManager {
   private readonly storage: ScopedStorage;
   /** Counts calls of `stop`, so that a restore in progress notices one. */
   private stopCount = 0;
+  /** The session that the user has asked to end. A 401 for it confirms the end, and is no expiry. */
+  private endingSession: UserSession | null = null;
 
   constructor(private readonly dependencies: StateDependencies) {
     this.publicApi = new Api(dependencies);
@@ -83,6 +85,7 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const session = this.getSession();
     if (!session) return;
+    this.endingSession = session;
     const { crashReporter } = this.dependencies;
     const revoking = session.context.api.call((client) =>
       client.POST('/auth/sign-out'),
@@ -94,6 +97,7 @@ export class SessionManager {
   async deleteAccount(): Promise<void> {
     const session = this.getSession();
     if (!session) return;
+    this.endingSession = session;
     await session.context.api.call((client) => client.DELETE('/me'));
     await this.eraseSession(session);
   }
@@ -178,14 +182,21 @@ export class SessionManager {
     }
   }
 
+  private async handleUnauthenticated(token: string): Promise<void> {
+    const session = this.getSession();
+    // A late response to an earlier session must not end the current one.
+    if (session?.context.token !== token) return;
+    if (session === this.endingSession) return this.eraseSession(session);
+    this.closeSession({ status: 'signedOut', hasExpired: true });
+    await this.dependencies.sessionStore.deleteToken();
+  }
+
   private createApi(token: string): Api {
-    const onUnauthenticated = (): void => {
-      // A late response to an earlier session must not end the current one.
-      if (this.getSession()?.context.token !== token) return;
-      this.closeSession({ status: 'signedOut', hasExpired: true });
-      const { sessionStore, crashReporter } = this.dependencies;
-      runInBackground(sessionStore.deleteToken(), crashReporter);
-    };
+    const onUnauthenticated = (): void =>
+      runInBackground(
+        this.handleUnauthenticated(token),
+        this.dependencies.crashReporter,
+      );
     return new Api({
       ...this.dependencies,
       session: { token, onUnauthenticated },

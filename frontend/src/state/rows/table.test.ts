@@ -1,0 +1,35 @@
+import { buildItem } from '../../../test/state/builders';
+import { compactTable, createTable, findRow, upsertRows } from './table';
+
+const MILK = buildItem();
+const RICE = buildItem({ name: 'Rice' });
+
+it('leaves the original table unchanged when a row is appended', () => {
+  const table = createTable([MILK]);
+
+  upsertRows(table, [RICE]);
+
+  expect(findRow(table, RICE.id)).toBeUndefined();
+});
+
+it('replaces an appended row at its index', () => {
+  const table = upsertRows(createTable([MILK]), [RICE]);
+  const urgentRice = { ...RICE, urgent: true };
+
+  expect(upsertRows(table, [urgentRice]).rows).toEqual([MILK, urgentRice]);
+});
+
+it('returns the same table when every row is equal', () => {
+  const table = createTable([MILK]);
+
+  expect(upsertRows(table, [{ ...MILK }])).toBe(table);
+});
+
+it('finds every row after compaction', () => {
+  const rows = Array.from({ length: 300 }, () => buildItem());
+
+  const table = compactTable(upsertRows(createTable([MILK]), rows));
+
+  expect(table.appendedIndexById.size).toBe(0);
+  expect(rows.map(({ id }) => findRow(table, id))).toEqual(rows);
+});
