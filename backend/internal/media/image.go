@@ -51,8 +51,15 @@ func decodeImage(content []byte) (image.Image, error) {
 	if !slices.Contains([]string{"image/jpeg", "image/png", "image/webp"}, mediaType) {
 		return nil, domain.NewError(domain.CodeInvalidPhoto, "file must be a JPEG, PNG or WebP image, got %s", mediaType)
 	}
-	decoded, err := imaging.Decode(bytes.NewReader(content), imaging.Backends(imaging.GO_IMAGE),
-		imaging.MaxPixels(maxMegapixels*1_000_000), imaging.AutoOrientation(true), imaging.Background(color.White))
+	options := []imaging.DecodeOption{
+		imaging.Backends(imaging.GO_IMAGE), imaging.MaxPixels(maxMegapixels * 1_000_000), imaging.Background(color.White),
+	}
+	decoded, err := imaging.Decode(bytes.NewReader(content), options...)
+	if err != nil {
+		// A damaged EXIF block or color profile fails the decode even if the pixels are intact.
+		options = append(options, imaging.AutoOrientation(false), imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE))
+		decoded, err = imaging.Decode(bytes.NewReader(content), options...)
+	}
 	if errors.Is(err, imaging.ErrTooManyPixels) {
 		return nil, domain.NewError(domain.CodeTooLarge, "file exceeds the limit of %d megapixels", maxMegapixels)
 	}
