@@ -13,6 +13,8 @@ export interface FeatureRoutes {
   userScreens?: ReactElement;
   /** Registered while a home is open. */
   homeScreens?: ReactElement;
+  /** Mounted without a session. It renders nothing. */
+  SignedOutBackground?: ComponentType;
   /** Stays mounted for a named user, across homes. It renders nothing and cannot navigate. */
   UserBackground?: ComponentType;
   /** Mounted anew for each open home. It renders nothing. */
@@ -20,6 +22,11 @@ export interface FeatureRoutes {
 }
 
 export type ScreenGroup = Extract<keyof FeatureRoutes, `${string}Screens`>;
+
+export type BackgroundKind = Extract<
+  keyof FeatureRoutes,
+  `${string}Background`
+>;
 
 export interface TabFeatureRoutes extends FeatureRoutes {
   TabScreen: ComponentType;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { BackgroundKind } from '@/navigation/feature-routes';
 import { useHomes } from '@/state/hooks/use-homes';
 import { useSessionStatus, useUser } from '@/state/hooks/use-session';
 
@@ -8,11 +9,7 @@ import { PendingInviteOpener, useInviteLinks } from './invite-links';
 import { NotificationOpener, useNotificationTap } from './notification-taps';
 import { StackNavigator } from './stack-navigator';
 
-function Backgrounds({
-  kind,
-}: {
-  kind: 'UserBackground' | 'HomeBackground';
-}): ReactElement {
+function Backgrounds({ kind }: { kind: BackgroundKind }): ReactElement {
   return (
     <>
       {FEATURES.map(
@@ -72,7 +69,9 @@ export function SessionGate(): ReactElement | null {
         <StackNavigator
           initialRouteName="Welcome"
           screenGroups={['signedOutScreens']}
-        />
+        >
+          <Backgrounds kind="SignedOutBackground" />
+        </StackNavigator>
       );
     case 'signedIn':
       return <NameGate />;
