@@ -58,30 +58,25 @@ func (s *Service) Create(ctx context.Context, actor changefeed.Actor, input api.
 
 // Update edits one expense, and never the series or the other copies that it belongs with.
 func (s *Service) Update(ctx context.Context, actor changefeed.Actor, id uuid.UUID, patch api.ExpensePatch) (*database.ChangeSet, error) {
-	return changefeed.Edit(ctx, s.Feed, actor, id, func(tx *changefeed.Tx, expense *database.Expense) error {
-		members, err := tx.ListMembers()
+	return s.Feed.Write(ctx, actor, changefeed.FullAccess, func(tx *changefeed.Tx) error {
+		expense, err := changefeed.Find[database.Expense](tx, id)
 		if err != nil {
 			return err
 		}
-		previous := *expense
-		err = applyCostPatch(members, &expense.Cost, costPatch{
-			title: patch.Title, amountMinor: patch.AmountMinor, payerID: patch.PayerID,
-			category: patch.Category, splitMode: patch.SplitMode, shares: patch.Shares,
-		})
-		if err != nil {
+		if err := tx.RequireOwnerOrAdmin(expense.CreatedBy); err != nil {
 			return err
 		}
-		if err := applyReceipt(tx, expense, patch); err != nil {
+		if expense.IsDeleted() {
+			if !patch.ReceiptRef.IsSpecified() || patch.ReceiptRef.IsNull() {
+				return nil
+			}
+			// An upload may end after the delete, and a restore must bring its receipt back.
+			patch = api.ExpensePatch{ReceiptRef: patch.ReceiptRef}
+		}
+		if err := applyPatch(tx, expense, patch); err != nil {
 			return err
 		}
-		domain.ApplyField(&expense.Date, patch.Date)
-		if !reflect.DeepEqual(previous, *expense) {
-			expense.UpdatedBy, expense.UpdatedAt = &tx.UserID, &tx.Now
-		}
-		if patch.RepeatRule == nil || expense.SeriesID != nil {
-			return nil
-		}
-		return startSeries(tx, members, expense, *patch.RepeatRule)
+		return tx.Update(expense)
 	})
 }
 
@@ -93,6 +88,32 @@ func (s *Service) Delete(ctx context.Context, actor changefeed.Actor, id uuid.UU
 // Restore undoes a delete.
 func (s *Service) Restore(ctx context.Context, actor changefeed.Actor, id uuid.UUID) (*database.ChangeSet, error) {
 	return changefeed.Restore[database.Expense](ctx, s.Feed, actor, id, nil)
+}
+
+func applyPatch(tx *changefeed.Tx, expense *database.Expense, patch api.ExpensePatch) error {
+	members, err := tx.ListMembers()
+	if err != nil {
+		return err
+	}
+	previous := *expense
+	err = applyCostPatch(members, &expense.Cost, costPatch{
+		title: patch.Title, amountMinor: patch.AmountMinor, payerID: patch.PayerID,
+		category: patch.Category, splitMode: patch.SplitMode, shares: patch.Shares,
+	})
+	if err != nil {
+		return err
+	}
+	if err := applyReceipt(tx, expense, patch); err != nil {
+		return err
+	}
+	domain.ApplyField(&expense.Date, patch.Date)
+	if !reflect.DeepEqual(previous, *expense) {
+		expense.UpdatedBy, expense.UpdatedAt = &tx.UserID, &tx.Now
+	}
+	if patch.RepeatRule == nil || expense.SeriesID != nil {
+		return nil
+	}
+	return startSeries(tx, members, expense, *patch.RepeatRule)
 }
 
 func applyReceipt(tx *changefeed.Tx, expense *database.Expense, patch api.ExpensePatch) error {

@@ -187,6 +187,21 @@ func TestAttachingAReceiptClearsReceiptPending(t *testing.T) {
 	assert.False(t, expense.ReceiptPending)
 }
 
+func TestDeletedExpenseTakesOnlyTheReceiptFromAnEdit(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path, ref := addExpense(h, apitest.Object{"receiptPending": true}), h.Ben.UploadPhoto(h.Home)
+	h.Ben.Delete(path).RequireSuccess()
+
+	h.Ben.Patch(path, apitest.Object{"receiptRef": ref, "title": "Pizza"}).RequireSuccess()
+
+	expense := getExpense(h)
+	assert.Equal(t, &ref, expense.ReceiptRef)
+	assert.False(t, expense.ReceiptPending)
+	assert.Equal(t, "Groceries", expense.Title)
+	assert.True(t, expense.IsDeleted())
+}
+
 func TestNullRemovesTheReceipt(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
