@@ -7,7 +7,7 @@ interface CompletionFields {
   dueAt: string;
   /** Defaults to 18:00 UTC on the due date. */
   doneAt?: string;
-  photoPending?: boolean;
+  photoRef?: string;
 }
 
 export async function createCompletion(

@@ -23,16 +23,44 @@ export interface MonthSelection {
 /** The calendar library passes only its own props to a day, so the others come from here. */
 export const MonthSelectionContext = createContext<MonthSelection | null>(null);
 
+const DOT_KINDS = ['event', 'chore', 'completion'] as const;
 const DOT_COLORS = {
-  absence: 'warning',
   event: 'primary',
   chore: 'success',
   completion: 'outline',
-} as const satisfies Record<CalendarEntry['kind'], ColorName>;
+} as const satisfies Record<(typeof DOT_KINDS)[number], ColorName>;
 
 function getNumberColor(isSelected: boolean, isToday: boolean): ColorName {
   if (isSelected) return 'onPrimary';
   return isToday ? 'onPrimaryContainer' : 'onSurface';
+}
+
+/** The tint behind a date on which a member is away. Consecutive dates join into one shape. */
+function AbsenceBand({
+  date,
+  entries,
+}: {
+  date: PlainDate;
+  entries: readonly CalendarEntry[];
+}): ReactElement | null {
+  const styles = useStyles();
+  const absences = entries.flatMap((entry) =>
+    entry.kind === 'absence' ? [entry.absence] : [],
+  );
+
+  if (absences.length === 0) return null;
+
+  const isFirst = absences.every(({ startDate }) => startDate === date);
+  const isLast = absences.every(({ endDate }) => endDate === date);
+  return (
+    <View
+      style={[
+        styles.band,
+        isFirst && styles.bandStart,
+        isLast && styles.bandEnd,
+      ]}
+    />
+  );
 }
 
 export function DayCell({ date }: { date?: DateData }): ReactElement | null {
@@ -47,7 +75,9 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
 
   const { dateString, day } = date;
   const entries = selection.entriesByDate.get(dateString) ?? [];
-  const kinds = [...new Set(entries.map(({ kind }) => kind))];
+  const kinds = DOT_KINDS.filter((kind) =>
+    entries.some((entry) => entry.kind === kind),
+  );
   const isSelected = dateString === selection.selectedDate;
   const isToday = dateString === today;
   const dateText = formatDate(dateString, 'long');
@@ -63,6 +93,7 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
       onPress={() => selection.onSelect(dateString)}
       style={styles.cell}
     >
+      <AbsenceBand date={dateString} entries={entries} />
       <View
         style={[
           styles.circle,
@@ -98,6 +129,7 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
     alignSelf: 'stretch',
     minWidth: 0,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.xxs,
   },
   circle: {
@@ -106,7 +138,25 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
-    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  band: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: CIRCLE_SIZE,
+    backgroundColor: colors.warningContainer,
+  },
+  bandStart: {
+    left: spacing.xs,
+    borderTopLeftRadius: radius.card,
+    borderBottomLeftRadius: radius.card,
+  },
+  bandEnd: {
+    right: spacing.xs,
+    borderTopRightRadius: radius.card,
+    borderBottomRightRadius: radius.card,
   },
   today: { backgroundColor: colors.primaryContainer },
   selected: { backgroundColor: colors.primary },

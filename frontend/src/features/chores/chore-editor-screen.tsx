@@ -87,10 +87,9 @@ export function ChoreEditorScreen({
         name="notes"
         label={t('editor.notes')}
         limit={LIMITS.notes}
-        minLineCount={1}
+        minLineCount={2}
       />
       <ScheduleFields control={control} />
-      <AssignmentFields control={control} isNew={!chore} />
       <Section title={t('editor.difficulty')}>
         <Controller
           control={control}
@@ -108,6 +107,7 @@ export function ChoreEditorScreen({
           )}
         />
       </Section>
+      <AssignmentFields control={control} isNew={!chore} />
       <RowGroup>
         <Controller
           control={control}

@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Chore } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { ListRow } from '@/components/list-row';
+import { Card } from '@/components/card';
 import { PhotoSourceSheet } from '@/components/photo-source-sheet';
 import { PhotoThumbnail } from '@/components/photo-thumbnail';
-import { RowGroup } from '@/components/row-group';
 import { useCompleteChore } from '@/household/use-complete-chore';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useRow } from '@/state/hooks/use-rows';
+import { createStylesHook } from '@/theme/create-styles-hook';
 
 /** The photo and "Mark done" controls of a pending chore. */
 export function CompletionFooter({ chore }: { chore: Chore }): ReactElement {
   const { t } = useTranslation(['chores', 'common']);
+  const styles = useStyles();
   const guardWrite = useWriteGuard();
   const completeChore = useCompleteChore();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
@@ -59,25 +60,21 @@ export function CompletionFooter({ chore }: { chore: Chore }): ReactElement {
           onPress={() => guardWrite(() => setIsSheetVisible(true))}
         />
       ) : (
-        <RowGroup>
-          <ListRow
-            title={t('detail.photoAdded')}
-            leadingControl={
-              <PhotoThumbnail
-                label={t('detail.newPhoto')}
-                source={{ uri: photoUri }}
-              />
-            }
-            trailingControl={
-              <Button
-                isCompact
-                variant="tonal"
-                label={t('detail.changePhoto')}
-                onPress={() => setIsSheetVisible(true)}
-              />
-            }
+        <Card style={styles.preview}>
+          <PhotoThumbnail
+            label={t('detail.newPhoto')}
+            source={{ uri: photoUri }}
           />
-        </RowGroup>
+          <AppText variant="row" style={styles.previewLabel}>
+            {t('detail.photoAdded')}
+          </AppText>
+          <Button
+            isCompact
+            variant="tonal"
+            label={t('detail.changePhoto')}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        </Card>
       )}
       <Button
         label={t('detail.markDone')}
@@ -94,3 +91,13 @@ export function CompletionFooter({ chore }: { chore: Chore }): ReactElement {
     </>
   );
 }
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+  },
+  previewLabel: { flex: 1 },
+}));

@@ -3,13 +3,9 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChoreCompletion } from '@/api/types';
-import { AppText } from '@/components/app-text';
 import { DifficultyDots } from '@/components/difficulty-dots';
 import { EmptyState } from '@/components/empty-state';
 import { GroupedList } from '@/components/grouped-list';
-import { ListRow } from '@/components/list-row';
-import { MemberAvatar } from '@/household/member-avatar';
-import { RowStatus } from '@/household/row-status';
 import { useMemberName } from '@/household/use-member-name';
 import { useNewestRows } from '@/household/use-newest-rows';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -19,9 +15,9 @@ import { useRefresh } from '@/state/hooks/use-sync-status';
 
 import type { ChoreListProps } from './chore-list-props';
 import { getDoneAt, getDoneDate, groupByMonth } from './completion-history';
-import { CompletionPhoto, hasPhoto } from './completion-photo';
+import { CompletionRow } from './completion-row';
 
-const CompletionRow = memo(function CompletionRow({
+const CompletedChoreRow = memo(function CompletedChoreRow({
   completion,
 }: {
   completion: ChoreCompletion;
@@ -30,28 +26,18 @@ const CompletionRow = memo(function CompletionRow({
   const { formatNamedDate } = useFormatters();
   const navigation = useNavigation();
   const getMemberName = useMemberName();
-  const { id, choreId, doneBy, difficulty } = completion;
+  const { choreId, doneBy, difficulty } = completion;
   const chore = useRow('chores', choreId);
 
   return (
-    <ListRow
+    <CompletionRow
+      completion={completion}
       title={chore?.title ?? t('detail.title')}
-      leading={<MemberAvatar userId={doneBy} />}
-      subtitle={
-        <>
-          <AppText variant="caption">
-            {t('list.completion', {
-              name: getMemberName(doneBy),
-              date: formatNamedDate(getDoneDate(completion)),
-            })}
-          </AppText>
-          <DifficultyDots difficulty={difficulty} />
-          <RowStatus collection="choreCompletions" id={id} />
-        </>
-      }
-      trailingControl={
-        hasPhoto(completion) && <CompletionPhoto completion={completion} />
-      }
+      caption={t('list.completion', {
+        name: getMemberName(doneBy),
+        date: formatNamedDate(getDoneDate(completion)),
+      })}
+      marker={<DifficultyDots difficulty={difficulty} />}
       onPress={() => navigation.navigate('ChoreDetail', { choreId })}
     />
   );
@@ -89,7 +75,7 @@ export function CompletionList({
       header={header}
       sections={sections}
       getItemKey={getCompletionKey}
-      renderItem={(completion) => <CompletionRow completion={completion} />}
+      renderItem={(completion) => <CompletedChoreRow completion={completion} />}
       onRefresh={refresh}
       emptyState={
         <EmptyState

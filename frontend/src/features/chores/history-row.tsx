@@ -2,19 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChoreCompletion } from '@/api/types';
-import { AppText } from '@/components/app-text';
 import { useConfirm } from '@/components/confirm-provider';
 import { IconButton } from '@/components/icon-button';
-import { ListRow } from '@/components/list-row';
-import { MemberAvatar } from '@/household/member-avatar';
-import { RowStatus } from '@/household/row-status';
 import { useMemberName } from '@/household/use-member-name';
 import { useRowActions } from '@/household/use-row-actions';
 import { useRowPermissions } from '@/household/use-row-permissions';
 import { useFormatters } from '@/i18n/use-formatters';
 
 import { countDaysLate, getDoneDate } from './completion-history';
-import { CompletionPhoto } from './completion-photo';
+import { CompletionRow } from './completion-row';
 
 type HistoryRowProps = {
   completion: ChoreCompletion;
@@ -48,35 +44,26 @@ export const HistoryRow = memo(function HistoryRow({
   }
 
   return (
-    <ListRow
+    <CompletionRow
+      completion={completion}
       title={getMemberName(doneBy)}
-      leading={<MemberAvatar userId={doneBy} />}
-      subtitle={
-        <>
-          <AppText variant="caption">
-            {t('history.entry', {
-              date: formatNamedDate(getDoneDate(completion)),
-              punctuality:
-                lateDayCount > 0
-                  ? t('history.late', { count: lateDayCount })
-                  : t('history.onTime'),
-            })}
-          </AppText>
-          <RowStatus collection="choreCompletions" id={id} />
-        </>
-      }
-      trailingControl={
-        <>
-          {isUndoable && canChange && (
-            <IconButton
-              icon="undo-variant"
-              color="onSurfaceVariant"
-              label={t('history.undoLabel')}
-              onPress={() => void undoCompletion()}
-            />
-          )}
-          <CompletionPhoto completion={completion} />
-        </>
+      caption={t('history.entry', {
+        date: formatNamedDate(getDoneDate(completion)),
+        punctuality:
+          lateDayCount > 0
+            ? t('history.late', { count: lateDayCount })
+            : t('history.onTime'),
+      })}
+      control={
+        isUndoable &&
+        canChange && (
+          <IconButton
+            icon="undo-variant"
+            color="onSurfaceVariant"
+            label={t('history.undoLabel')}
+            onPress={() => void undoCompletion()}
+          />
+        )
       }
     />
   );

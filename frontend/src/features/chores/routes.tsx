@@ -6,7 +6,11 @@ import { AbsencesScreen } from './absences-screen';
 import { ChoreDetailScreen } from './chore-detail-screen';
 import { ChoreEditorScreen } from './chore-editor-screen';
 import { ChoresScreen } from './chores-screen';
-import { ReminderPlanner, ReminderScheduler } from './reminder-backgrounds';
+import {
+  ReminderCanceler,
+  ReminderPlanner,
+  ReminderScheduler,
+} from './reminder-backgrounds';
 import { WorkloadScreen } from './workload-screen';
 
 export const choresRoutes: TabFeatureRoutes = {
@@ -30,4 +34,5 @@ export const choresRoutes: TabFeatureRoutes = {
   ),
   HomeBackground: ReminderPlanner,
   UserBackground: ReminderScheduler,
+  SignedOutBackground: ReminderCanceler,
 };

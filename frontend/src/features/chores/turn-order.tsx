@@ -11,7 +11,7 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { getChoreSchedule } from '@/domain/chore-schedule';
-import { getDatePart } from '@/domain/dates';
+import { getDatePart, type WallClock } from '@/domain/dates';
 import { type ChoreTurn, projectTurns } from '@/domain/rotation';
 import { MemberAvatar } from '@/household/member-avatar';
 import { useMemberName } from '@/household/use-member-name';
@@ -21,7 +21,7 @@ import { useToday } from '@/state/hooks/use-today';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
 const MIN_TURN_COUNT = 4;
-const TURN_WIDTH = 64;
+const NAME_WIDTH = 72;
 
 function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
   const { t } = useTranslation(['chores', 'common']);
@@ -30,6 +30,12 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
   const getMemberName = useMemberName();
   const today = useToday();
   const styles = useStyles();
+
+  function describeDate(dueAt: WallClock, index: number): string {
+    const date = formatDate(dueAt, 'short');
+    if (index === 0 && getDatePart(dueAt) <= today) return t('detail.now');
+    return index === 1 ? t('detail.next', { date }) : date;
+  }
 
   return (
     <Card style={styles.card}>
@@ -40,8 +46,7 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
       >
         {turns.map(({ dueAt, assigneeId }, index) => {
           const name = getMemberName(assigneeId);
-          const isDue = index === 0 && getDatePart(dueAt) <= today;
-          const date = isDue ? t('detail.now') : formatDate(dueAt, 'short');
+          const date = describeDate(dueAt, index);
           return (
             <Fragment key={dueAt}>
               {index > 0 && (
@@ -56,7 +61,7 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
                   label: name,
                   value: date,
                 })}
-                style={[styles.turn, { width: TURN_WIDTH * fontScale }]}
+                style={styles.turn}
               >
                 <View style={styles.avatar}>
                   <MemberAvatar
@@ -65,7 +70,11 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
                     hasRing={index === 0}
                   />
                 </View>
-                <AppText variant="label" numberOfLines={1} style={styles.name}>
+                <AppText
+                  variant="label"
+                  numberOfLines={1}
+                  style={{ maxWidth: NAME_WIDTH * fontScale }}
+                >
                   {name}
                 </AppText>
                 <AppText variant="caption" align="center">
@@ -98,7 +107,7 @@ export function TurnOrder({ chore }: { chore: Chore }): ReactElement {
       <Section
         title={t('detail.whoseTurn')}
         action={{
-          label: t('away.title'),
+          label: t('away.member'),
           onPress: () => navigation.navigate('Absences'),
         }}
       >
@@ -128,13 +137,12 @@ export function TurnOrder({ chore }: { chore: Chore }): ReactElement {
   );
 }
 
-const AVATAR_SLOT_HEIGHT = 58;
+const AVATAR_SLOT_SIZE = 58;
 
 const useStyles = createStylesHook(({ spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
   strip: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.md },
-  turn: { alignItems: 'center' },
-  avatar: { height: AVATAR_SLOT_HEIGHT, justifyContent: 'center' },
-  chevron: { height: AVATAR_SLOT_HEIGHT, justifyContent: 'center' },
-  name: { maxWidth: '100%' },
+  turn: { minWidth: AVATAR_SLOT_SIZE, alignItems: 'center' },
+  avatar: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },
+  chevron: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },
 }));

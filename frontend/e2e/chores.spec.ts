@@ -1,0 +1,287 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { ChoreInput } from '../src/api/types';
+import type { TestApi, TestHome, TestUser } from '../test/test-api';
+import {
+  getButton,
+  getDialogButton,
+  openSettingsRow,
+} from './support/account-steps';
+import { createCompletion } from './support/chore-rows';
+import { test } from './support/fixtures';
+
+interface Household {
+  maya: TestUser;
+  jonas: TestUser;
+  home: TestHome;
+  /** Creates "Bins", due today, that rotates weekly from Maya to Jonas. */
+  createChore: (fields?: Partial<ChoreInput>) => Promise<string>;
+}
+
+async function createHousehold(api: TestApi): Promise<Household> {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const home = await api.createHome([maya, jonas]);
+  return {
+    maya,
+    jonas,
+    home,
+    createChore: (fields) =>
+      api.createRow(maya, home, 'chores', {
+        title: 'Bins',
+        difficulty: 1,
+        dueAt: '2027-01-12',
+        repeatRule: 'weekly',
+        rotation: [maya.id, jonas.id],
+        ...fields,
+      }),
+  };
+}
+
+function getBinsRow(page: Page): Locator {
+  return getButton(page, /^Bins/);
+}
+
+test.beforeEach(({ setClock }) => setClock('2027-01-12T08:00:00Z'));
+
+test('acceptance check 3: marking a rotating chore done passes the turn and advances a week', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, jonas, home } = await createHousehold(api);
+  const mayaDevice = await openDevice({ user: maya, home });
+  const jonasDevice = await openDevice({ user: jonas, home });
+  const { page } = mayaDevice;
+  await jonasDevice.openTab('Chores');
+  await mayaDevice.openTab('Chores');
+  await getButton(page, 'Add a chore').click();
+  await page.getByLabel('What needs doing?').fill('Bins');
+  await getButton(page, /^Due/).click();
+  await mayaDevice.pickDateTime('2027-01-14');
+  await getButton(page, /^Repeat/).click();
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await page.getByRole('radio', { name: 'Take turns' }).click();
+  await getButton(page, 'Save').click();
+  await expect(getBinsRow(jonasDevice.page)).toContainText('Maya · Thu');
+
+  await getBinsRow(page).click();
+  await getButton(page, 'Mark done').click();
+
+  await expect(
+    page.getByRole('group', { name: 'Jonas, 21 Jan', exact: true }),
+  ).toBeVisible();
+  await expect(getBinsRow(jonasDevice.page)).toContainText('You · Thu 21 Jan');
+});
+
+test('acceptance check 4: a chore that requires a photo is completed only with one', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, home, createChore } = await createHousehold(api);
+  await createChore({ photoRequired: true });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+  await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+  await expect(getButton(page, 'Mark done')).toBeDisabled();
+
+  await getButton(page, 'Add a photo').click();
+  await device.pickFile(() => getButton(page, 'Choose from library').click());
+  await getButton(page, 'Mark done').click();
+
+  const thumbnail = getButton(page, /^Your photo$/).locator('img');
+  await expect(page.getByText('Today · on time')).toBeVisible();
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
+  await expect
+    .poll(async () => (await api.fetchRows(maya, home)).choreCompletions)
+    .toMatchObject([{ doneBy: maya.id, photoRef: expect.any(String) }]);
+});
+
+test('a member who completes out of turn is credited, and the rotation wraps around', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, jonas, home, createChore } = await createHousehold(api);
+  const priya = await api.createUser('Priya');
+  await api.joinHome(priya, home);
+  await createChore({
+    rotation: [maya.id, jonas.id, priya.id],
+    rotationIndex: 2,
+  });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+
+  await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+
+  await expect(getBinsRow(page)).toContainText('You · Tue 19 Jan');
+  await page.getByRole('radio', { name: 'Completed' }).click();
+  await expect(getBinsRow(page)).toContainText('You · Today');
+});
+
+test('the toast names who is next, and its Undo restores the turn and the date', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, home, createChore } = await createHousehold(api);
+  await createChore();
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+
+  await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+  await expect(page.getByText('Done. Jonas is next: Tue 19 Jan')).toBeVisible();
+  await getButton(page, /^Undo$/).click();
+
+  await expect(getBinsRow(page)).toContainText('You · Today');
+  await expect
+    .poll(async () => (await api.fetchRows(maya, home)).choreCompletions)
+    .toMatchObject([{ deletedAt: expect.any(String) }]);
+});
+
+test('skipping moves a long-overdue chore past today and keeps the assignee', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, home, createChore } = await createHousehold(api);
+  await createChore({ dueAt: '2026-12-17' });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+  await getBinsRow(page).click();
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Skip to next date/).click();
+  await getDialogButton(page, 'Skip').click();
+
+  await expect(page.getByRole('group', { name: 'You, 14 Jan' })).toBeVisible();
+  await expect(page.getByText('Nobody has marked this done')).toBeVisible();
+});
+
+test('a deleted chore is restored from Recently deleted', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, home, createChore } = await createHousehold(api);
+  await createChore();
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+  await getBinsRow(page).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete chore').click();
+  await expect(getBinsRow(page)).toBeHidden();
+
+  await getButton(page, 'Recently deleted · 1').click();
+  await getButton(page, 'Restore Bins').press('Enter');
+
+  await expect(getBinsRow(page)).toContainText('You · Today');
+});
+
+test('Who did what shows the points and starts a chore with whoever did least', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, home, createChore } = await createHousehold(api);
+  const choreId = await createChore({ difficulty: 3, dueAt: '2027-01-05' });
+  await createCompletion(api, maya, home, { choreId, dueAt: '2027-01-05' });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+
+  await getButton(page, 'Who did what').click();
+  await expect(page.getByRole('listitem')).toHaveText([
+    /You3 points/,
+    /Jonas0 points/,
+  ]);
+  await getButton(page, /^Jonas has done the least lately/).click();
+
+  await expect(getButton(page, 'Assigned to, Jonas')).toBeVisible();
+});
+
+test('time away passes the turn on and shows in the calendar', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, home, createChore } = await createHousehold(api);
+  await createChore();
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Chores');
+
+  await getButton(page, 'Away').click();
+  await getButton(page, 'Add time away').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('12 – 18 Jan · 7 days')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getBinsRow(page)).toContainText('Jonas · Today');
+  await device.openTab('Calendar');
+  await expect(getButton(page, /^You’re away/)).toBeVisible();
+});
+
+test('completing a weekly 09:00 chore keeps its time across a daylight-saving change', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock('2027-03-27T08:30:00Z');
+  const { maya, home, createChore } = await createHousehold(api);
+  await createChore({ dueAt: '2027-03-27T09:00' });
+  const timezoneId = 'Europe/Berlin';
+  const device = await openDevice({ user: maya, home, timezoneId });
+  await device.openTab('Chores');
+  await expect(getBinsRow(device.page)).toBeVisible();
+  // Offline, the date that shows is the one that the app calculated.
+  await device.setAirplaneMode(true);
+
+  await device.page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+
+  await expect(getBinsRow(device.page)).toContainText(/Sat 3 Apr, 0?9:00/);
+});
+
+test('reminders follow a sync, outlast a switch of homes and end with the session', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, jonas, home, createChore } = await createHousehold(api);
+  const otherHome = await api.createHome([maya], { name: 'Cabin' });
+  await createChore({ repeatRule: 'none', rotation: [], assigneeId: maya.id });
+  await api.createRow(maya, otherHome, 'chores', {
+    title: 'Firewood',
+    difficulty: 2,
+    dueAt: '2027-01-16T11:00',
+    assigneeId: maya.id,
+  });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  async function listReminders(): Promise<string[]> {
+    const { scheduledReminders } = await device.getState();
+    return scheduledReminders.map(({ title, fireAt }) => `${title} ${fireAt}`);
+  }
+
+  await openSettingsRow(page, /^Account/);
+  await page.getByRole('switch', { name: /^My chores/ }).click();
+  await page.getByRole('switch', { name: /^House meetings/ }).click();
+  await api.createRow(jonas, home, 'events', {
+    title: 'House meeting',
+    type: 'meeting',
+    allDay: false,
+    startAt: '2027-01-14T19:30',
+    endAt: '2027-01-14T20:00',
+  });
+  await expect.poll(listReminders).toHaveLength(2);
+  await device.updateState({ homeIdToOpen: otherHome.id });
+
+  await expect
+    .poll(listReminders)
+    .toEqual([
+      'Bins 2027-01-12T09:00:00.000Z',
+      'House meeting 2027-01-14T19:00:00.000Z',
+      'Firewood 2027-01-16T11:00:00.000Z',
+    ]);
+  await openSettingsRow(page, /^Account/);
+  await getButton(page, 'Sign out').click();
+  await getDialogButton(page, 'Sign out').click();
+  await expect.poll(listReminders).toEqual([]);
+});
