@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
@@ -7,6 +8,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { ConnectionNotice } from '@/household/connection-notice';
 import type { ScreenProps } from '@/navigation/params';
 import { useHomeActions, useHomes } from '@/state/hooks/use-homes';
+import { createStylesHook } from '@/theme/create-styles-hook';
 
 import { AccountSection } from './account-section';
 import { HomeList } from './home-list';
@@ -15,6 +17,7 @@ export function HomePickerScreen({
   navigation,
 }: ScreenProps<'HomePicker'>): ReactElement {
   const { t } = useTranslation('homes');
+  const styles = useStyles();
   const { homes, selectedHomeId } = useHomes();
   const { refreshHomes } = useHomeActions();
 
@@ -24,28 +27,30 @@ export function HomePickerScreen({
     <Screen
       title={t('picker.title')}
       leading={selectedHomeId === null ? undefined : 'back'}
-      footer={
-        <>
-          <Button
-            variant={homes.length === 0 ? 'primary' : 'tonal'}
-            icon="plus"
-            label={t('create.title')}
-            onPress={() => navigation.navigate('CreateHome')}
-          />
-          <Button
-            variant="tonal"
-            icon="key-outline"
-            label={t('join.title')}
-            onPress={() => navigation.navigate('JoinHome')}
-          />
-        </>
-      }
     >
       <ScrollBody onRefresh={refreshHomes}>
         <ConnectionNotice message={t('picker.needsConnection')} />
         <HomeList />
-        <AccountSection />
+        <Button
+          variant={homes.length === 0 ? 'primary' : 'tonal'}
+          icon="plus"
+          label={t('create.title')}
+          onPress={() => navigation.navigate('CreateHome')}
+        />
+        <Button
+          variant="tonal"
+          icon="key-outline"
+          label={t('join.title')}
+          onPress={() => navigation.navigate('JoinHome')}
+        />
+        <View style={styles.account}>
+          <AccountSection />
+        </View>
       </ScrollBody>
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  account: { marginTop: 'auto', paddingTop: spacing.sm },
+}));

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
@@ -15,6 +16,7 @@ import {
   useRejectedWrites,
   useWrites,
 } from '@/state/hooks/use-writes';
+import { createStylesHook } from '@/theme/create-styles-hook';
 
 import { createLeavePlan } from './leave-plan';
 import {
@@ -28,6 +30,7 @@ import { useCoverageStatus } from './use-coverage-status';
 /** Shows everything that would make the server refuse, each with its resolution. */
 export function LeaveHomeScreen(): ReactElement {
   const { t } = useTranslation('homes');
+  const styles = useStyles();
   const { name: homeName } = useHome();
   const { myId, current } = useMembers();
   const { debts } = useBalances();
@@ -98,12 +101,14 @@ export function LeaveHomeScreen(): ReactElement {
       <ScrollBody onRefresh={refresh}>
         <ConnectionNotice message={t('leave.needsConnection')} />
         {unsentCount > 0 && <UnsentWritesBanner count={unsentCount} />}
-        <AppText role="heading" variant="headline">
-          {t('leave.heading', { homeName })}
-        </AppText>
-        <AppText color="onSurfaceVariant">
-          {t(kind === 'delete' ? 'leave.soleMessage' : 'leave.message')}
-        </AppText>
+        <View style={styles.intro}>
+          <AppText role="heading" variant="headline">
+            {t('leave.heading', { homeName })}
+          </AppText>
+          <AppText color="onSurfaceVariant">
+            {t(kind === 'delete' ? 'leave.soleMessage' : 'leave.message')}
+          </AppText>
+        </View>
         {coverage.kind === 'covered' && coverage.payerId === myId && (
           <Banner
             tone="warning"
@@ -123,3 +128,7 @@ export function LeaveHomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  intro: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+}));

@@ -10,6 +10,7 @@ import { useHomes } from '@/state/hooks/use-homes';
 import { useApi } from '@/state/hooks/use-session';
 
 import { useStoreMembership } from './use-membership';
+import { useHomeIdToCover } from './use-record-purchase';
 
 /** Shows and moves the coverage of the user's Whole Home subscription. */
 export function CoveredHomeRow({
@@ -21,6 +22,7 @@ export function CoveredHomeRow({
   const api = useApi();
   const { homes } = useHomes();
   const storeMembership = useStoreMembership();
+  const [, setHomeIdToCover] = useHomeIdToCover();
   const { isRunning, runCommand } = useCommandRunner();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const coveredHome = homes.find(({ id }) => id === coveredHomeId);
@@ -32,6 +34,8 @@ export function CoveredHomeRow({
         client.PUT('/me/coverage', { body: { homeId } }),
       ),
     );
+    // The choice of an abandoned purchase must not override this one at the next renewal.
+    setHomeIdToCover(null);
   }
 
   function moveCoverage(homeId: string): void {

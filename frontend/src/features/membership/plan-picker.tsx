@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/badge';
 import { Banner } from '@/components/banner';
 import { FieldGroup } from '@/components/picker-field';
 import { RadioCard } from '@/components/radio-card';
@@ -16,38 +15,19 @@ import { useHomes } from '@/state/hooks/use-homes';
 import { calculateSavingPercent } from './products';
 import type { PlanSelection } from './use-plan-selection';
 
-const PERIODS = ['monthly', 'annual'] as const;
-
 interface PlanCardProps {
   product: Product;
-  savingPercent: number;
   selection: PlanSelection;
 }
 
-function PlanCard({
-  product,
-  savingPercent,
-  selection,
-}: PlanCardProps): ReactElement {
+function PlanCard({ product, selection }: PlanCardProps): ReactElement {
   const { t } = useTranslation('membership');
-  const { id, plan, period, displayPrice } = product;
-  const { home, ownedProduct } = selection;
+  const { plan, period, displayPrice } = product;
+  const { home } = selection;
 
   return (
     <RadioCard
       title={t(`kinds.${plan}`)}
-      titleAccessory={
-        id === ownedProduct?.id ? (
-          <Badge label={t('plans.current')} tone="primary" />
-        ) : (
-          savingPercent > 0 && (
-            <Badge
-              label={t('plans.saving', { percent: savingPercent })}
-              tone="success"
-            />
-          )
-        )
-      }
       subtitle={
         plan === 'wholeHome' && home
           ? t('plans.namedHomeHint', { homeName: home.name })
@@ -102,16 +82,23 @@ export function PlanPicker({
     );
   }
 
+  const percent = calculateSavingPercent(products);
   const hasHomeChoice =
     plan === 'wholeHome' && ownedProduct?.plan !== plan && homes.length > 1;
   return (
     <>
       <SegmentedSwitch
         label={t('plans.period')}
-        options={PERIODS.map((value) => ({
-          value,
-          label: t(`plans.${value}`),
-        }))}
+        options={[
+          { value: 'monthly', label: t('plans.monthly') },
+          {
+            value: 'annual',
+            label:
+              percent > 0
+                ? t('plans.annualWithSaving', { percent })
+                : t('plans.annual'),
+          },
+        ]}
         value={period}
         onChange={(newPeriod) => select({ period: newPeriod })}
       />
@@ -121,7 +108,6 @@ export function PlanPicker({
           <PlanCard
             key={product.plan}
             product={product}
-            savingPercent={calculateSavingPercent(product, products)}
             selection={selection}
           />
         ))}

@@ -1,34 +1,45 @@
-import type { BillingPeriod, Product } from '@/services/billing';
+import {
+  PRODUCT_CATALOG,
+  type Product,
+  type ProductId,
+} from '@/services/billing';
 
 import { calculateSavingPercent } from './products';
 
-function buildProduct(period: BillingPeriod, priceMicros: number): Product {
-  const id = `hallway.housemate.${period}` as const;
-  return { id, plan: 'housemate', period, displayPrice: '', priceMicros };
+function buildProducts(prices: Partial<Record<ProductId, number>>): Product[] {
+  return PRODUCT_CATALOG.flatMap((entry) => {
+    const priceMicros = prices[entry.id];
+    return priceMicros ? [{ ...entry, displayPrice: '', priceMicros }] : [];
+  });
 }
 
-const MONTHLY = buildProduct('monthly', 1_990_000);
-
 describe('calculateSavingPercent', () => {
-  it('rounds the saving down', () => {
-    const annual = buildProduct('annual', 17_990_000);
+  it('returns the smallest saving of the plans, rounded down', () => {
+    const products = buildProducts({
+      'hallway.housemate.monthly': 1_990_000,
+      'hallway.housemate.annual': 17_990_000,
+      'hallway.wholehome.monthly': 5_000_000,
+      'hallway.wholehome.annual': 30_000_000,
+    });
 
-    expect(calculateSavingPercent(annual, [MONTHLY, annual])).toBe(24);
+    expect(calculateSavingPercent(products)).toBe(24);
   });
 
   it('is 0 when the annual price is higher', () => {
-    const annual = buildProduct('annual', 30_000_000);
+    const products = buildProducts({
+      'hallway.housemate.monthly': 1_990_000,
+      'hallway.housemate.annual': 30_000_000,
+    });
 
-    expect(calculateSavingPercent(annual, [MONTHLY, annual])).toBe(0);
+    expect(calculateSavingPercent(products)).toBe(0);
   });
 
-  it('is 0 for a monthly product', () => {
-    expect(calculateSavingPercent(MONTHLY, [MONTHLY])).toBe(0);
-  });
+  it.each(['hallway.housemate.monthly', 'hallway.housemate.annual'])(
+    'is 0 when the store lists only %s',
+    (productId) => {
+      const products = buildProducts({ [productId]: 1_990_000 });
 
-  it('is 0 when the store lists no monthly product', () => {
-    const annual = buildProduct('annual', 17_990_000);
-
-    expect(calculateSavingPercent(annual, [annual])).toBe(0);
-  });
+      expect(calculateSavingPercent(products)).toBe(0);
+    },
+  );
 });

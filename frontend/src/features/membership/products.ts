@@ -8,16 +8,23 @@ export function isWholeHomeProduct(productId: string): boolean {
   );
 }
 
-/** Returns how much less an annual `product` costs than 12 months of its plan, rounded down. */
-export function calculateSavingPercent(
-  product: Product,
+function calculatePlanSavingPercent(
+  annual: Product,
   products: readonly Product[],
 ): number {
   const monthly = products.find(
-    ({ plan, period }) => plan === product.plan && period === 'monthly',
+    ({ plan, period }) => plan === annual.plan && period === 'monthly',
   );
-  if (product.period !== 'annual' || !monthly) return 0;
+  if (!monthly) return 0;
   const yearMicros = monthly.priceMicros * MONTHS_PER_YEAR;
-  const savedMicros = yearMicros - product.priceMicros;
+  const savedMicros = yearMicros - annual.priceMicros;
   return savedMicros > 0 ? Math.floor((100 * savedMicros) / yearMicros) : 0;
+}
+
+/** Returns the percentage that every annual product saves over 12 monthly payments, rounded down. */
+export function calculateSavingPercent(products: readonly Product[]): number {
+  const percents = products
+    .filter(({ period }) => period === 'annual')
+    .map((annual) => calculatePlanSavingPercent(annual, products));
+  return percents.length > 0 ? Math.min(...percents) : 0;
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { ApiError } from '@/api/api-error';
 import type { Purchase } from '@/services/billing';
@@ -12,11 +12,15 @@ const MAX_RETRY_COUNT = 5;
 
 /**
  * Records renewals, approvals and interrupted purchases. One that fails stays unfinished, so the
- * store reports it to the next subscription: after a reconnection or a restart.
+ * store reports it to the next subscription: on reconnection, foreground or restart.
  */
 export function PurchaseListener(): null {
-  const { billing } = useServices();
+  const { billing, connectivity } = useServices();
   const isOffline = useIsDeviceOffline();
+  const [foregroundCount, countForeground] = useReducer(
+    (count) => count + 1,
+    0,
+  );
   const recordPurchase = useRecordPurchase();
   const { mutate } = useMutation({
     mutationFn: (purchase: Purchase) => recordPurchase(purchase),
@@ -26,10 +30,12 @@ export function PurchaseListener(): null {
       error.isRetryable,
   });
 
+  useEffect(() => connectivity.onForeground(countForeground), [connectivity]);
+
   useEffect(() => {
     if (isOffline) return;
     return billing.onEntitlementChange((purchase) => mutate(purchase));
-  }, [billing, isOffline, mutate]);
+  }, [billing, foregroundCount, isOffline, mutate]);
 
   return null;
 }

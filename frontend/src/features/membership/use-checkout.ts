@@ -51,8 +51,11 @@ export function useCheckout(): Checkout {
       return;
     }
     haptics.playSuccess();
+    // The App Store answers a downgrade with the subscription that is still running.
     toast.showMessage(
-      t('purchase.done', { plan: t(`kinds.${order.product.plan}`) }),
+      purchase.productId === order.product.id
+        ? t('purchase.done', { plan: t(`kinds.${order.product.plan}`) })
+        : t('purchase.deferred'),
     );
   }
 

@@ -8,7 +8,7 @@ export const account = {
   },
   code: {
     title: 'Check your inbox',
-    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    message: 'Within 10 minutes, enter the code sent to\n{{email}}',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     resend: 'Send a new code',
@@ -21,7 +21,7 @@ export const account = {
       'Chores, bills and the shopping list, shared with everyone you live with.',
     trial: 'Free for 14 days. No card, no automatic charge.',
     expiredTitle: 'You’ve been signed out.',
-    expiredMessage: 'Sign in again and any unsent changes will sync.',
+    expiredMessage: 'Sign in again to pick up where you left off.',
     invitedTitle: 'You’ve been invited to a home.',
     invitedMessage: 'Sign in to join it.',
     needsConnection: 'Signing in needs a connection.',
@@ -45,11 +45,10 @@ export const account = {
     addEmail: 'Add an email address',
     addEmailHint: 'Sign in without Apple, on any phone',
     membership: 'Membership',
-    membershipHint: 'Plans, purchases and Student access',
+    membershipHint: 'Plans and Student access',
   },
   addEmail: {
-    message:
-      'You’ll be able to sign in with it as well as with Apple, on Android too.',
+    message: 'Then you can also sign in with a code, on any phone.',
     added: 'Email address added',
   },
   reminders: {
@@ -77,7 +76,7 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
-    intro: 'This can’t be undone. Here’s what happens.',
+    intro: 'This can’t be undone.',
     erased: {
       title: 'Your details are erased',
       message: 'Your name, email addresses, photos and announcements.',

@@ -74,7 +74,8 @@ export const homes = {
     qrCode: 'QR code',
     qrTitle: 'Scan to join',
     qrLabel: 'QR code of the invite link',
-    qrHint: 'Point a phone’s camera here to join {{homeName}}.',
+    qrHint:
+      'Your housemate points their phone’s camera here to join {{homeName}}.',
     regenerate: 'New code',
     regenerateTitle: 'Make a new code?',
     regenerateMessage:

@@ -36,8 +36,7 @@ export const membership = {
     monthly: 'Monthly',
     annual: 'Annual',
     perPeriod: { monthly: 'a month', annual: 'a year' },
-    saving: 'Save {{percent}}%',
-    current: 'Current',
+    annualWithSaving: 'Annual · save {{percent}}%',
     housemateHint: 'Full access for you',
     wholeHomeHint: 'Full access for everyone in one home',
     namedHomeHint: 'Full access for everyone in {{homeName}}',
@@ -62,6 +61,7 @@ export const membership = {
   },
   purchase: {
     done: '{{plan}} is active. Thank you!',
+    deferred: 'Your plan changes when it next renews.',
     cancelled: 'Purchase cancelled. You weren’t charged.',
     pending: {
       title: 'Waiting for approval',
