@@ -77,7 +77,7 @@ export function RejectedWriteRow({
         <View style={styles.actions}>
           <Button
             isCompact
-            variant="dangerText"
+            variant="text"
             label={t('common:discard')}
             accessibilityLabel={t('rejected.discardLabel', { description })}
             onPress={onDiscard}

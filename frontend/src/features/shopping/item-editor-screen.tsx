@@ -32,7 +32,11 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
   const { enqueue } = useWrites();
   const { isReadOnly } = useAccess();
   const items = useRows('shoppingItems');
-  const categoryOptions = useCategoryOptions();
+  // Without icons, the four chips fit on one line.
+  const categoryOptions = useCategoryOptions().map(({ value, label }) => ({
+    value,
+    label,
+  }));
   const [original] = useState<ItemFields>(() => {
     const { name, quantity, category, urgent } = item;
     return { name, quantity, category, urgent };

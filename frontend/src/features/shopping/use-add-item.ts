@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { ShoppingCategory, ShoppingItem } from '@/api/types';
 import { useToast } from '@/components/use-toast';
@@ -53,6 +54,9 @@ export function useAddItem(pendingItems: readonly ShoppingItem[]): AddItem {
     if (duplicate) return updateDuplicate(duplicate, item);
 
     haptics.playSelection();
+    AccessibilityInfo.announceForAccessibility(
+      t('quickAdd.added', { name: item.name }),
+    );
     return tryEnqueue({
       type: 'createShoppingItem',
       body: { id: generateId(), ...item },

@@ -7,7 +7,7 @@ import type { Option } from '@/components/option';
 import { CATEGORIES } from './categories';
 
 export const CATEGORY_ICONS: Record<ShoppingCategory, IconName> = {
-  groceries: 'food-apple-outline',
+  groceries: 'basket-outline',
   cleaning: 'spray-bottle',
   essentials: 'paper-roll-outline',
   other: 'tag-outline',

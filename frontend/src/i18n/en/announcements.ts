@@ -34,7 +34,7 @@ export const announcements = {
   permission: {
     undetermined: {
       title: 'Don’t miss an announcement',
-      message: 'Get a notification when a housemate posts one.',
+      message: 'Get notified when a housemate posts.',
       action: 'Turn on',
     },
     denied: {

@@ -31,7 +31,7 @@ export const dashboard = {
     hide: 'Hide',
     done: '{{title}}, done',
     invite: { title: 'Invite someone', hint: 'Share your home’s code' },
-    chore: { title: 'Add a chore', hint: 'Hallway tracks whose turn it is' },
+    chore: { title: 'Add a chore', hint: 'Take turns without asking' },
     bill: { title: 'Add a bill', hint: 'Split rent, power or groceries' },
   },
   chores: {

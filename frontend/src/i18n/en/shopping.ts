@@ -28,13 +28,14 @@ export const shopping = {
     label: 'Add an item',
     placeholder: 'Add an item, like “2 lemons”',
     submit: 'Add to list',
+    added: 'Added {{name}}',
     suggestion: 'Add {{name}}',
     nameTooLong: 'Keep the name to {{count}} characters.',
     quantityTooLong: 'Keep the quantity to {{count}} characters.',
-    duplicate: '{{name}} is already on the list',
-    duplicateUpdated: 'Updated {{name}}, which was already on the list',
+    duplicate: 'Already on the list: {{name}}',
+    duplicateUpdated: 'Updated {{name}} on the list',
     duplicateLocked:
-      '{{name}} is already on the list. Only the person who added it, or an admin, can change it.',
+      'Already on the list: {{name}}. Only the person who added it, or an admin, can change it.',
   },
   menu: {
     open: 'Options for {{name}}',

@@ -30,9 +30,9 @@ export const sync = {
     intro: 'These changes weren’t accepted, so nobody sees them yet.',
     details: '{{operation}} · {{time}}',
     readOnlyReason:
-      'This home is read-only for you. The change is sent by itself once you have a membership.',
-    dependents_one: '{{count}} later change depends on this one.',
-    dependents_other: '{{count}} later changes depend on this one.',
+      'The home is read-only for you. This is sent once you have full access.',
+    dependents_one: 'Includes {{count}} later change.',
+    dependents_other: 'Includes {{count}} later changes.',
     retrying: 'Trying again',
     retryLabel: 'Retry: {{description}}',
     discardLabel: 'Discard: {{description}}',
