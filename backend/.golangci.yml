@@ -26,8 +26,6 @@ linters:
             [
               '!$test',
               '!**/backend/dev/**',
-              '!**/backend/benchmark/**',
-              '!**/backend/faultrun/**',
             ]
           deny:
             - {

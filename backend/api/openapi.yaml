@@ -662,6 +662,7 @@ paths:
         Creator or admin. `amountMinor`, `splitMode` and `shares` are sent together. Setting
         `receiptRef` clears `receiptPending` unless that is sent too. `repeatRule` starts a
         series, as on creation, if the expense has none.
+        A deleted expense still takes a non-null `receiptRef`, and ignores the other fields.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:

@@ -6,7 +6,9 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
+	"hallway/backend/dev/history"
 	"hallway/backend/internal/app"
 )
 
@@ -34,10 +36,26 @@ func addDevRoutes(server *app.App, standIns *StandIns) {
 	})
 
 	routes.POST("/jobs/run", func(c *gin.Context) {
-		if err := server.RunJobs(c.Request.Context()); err != nil {
-			c.String(http.StatusInternalServerError, "%v", err)
+		respondWithOutcome(c, server.RunJobs(c.Request.Context()))
+	})
+
+	routes.POST("/history", func(c *gin.Context) {
+		var body struct {
+			HomeID uuid.UUID `json:"homeId" binding:"required"`
+			Scale  int       `json:"scale" binding:"min=1,max=10"`
+		}
+		if err := c.ShouldBindJSON(&body); err != nil {
+			c.String(http.StatusUnprocessableEntity, "homeId must be a UUID and scale from 1 to 10: %v", err)
 			return
 		}
-		c.Status(http.StatusNoContent)
+		respondWithOutcome(c, history.Seed(c.Request.Context(), server.Services.Feed, body.HomeID, body.Scale))
 	})
+}
+
+func respondWithOutcome(c *gin.Context, err error) {
+	if err != nil {
+		c.String(http.StatusInternalServerError, "%v", err)
+		return
+	}
+	c.Status(http.StatusNoContent)
 }

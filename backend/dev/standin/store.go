@@ -46,9 +46,10 @@ func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purcha
 	}, nil
 }
 
-// VerifyNotification implements billing.AppStore.
-func (s *Store) VerifyNotification(context.Context, string) (*domain.Purchase, error) {
-	return nil, domain.NewError(domain.CodeInvalidPurchase, "the stand-in store signs no notifications")
+// VerifyNotification implements billing.AppStore. The notification is a receipt.
+func (s *Store) VerifyNotification(ctx context.Context, notification string) (*domain.Purchase, error) {
+	purchase, err := s.VerifyPurchase(ctx, notification)
+	return &purchase, err
 }
 
 // AcknowledgePurchase implements billing.PlayStore.

@@ -34,11 +34,11 @@ func (a *App) wireAccounts(options Options, limiter *ratelimit.Limiter) {
 	services.Announcements = &announcement.Service{Feed: services.Feed, Outbox: outbox}
 
 	a.workers = append(a.workers, outbox.Run)
-	a.jobs = append(a.jobs,
-		job{name: "retry push notifications", schedule: "@every 15s", run: outbox.SendDue},
-		job{name: "refresh Play subscriptions", schedule: "@every 5m", run: services.Billing.RefreshPlaySubscriptions},
-		job{name: "delete expired nonces", schedule: "@hourly", run: services.Accounts.DeleteExpiredNonces},
-		job{name: "delete expired sessions", schedule: "@daily", run: services.Accounts.DeleteExpiredSessions},
-		job{name: "delete expired codes", schedule: "@hourly", run: codes.DeleteExpired},
-		job{name: "delete expired rate limit counters", schedule: "@hourly", run: limiter.DeleteExpired})
+	a.Jobs = append(a.Jobs,
+		Job{Name: "retry push notifications", Schedule: "@every 15s", Run: outbox.SendDue},
+		Job{Name: "refresh Play subscriptions", Schedule: "@every 5m", Run: services.Billing.RefreshPlaySubscriptions},
+		Job{Name: "delete expired nonces", Schedule: "@hourly", Run: services.Accounts.DeleteExpiredNonces},
+		Job{Name: "delete expired sessions", Schedule: "@daily", Run: services.Accounts.DeleteExpiredSessions},
+		Job{Name: "delete expired codes", Schedule: "@hourly", Run: codes.DeleteExpired},
+		Job{Name: "delete expired rate limit counters", Schedule: "@hourly", Run: limiter.DeleteExpired})
 }

@@ -58,9 +58,9 @@ type App struct {
 	Services *httpapi.Handlers
 	Metrics  *prometheus.Registry
 	DB       *gorm.DB
+	Jobs     []Job
 
 	logger *slog.Logger
-	jobs   []job
 	// workers run from Start until Close.
 	workers     []func(context.Context)
 	stopWorkers func()

@@ -25,7 +25,7 @@ func (a *App) wireHousehold(options Options, limiter *ratelimit.Limiter) {
 	services.Calendar = &calendar.Service{Feed: feed}
 	services.CalendarFeeds = &calendarfeed.Service{DB: a.DB, Clock: options.Clock, PublicURL: options.PublicURL}
 	services.Media = media.NewService(a.DB, options.Clock, options.Files)
-	a.jobs = append(a.jobs,
-		job{name: "copy repeating expenses", schedule: "@hourly", run: services.Expenses.CatchUpHomes},
-		job{name: "delete unreferenced photos", schedule: "@daily", run: services.Media.DeleteUnreferenced})
+	a.Jobs = append(a.Jobs,
+		Job{Name: "copy repeating expenses", Schedule: "@hourly", Run: services.Expenses.CatchUpHomes},
+		Job{Name: "delete unreferenced photos", Schedule: "@daily", Run: services.Media.DeleteUnreferenced})
 }

@@ -10,20 +10,20 @@ import (
 	"github.com/robfig/cron/v3"
 )
 
-// job is periodic work. Every replica runs it, so it must be idempotent and catch up on missed runs.
-type job struct {
-	name string
-	// schedule is in the syntax of robfig/cron.
-	schedule string
-	run      func(context.Context) error
+// Job is periodic work. Every replica runs it, so it must be idempotent and catch up on missed runs.
+type Job struct {
+	Name string
+	// Schedule is in the syntax of robfig/cron.
+	Schedule string
+	Run      func(context.Context) error
 }
 
 // RunJobs runs every job once.
 func (a *App) RunJobs(ctx context.Context) error {
 	var failures []error
-	for _, job := range a.jobs {
-		if err := job.run(ctx); err != nil {
-			failures = append(failures, fmt.Errorf("job %q: %w", job.name, err))
+	for _, job := range a.Jobs {
+		if err := job.Run(ctx); err != nil {
+			failures = append(failures, fmt.Errorf("job %q: %w", job.Name, err))
 		}
 	}
 	return errors.Join(failures...)
@@ -50,14 +50,14 @@ func (a *App) Start() {
 func (a *App) runScheduler(ctx context.Context) {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(a.logger.Handler(), slog.LevelError))
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))
-	for _, job := range a.jobs {
-		_, err := scheduler.AddFunc(job.schedule, func() {
-			if err := job.run(ctx); err != nil && ctx.Err() == nil {
-				a.logger.Error("job failed", "job", job.name, "error", err)
+	for _, job := range a.Jobs {
+		_, err := scheduler.AddFunc(job.Schedule, func() {
+			if err := job.Run(ctx); err != nil && ctx.Err() == nil {
+				a.logger.Error("job failed", "job", job.Name, "error", err)
 			}
 		})
 		if err != nil {
-			a.logger.Error("schedule a job", "job", job.name, "schedule", job.schedule, "error", err)
+			a.logger.Error("schedule a job", "job", job.Name, "schedule", job.Schedule, "error", err)
 		}
 	}
 	scheduler.Start()

@@ -84,7 +84,10 @@ func (d document) addTurns(chore database.Chore, userID uuid.UUID, absences []do
 	if isOwnTurn() {
 		d.addChore(chore)
 	}
-	for chore.Advance(absences); chore.Status == database.ChorePending && chore.DueAt.Date() <= lastDate; chore.Advance(absences) {
+	if !chore.IsRepeating() {
+		return
+	}
+	for chore.Advance(absences); chore.DueAt.Date() <= lastDate; chore.Advance(absences) {
 		if isOwnTurn() && chore.DueAt.Date() >= today {
 			d.addChore(chore)
 		}

@@ -77,6 +77,18 @@ func TestFeedListsOnlyTheMembersOwnTurns(t *testing.T) {
 	assert.Equal(t, []string{"20270205", "20270319"}, listValues(entries, ical.PropDateTimeStart))
 }
 
+func TestFeedListsAOneTimeChoreOnce(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	h.Ana.Post(h.Home.Path("chores"), apitest.Object{
+		"id": uuid.New(), "title": "Oven", "difficulty": 3, "dueAt": "2027-01-15T18:00", "assigneeId": h.Ben.ID,
+	}).RequireSuccess()
+
+	entries := readEntries(t, h, createFeed(h, h.Ben))
+
+	assert.Equal(t, []string{"20270115T170000Z"}, listValues(entries, ical.PropDateTimeStart))
+}
+
 func TestTitleStaysTextInTheFeed(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
