@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
+import { createHousehold } from '../test/household';
 import { test } from './support/fixtures';
 import {
   chooseMenuAction,
-  createHousehold,
   createSplitwiseFile,
   getButton,
   getStaticRow,

@@ -1,15 +1,14 @@
 import { expect, type Route } from '@playwright/test';
 
+import { createHousehold, type Household } from '../../test/household';
 import { test } from '../support/fixtures';
 import {
   chooseMenuAction,
-  createHousehold,
   createSplitwiseFile,
   getButton,
   getField,
   selectOption,
   startExpense,
-  type Household,
 } from '../support/money-steps';
 
 const NOW = '2027-01-12T09:00:00Z';

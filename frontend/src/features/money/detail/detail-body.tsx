@@ -67,6 +67,8 @@ export function DetailBody({
           align="center"
           color={isDeleted ? 'onSurfaceVariant' : 'onSurface'}
           maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={isDeleted && styles.struckThrough}
         >
           {formatAmount(row.amountMinor)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CompactAmountField } from '@/components/amount-field';
 import { CheckIndicator } from '@/components/checkbox';
@@ -18,6 +18,9 @@ import {
   type ResolvedSplit,
   type SplitDraft,
 } from './split-draft';
+
+/** Below this window width, the avatar gives its room to the name beside an input. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 type ParticipantProps = {
   userId: string;
@@ -70,12 +73,15 @@ function ParticipantInput({
 export function ParticipantRow(props: ParticipantProps): ReactElement {
   const { userId, draft, split, onChange } = props;
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { sortByJoinOrder } = useMembers();
   const { formatAmount } = useHomeCurrency();
   const getMemberName = useMemberName();
   const share = split.shares.find((candidate) => candidate.userId === userId);
   const shareText = share && formatAmount(share.shareMinor);
   const isIncluded = share !== undefined;
+  const hasAvatar =
+    draft.method === 'equal' || width >= MIN_AVATAR_WINDOW_WIDTH;
 
   function toggleParticipant(): void {
     const userIds = isIncluded
@@ -94,7 +100,7 @@ export function ParticipantRow(props: ParticipantProps): ReactElement {
       leading={
         <View style={styles.leading}>
           <CheckIndicator shape="square" isChecked={isIncluded} />
-          <MemberAvatar userId={userId} />
+          {hasAvatar && <MemberAvatar userId={userId} />}
         </View>
       }
       trailing={

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Expense } from '@/api/types';
 import { IconButton } from '@/components/icon-button';
@@ -9,6 +10,7 @@ import { PhotoSourceSheet } from '@/components/photo-source-sheet';
 import { PhotoThumbnail } from '@/components/photo-thumbnail';
 import { RowGroup } from '@/components/row-group';
 import { useRowPhoto } from '@/state/hooks/use-photo';
+import { createStylesHook } from '@/theme/create-styles-hook';
 
 import type { ExpenseFormControl } from './expense-schema';
 
@@ -28,6 +30,7 @@ export function ReceiptField({
   onSheetOpenChange,
 }: ReceiptFieldProps): ReactElement {
   const { t } = useTranslation('money');
+  const styles = useStyles();
   const { field } = useController({ control, name: 'receipt' });
   const storedPhoto = useRowPhoto(expense, 'full');
   const { pickedUri, isStoredRemoved } = field.value;
@@ -49,10 +52,12 @@ export function ReceiptField({
             accessibilityLabel={t('receipt.change')}
             onPress={() => onSheetOpenChange(true)}
             leadingControl={
-              <PhotoThumbnail
-                label={t('receipt.title')}
-                source={source ?? undefined}
-              />
+              <View style={styles.thumbnail}>
+                <PhotoThumbnail
+                  label={t('receipt.title')}
+                  source={source ?? undefined}
+                />
+              </View>
             }
             trailingControl={
               <IconButton
@@ -76,3 +81,7 @@ export function ReceiptField({
     </>
   );
 }
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  thumbnail: { padding: spacing.sm },
+}));

@@ -50,7 +50,7 @@ function CustomSplitTools({
 
   return (
     <>
-      <ChipRow>
+      <ChipRow layout="scroll">
         <Chip
           icon="chart-pie-outline"
           label={t('split.byShares')}

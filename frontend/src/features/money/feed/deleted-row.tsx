@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Expense, Settlement } from '@/api/types';
-import { AppText } from '@/components/app-text';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { RowValue } from '@/components/row-value';
-import { RowStatus } from '@/household/row-status';
 import { useFormatters } from '@/i18n/use-formatters';
 
+import { RowCaption } from '../row-caption';
 import { useHomeCurrency } from '../use-home-currency';
 import { useMemberPhrases } from '../use-member-phrases';
 
@@ -38,15 +37,14 @@ export function DeletedRow({
       isStruckThrough
       leading={<IconTile icon="trash-can-outline" tone="neutral" />}
       subtitle={
-        <>
-          <AppText variant="caption">
-            {t('feed.deletedBy', {
-              name: getInlineName(row.deletedBy),
-              date: formatDate(date, 'short'),
-            })}
-          </AppText>
-          <RowStatus collection={collection} id={row.id} />
-        </>
+        <RowCaption
+          collection={collection}
+          id={row.id}
+          parts={[
+            formatDate(date, 'short'),
+            t('history.deleted', { name: getInlineName(row.deletedBy) }),
+          ]}
+        />
       }
       trailing={
         <RowValue

@@ -8,13 +8,13 @@ import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { RowValue } from '@/components/row-value';
-import { RowStatus } from '@/household/row-status';
 import { useMemberName } from '@/household/use-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { CATEGORY_TILES } from '../categories';
 import { getShareMinor } from '../own-share';
+import { RowCaption } from '../row-caption';
 import { useHomeCurrency } from '../use-home-currency';
 import { DeletedRow } from './deleted-row';
 
@@ -83,16 +83,17 @@ export const ExpenseRow = memo(function ExpenseRow({
       }
       leading={<IconTile {...CATEGORY_TILES[expense.category]} />}
       subtitle={
-        <>
-          <AppText variant="caption">
-            {t('feed.paid', {
+        <RowCaption
+          collection="expenses"
+          id={expense.id}
+          parts={[
+            t('feed.paid', {
               name: getMemberName(expense.payerId),
               amount: formatAmount(expense.amountMinor),
-              date: formatDate(expense.date, 'short'),
-            })}
-          </AppText>
-          <RowStatus collection="expenses" id={expense.id} />
-        </>
+            }),
+            formatDate(expense.date, 'short'),
+          ]}
+        />
       }
       trailing={<OwnInvolvement expense={expense} />}
       onPress={openDetail}

@@ -3,13 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Settlement } from '@/api/types';
-import { AppText } from '@/components/app-text';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { RowValue } from '@/components/row-value';
-import { RowStatus } from '@/household/row-status';
 import { useFormatters } from '@/i18n/use-formatters';
 
+import { RowCaption } from '../row-caption';
 import { useHomeCurrency } from '../use-home-currency';
 import { useMemberPhrases } from '../use-member-phrases';
 import { DeletedRow } from './deleted-row';
@@ -47,12 +46,11 @@ export const SettlementRow = memo(function SettlementRow({
       title={title}
       leading={<IconTile icon="swap-horizontal" tone="primary" />}
       subtitle={
-        <>
-          <AppText variant="caption">
-            {t('feed.payment', { date: formatDate(date, 'short') })}
-          </AppText>
-          <RowStatus collection="settlements" id={settlement.id} />
-        </>
+        <RowCaption
+          collection="settlements"
+          id={settlement.id}
+          parts={[t('settlement.title'), formatDate(date, 'short')]}
+        />
       }
       trailing={<RowValue value={formatAmount(settlement.amountMinor)} />}
       onPress={openDetail}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportColumn } from '@/api/types';
 import { Avatar } from '@/components/avatar';
+import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { MemberAvatar } from '@/household/member-avatar';
@@ -39,8 +40,8 @@ export function ColumnRow({
   return (
     <>
       <ListRow
-        hasChevron
         title={name}
+        titleAccessory={<Icon name="chevron-down" size={18} />}
         subtitle={
           userId === null
             ? t('import.unmatchedCaption')

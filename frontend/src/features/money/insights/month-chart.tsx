@@ -88,7 +88,12 @@ export function MonthChart(props: MonthChartProps): ReactElement {
         />
       </View>
       <View accessible aria-live="polite" style={styles.total}>
-        <AppText variant="amount" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="amount"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatAmount(getTotal(selectedMonth))}
         </AppText>
         <MonthComparison {...props} />

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExpenseSeries } from '@/api/types';
-import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
@@ -14,6 +13,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { CATEGORY_TILES } from '../categories';
+import { RowCaption } from '../row-caption';
 import { useHomeCurrency } from '../use-home-currency';
 import { useMemberPhrases } from '../use-member-phrases';
 
@@ -37,19 +37,21 @@ export function SeriesRow({ series }: { series: ExpenseSeries }): ReactElement {
       title={series.title}
       leading={<IconTile {...CATEGORY_TILES[series.category]} />}
       subtitle={
-        <>
-          {series.status === 'paused' ? (
+        series.status === 'paused' ? (
+          <>
             <Badge tone="warning" label={t('series.needsReview')} />
-          ) : (
-            <AppText variant="caption">
-              {t('series.schedule', {
-                date: formatDate(series.nextRunOn, 'short'),
-                name: getInlineName(series.payerId),
-              })}
-            </AppText>
-          )}
-          <RowStatus collection="expenseSeries" id={series.id} />
-        </>
+            <RowStatus collection="expenseSeries" id={series.id} />
+          </>
+        ) : (
+          <RowCaption
+            collection="expenseSeries"
+            id={series.id}
+            parts={[
+              t('series.next', { date: formatDate(series.nextRunOn, 'short') }),
+              t('series.payer', { name: getInlineName(series.payerId) }),
+            ]}
+          />
+        )
       }
       trailing={
         <RowValue
