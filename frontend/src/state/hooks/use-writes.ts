@@ -75,3 +75,12 @@ export function usePendingCount(): number {
     ({ queue }) => queue.pendingCount,
   );
 }
+
+/** Whether a change to the home's own settings is queued. Rows have `useRowStatus`. */
+export function useIsHomeUpdatePending(): boolean {
+  return useSelector(useHomeStore().queue.entries, (entries) =>
+    entries.some(
+      ({ stage, write }) => stage === 'queued' && write.type === 'updateHome',
+    ),
+  );
+}
