@@ -58,6 +58,14 @@ async function pressButton(name: string): Promise<void> {
   await act(async () => fireEvent.press(button));
 }
 
+// With real timers, a toast's animation would update outside act().
+beforeEach(() =>
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  }),
+);
+afterEach(() => jest.useRealTimers());
+
 it('says that a cancelled purchase cost nothing', async () => {
   await renderMembership({ purchase: async () => ({ status: 'cancelled' }) });
 

@@ -8,7 +8,7 @@ export const account = {
   },
   code: {
     title: 'Check your inbox',
-    message: 'Within 10 minutes, enter the code sent to\n{{email}}',
+    message: 'Enter the code we sent to\n{{email}}',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     resend: 'Send a new code',
