@@ -7,6 +7,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"hallway/backend/internal/changefeed"
 	"hallway/backend/internal/database"
@@ -15,6 +16,9 @@ import (
 
 // runningCondition matches the partial index on next_run_on, which a bound status would not use.
 const runningCondition = "status = 'active' AND deleted_at IS NULL"
+
+// maxConcurrentHomes shortens the run on the first of a month, and leaves most of the pool to requests.
+const maxConcurrentHomes = 4
 
 // scheduledHome is a home with the earliest next date among its running series.
 type scheduledHome struct {
@@ -36,13 +40,18 @@ func (s *Service) CatchUpHomes(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list the homes with series due by %s: %w", latestToday, err)
 	}
-	var failures []error
-	for _, home := range homes {
-		if err := s.catchUpHome(ctx, home); err != nil {
-			failures = append(failures, fmt.Errorf("catch up home %s: %w", home.HomeID, err))
-		}
+	failures := make([]error, len(homes))
+	var group errgroup.Group
+	group.SetLimit(maxConcurrentHomes)
+	for index, home := range homes {
+		group.Go(func() error {
+			if err := s.catchUpHome(ctx, home); err != nil {
+				failures[index] = fmt.Errorf("catch up home %s: %w", home.HomeID, err)
+			}
+			return ctx.Err()
+		})
 	}
-	return errors.Join(failures...)
+	return errors.Join(group.Wait(), errors.Join(failures...))
 }
 
 func (s *Service) catchUpHome(ctx context.Context, home scheduledHome) error {
