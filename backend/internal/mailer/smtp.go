@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"github.com/wneessen/go-mail"
+
+	"hallway/backend/internal/redact"
 )
 
 // sendTimeout is below the app's 15 s request timeout, so that the user sees the failure.
@@ -71,7 +73,7 @@ func (s *SMTP) Send(ctx context.Context, to, subject, text string) error {
 	message := mail.NewMsg()
 	message.FromMailAddress(&s.from)
 	if err := message.To(to); err != nil {
-		return fmt.Errorf("set recipient: %w", err)
+		return fmt.Errorf("set recipient: %w", redact.RemoveText(err, to))
 	}
 	message.Subject(subject)
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
@@ -80,7 +82,7 @@ func (s *SMTP) Send(ctx context.Context, to, subject, text string) error {
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send mail: %w", err)
+		return fmt.Errorf("send mail: %w", redact.RemoveText(err, to))
 	}
 	return nil
 }

@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"hallway/backend/internal/domain"
+	"hallway/backend/internal/redact"
 	"hallway/backend/internal/serviceaccount"
 )
 
@@ -75,7 +76,7 @@ func (c *Client) sendRequest(ctx context.Context, method, path string, requestBo
 	request.Header.Set("Content-Type", "application/json")
 	response, err := c.httpClient.Do(request)
 	if err != nil {
-		return nil, newUnavailableError(err)
+		return nil, newUnavailableError(redact.RemoveURL(err))
 	}
 	defer func() { _ = response.Body.Close() }()
 	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))

@@ -1,6 +1,7 @@
 package playstore_test
 
 import (
+	"context"
 	"testing"
 	"time"
 
@@ -90,4 +91,15 @@ func TestAcknowledgePurchaseConfirmsToken(t *testing.T) {
 	require.NoError(t, server.Client.AcknowledgePurchase(t.Context(), domain.Purchase{SubscriptionID: "token", ProductID: "monthly"}))
 
 	assert.True(t, server.IsAcknowledged("token"))
+}
+
+func TestRequestErrorOmitsPurchaseToken(t *testing.T) {
+	server := playstoretest.NewServer(t, getFixedTime)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := server.Client.VerifyPurchase(ctx, "a1b2")
+
+	require.ErrorIs(t, err, context.Canceled)
+	assert.NotContains(t, err.Error(), "a1b2")
 }

@@ -1,6 +1,7 @@
 package push_test
 
 import (
+	"context"
 	"crypto/ecdsa"
 	"crypto/elliptic"
 	"crypto/rand"
@@ -113,4 +114,15 @@ func TestAPNsCountsEscapedCharactersTowardPayloadLimit(t *testing.T) {
 	payload := newAPNsFixture(t, http.StatusOK, "").sendBody(t, strings.Repeat("<", 1000)).payload
 
 	assert.LessOrEqual(t, len(payload), 4096)
+}
+
+func TestAPNsRequestErrorOmitsDeviceToken(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+	notification := newNotification("Hello")
+
+	err := newAPNsFixture(t, http.StatusOK, "").sender.Send(ctx, notification)
+
+	require.ErrorIs(t, err, context.Canceled)
+	assert.NotContains(t, err.Error(), notification.Token)
 }

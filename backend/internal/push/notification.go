@@ -12,6 +12,8 @@ import (
 	"sort"
 
 	"github.com/google/uuid"
+
+	"hallway/backend/internal/redact"
 )
 
 const (
@@ -68,7 +70,7 @@ func postJSON(ctx context.Context, client *http.Client, url string, header http.
 	request.Header.Set("Content-Type", "application/json")
 	response, err := client.Do(request)
 	if err != nil {
-		return gatewayResponse{}, fmt.Errorf("send push request: %w", err)
+		return gatewayResponse{}, fmt.Errorf("send push request: %w", redact.RemoveURL(err))
 	}
 	defer func() { _ = response.Body.Close() }()
 	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
