@@ -10,8 +10,8 @@ import (
 	"strconv"
 
 	"github.com/gin-gonic/gin"
-	"github.com/jackc/pgx/v5/pgconn"
 
+	"hallway/backend/internal/database"
 	"hallway/backend/internal/domain"
 )
 
@@ -49,7 +49,7 @@ func toRefusal(err error) *domain.Error {
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return domain.NewError(domain.CodeTooLarge, "the request body exceeds the limit of %d bytes", tooLarge.Limit)
 	}
-	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok || errors.Is(err, context.DeadlineExceeded) {
+	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) {
 		return domain.NewError(domain.CodeUnavailable, "the database did not answer")
 	}
 	return domain.NewError(domain.CodeInternal, "an unexpected error occurred")
@@ -78,7 +78,8 @@ func abortWithInvalidInput(c *gin.Context, err error) {
 }
 
 func toInputError(err error) error {
-	if toRefusal(err).Code == domain.CodeInternal {
+	// A truncated body fails with the same error as a lost database connection.
+	if toRefusal(err).Code == domain.CodeInternal || database.IsUnavailable(err) {
 		return domain.NewError(domain.CodeInvalidInput, "the request cannot be decoded: %v", err)
 	}
 	return err
