@@ -90,3 +90,14 @@ func TestExampleFileListsEveryVariableWithItsDefault(t *testing.T) {
 		assert.Regexp(t, "(?m)^(# )?"+field.Key+"="+regexp.QuoteMeta(field.DefaultValue)+"$", string(example))
 	}
 }
+
+func TestDeploymentManualListsEveryVariable(t *testing.T) {
+	manual, err := os.ReadFile("../../../docs/deployment.md")
+	require.NoError(t, err)
+	fields, err := env.GetFieldParams(&config{})
+	require.NoError(t, err)
+
+	for _, field := range fields {
+		assert.Contains(t, string(manual), "`"+field.Key+"`")
+	}
+}

@@ -1,4 +1,6 @@
 // Command server runs Hallway's API with the real adapters. .env.example describes its settings.
+//
+// With the argument renew-epochs, it instead prepares a restored database and exits.
 package main
 
 import (
@@ -11,6 +13,7 @@ import (
 	"os"
 	"os/signal"
 	"strconv"
+	"strings"
 	"syscall"
 	// Homes have IANA time zones, and a minimal image has no zone database.
 	_ "time/tzdata"
@@ -24,16 +27,27 @@ import (
 )
 
 func main() {
-	if err := runServer(); err != nil {
+	if err := runCommand(os.Args[1:], env.ToMap(os.Environ())); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func runServer() (err error) {
+func runCommand(arguments []string, environment map[string]string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	settings, err := loadConfig(env.ToMap(os.Environ()))
+	switch command := strings.Join(arguments, " "); command {
+	case "":
+		return runServer(ctx, environment)
+	case "renew-epochs":
+		return runRenewEpochs(ctx, environment["DATABASE_URL"])
+	default:
+		return fmt.Errorf("unknown arguments %q; expected none, to serve the API, or renew-epochs", command)
+	}
+}
+
+func runServer(ctx context.Context, environment map[string]string) (err error) {
+	settings, err := loadConfig(environment)
 	if err != nil {
 		return err
 	}

@@ -48,9 +48,8 @@ func buildOptions(ctx context.Context, settings config, logger *slog.Logger) (ap
 		PushSenders: map[string]announcement.PushSender{},
 	}
 	var err error
-	if options.Database, err = pgx.ParseConfig(settings.DatabaseURL); err != nil {
-		// The error of pgx can quote the password.
-		return options, errors.New("DATABASE_URL is malformed; expected postgres://user:password@host:5432/database")
+	if options.Database, err = parseDatabaseURL(settings.DatabaseURL); err != nil {
+		return options, err
 	}
 	if options.Files, err = filestore.New(settings.PhotoDirectory); err != nil {
 		return options, fmt.Errorf("PHOTO_DIRECTORY: %w", err)
@@ -60,6 +59,15 @@ func buildOptions(ctx context.Context, settings config, logger *slog.Logger) (ap
 	}
 	err = addOptionalAdapters(ctx, settings, &options)
 	return options, err
+}
+
+func parseDatabaseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	parsed, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		// The error of pgx can quote the password.
+		return nil, errors.New("DATABASE_URL is malformed; expected postgres://user:password@host:5432/database")
+	}
+	return parsed, nil
 }
 
 func buildMailer(settings config) (*mailer.SMTP, error) {
