@@ -1,49 +1,73 @@
-type Entry<Row> = { row: Row; time: number };
+/** Above this number of differing indexes, one full sort is cheaper than moving rows one by one. */
+const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 
-export type RowSorter<Row> = (rows: readonly Row[]) => Row[];
+export type RowSorter<Row> = (rows: readonly Row[]) => readonly Row[];
 
-function mergeEntries<Row>(
-  sortedEntries: readonly Entry<Row>[],
-  insertedEntries: readonly Entry<Row>[],
-): Entry<Row>[] {
-  const merged: Entry<Row>[] = [];
-  let insertedCount = 0;
-  for (const entry of sortedEntries) {
-    let candidate = insertedEntries[insertedCount];
-    while (candidate && candidate.time >= entry.time) {
-      merged.push(candidate);
-      insertedCount += 1;
-      candidate = insertedEntries[insertedCount];
-    }
-    merged.push(entry);
+function listChangedIndexes<Row>(
+  left: readonly Row[],
+  right: readonly Row[],
+): number[] {
+  const indexes: number[] = [];
+  const length = Math.max(left.length, right.length);
+  for (let index = 0; index < length; index++) {
+    if (left[index] !== right[index]) indexes.push(index);
   }
-  return merged.concat(insertedEntries.slice(insertedCount));
+  return indexes;
 }
 
 /**
- * Returns a function that sorts rows by `getInstant`, newest first. Each call parses and sorts
- * only the rows that differ from those at the same index in the previous call.
+ * Returns a function that sorts rows by `getInstant`, newest first. It moves only the rows that
+ * differ from those at the same index in its previous call.
  */
-export function createNewestFirstSorter<Row>(
+export function createNewestFirstSorter<Row extends object>(
   getInstant: (row: Row) => string,
 ): RowSorter<Row> {
   let previousRows: readonly Row[] = [];
-  let entries: Entry<Row>[] = [];
+  let sortedRows: Row[] = [];
+
+  function getTime(row: Row | undefined): number {
+    return row ? Date.parse(getInstant(row)) : -Infinity;
+  }
+
+  function sortAllRows(rows: readonly Row[]): Row[] {
+    return rows
+      .map((row) => ({ row, time: getTime(row) }))
+      .sort((left, right) => right.time - left.time)
+      .map(({ row }) => row);
+  }
+
+  function findInsertionIndex(rows: readonly Row[], time: number): number {
+    let low = 0;
+    let high = rows.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (getTime(rows[middle]) > time) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+
+  function moveChangedRows(rows: readonly Row[], indexes: number[]): Row[] {
+    const result = sortedRows.slice();
+    for (const index of indexes) {
+      const staleRow = previousRows[index];
+      if (staleRow) result.splice(result.indexOf(staleRow), 1);
+      const row = rows[index];
+      if (row) result.splice(findInsertionIndex(result, getTime(row)), 0, row);
+    }
+    return result;
+  }
 
   return (rows) => {
-    const staleRows = new Set(
-      previousRows.filter((row, index) => row !== rows[index]),
-    );
-    const changedEntries = rows
-      .filter((row, index) => row !== previousRows[index])
-      .map((row) => ({ row, time: Date.parse(getInstant(row)) }))
-      .sort((left, right) => right.time - left.time);
-
-    entries = mergeEntries(
-      entries.filter(({ row }) => !staleRows.has(row)),
-      changedEntries,
-    );
+    const indexes = listChangedIndexes(previousRows, rows);
+    sortedRows =
+      indexes.length > MAX_INCREMENTAL_CHANGE_COUNT
+        ? sortAllRows(rows)
+        : moveChangedRows(rows, indexes);
     previousRows = rows;
-    return entries.map(({ row }) => row);
+    return sortedRows;
   };
 }

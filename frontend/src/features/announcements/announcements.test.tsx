@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -28,6 +29,9 @@ const FEED = (
     <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
   </Stack.Navigator>
 );
+
+// By default a query notifies on a timer, which can fire after `flushTasks` has returned.
+beforeAll(() => notifyManager.setScheduler(queueMicrotask));
 
 /** Returns the store of the fake push service. */
 async function renderOnDevice(
