@@ -124,6 +124,8 @@ test('details and leaving', async ({
   await captureScreen(page, 'home-editor-time-zone');
   await page.getByRole('radio', { name: /^Madrid/ }).click();
   await getButton(page, 'Save').click();
+  await expect(getButton(page, /Madrid.*Pending sync/)).toBeVisible();
+  await captureScreen(page, 'home-settings-offline');
 
   await getButton(page, 'Leave home').click();
   await expect(page.getByText('1 change hasn’t been sent')).toBeVisible();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
+import { PendingSync } from '@/components/pending-sync';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
@@ -13,6 +14,7 @@ import { useWriteGuard } from '@/household/use-write-guard';
 import type { ScreenProps } from '@/navigation/params';
 import { useHome, useMembers } from '@/state/hooks/use-home';
 import { useRefresh } from '@/state/hooks/use-sync-status';
+import { useIsHomeUpdatePending } from '@/state/hooks/use-writes';
 
 import { AccountSection } from './account-section';
 import { InviteCard } from './invite-card';
@@ -27,6 +29,7 @@ export function HomeSettingsScreen({
   const { name, currency, timeZone } = useHome();
   const { isAdmin } = useMembers();
   const { refresh } = useRefresh();
+  const isUpdatePending = useIsHomeUpdatePending();
   const guardWrite = useWriteGuard();
 
   function openEditor(): void {
@@ -54,6 +57,7 @@ export function HomeSettingsScreen({
                 city: getTimeZoneCity(timeZone),
               })}
               leading={<IconTile icon="tune-variant" />}
+              trailing={isUpdatePending && <PendingSync isIconOnly />}
               hasChevron={isAdmin}
               onPress={isAdmin ? openEditor : undefined}
             />
