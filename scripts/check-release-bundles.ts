@@ -46,11 +46,10 @@ async function checkBundle(
 }
 
 async function main(): Promise<void> {
-  await exportProject(
-    FRONTEND_DIRECTORY,
-    ['--source-maps', ...PLATFORMS.flatMap((name) => ['--platform', name])],
-    { EXPO_PUBLIC_API_URL: 'https://hallway.example.com' },
-  );
+  await exportProject(FRONTEND_DIRECTORY, [
+    '--source-maps',
+    ...PLATFORMS.flatMap((name) => ['--platform', name]),
+  ]);
   const { fileMetadata } = await readJson<{
     fileMetadata: Record<string, { bundle: string }>;
   }>('metadata.json');

@@ -20,14 +20,13 @@ export const OFFLINE_EXPO_ENV = {
 export async function exportProject(
   projectDirectory: string,
   flags: string[],
-  env: Record<string, string> = {},
 ): Promise<void> {
   await promisify(execFile)(
     process.execPath,
     [EXPO_CLI_PATH, 'export', ...flags],
     {
       cwd: projectDirectory,
-      env: { ...OFFLINE_EXPO_ENV, ...env },
+      env: OFFLINE_EXPO_ENV,
     },
   );
 }

@@ -46,6 +46,7 @@ export interface DevState {
 
   // Only the browser stand-ins use the remaining fields.
   sessionToken: string | null;
+  retiredTokens: string[];
   isAirplaneMode: boolean;
   isPhotoPermissionDenied: boolean;
   isAppleSignInAvailable: boolean;
@@ -69,6 +70,7 @@ export const INITIAL_DEV_STATE: DevState = {
   receivedPushes: [],
   unhandledTap: null,
   sessionToken: null,
+  retiredTokens: [],
   isAirplaneMode: false,
   isPhotoPermissionDenied: false,
   isAppleSignInAvailable: true,

@@ -30,6 +30,9 @@ export function createRecordingServices(store: DevStore): RecordingServices {
       getToken: async () => store.getState().sessionToken,
       setToken: async (sessionToken) => store.updateState({ sessionToken }),
       deleteToken: async () => store.updateState({ sessionToken: null }),
+      getRetiredTokens: async () => store.getState().retiredTokens,
+      setRetiredTokens: async (tokens) =>
+        store.updateState({ retiredTokens: [...tokens] }),
     },
     connectivity: {
       onChange(listener) {

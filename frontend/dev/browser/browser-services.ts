@@ -8,6 +8,7 @@ import type { Services, Settings, SharedFile } from '@/services/services';
 import type { DevStore } from '../dev-store';
 import { createFakeAppleSignIn } from '../fake-apple-sign-in';
 import { createRecordingServices } from '../recording-services';
+import { preserveCoveredScreenLayout } from './covered-screen-layout';
 import { BrowserDateTimePicker } from './date-time-picker';
 import { loadBrowserPhotoFiles } from './photo-files';
 
@@ -33,6 +34,7 @@ export async function loadBrowserServices(
 ): Promise<
   Omit<Services, keyof Settings | 'billing' | 'push' | 'crashReporter'>
 > {
+  preserveCoveredScreenLayout();
   return {
     ...createRecordingServices(store),
     generateId,

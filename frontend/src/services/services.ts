@@ -7,11 +7,14 @@ import type { DateTimePickerProps } from './date-time-picker';
 import type { DocumentPicker, PhotoFiles, PhotoPicker } from './files';
 import type { PushService, Reminders } from './notifications';
 
-/** Holds the session token, and nothing else, in the keychain. */
+/** Holds session tokens, and nothing else, in the keychain. */
 export interface SessionStore {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** Returns the tokens of signed-out sessions that the server has not revoked yet. */
+  getRetiredTokens(): Promise<string[]>;
+  setRetiredTokens(tokens: readonly string[]): Promise<void>;
 }
 
 export interface SharedFile {

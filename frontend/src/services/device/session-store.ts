@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { SessionStore } from '../services';
 
 const TOKEN_KEY = 'sessionToken';
+const RETIRED_TOKENS_KEY = 'retiredTokens';
 
 // THIS_DEVICE_ONLY keeps the token out of backups: a session belongs to one phone.
 const OPTIONS = {
@@ -13,4 +14,14 @@ export const deviceSessionStore: SessionStore = {
   getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
   setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  getRetiredTokens: async () =>
+    JSON.parse(
+      (await SecureStore.getItemAsync(RETIRED_TOKENS_KEY, OPTIONS)) ?? '[]',
+    ),
+  setRetiredTokens: (tokens) =>
+    SecureStore.setItemAsync(
+      RETIRED_TOKENS_KEY,
+      JSON.stringify(tokens),
+      OPTIONS,
+    ),
 };
