@@ -68,7 +68,7 @@ test('acceptance check 3: marking a rotating chore done passes the turn and adva
   await getButton(page, 'Mark done').click();
 
   await expect(
-    page.getByRole('group', { name: 'Jonas, 21 Jan', exact: true }),
+    page.getByRole('group', { name: 'Jonas, Next · 21 Jan' }),
   ).toBeVisible();
   await expect(getBinsRow(jonasDevice.page)).toContainText('You · Thu 21 Jan');
 });
@@ -154,7 +154,9 @@ test('skipping moves a long-overdue chore past today and keeps the assignee', as
   await getButton(page, /^Skip to next date/).click();
   await getDialogButton(page, 'Skip').click();
 
-  await expect(page.getByRole('group', { name: 'You, 14 Jan' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'You, Next · 14 Jan' }),
+  ).toBeVisible();
   await expect(page.getByText('Nobody has marked this done')).toBeVisible();
 });
 
@@ -173,7 +175,7 @@ test('a deleted chore is restored from Recently deleted', async ({
   await expect(getBinsRow(page)).toBeHidden();
 
   await getButton(page, 'Recently deleted · 1').click();
-  await getButton(page, 'Restore Bins').press('Enter');
+  await getButton(page, 'Restore Bins').click();
 
   await expect(getBinsRow(page)).toContainText('You · Today');
 });
@@ -240,7 +242,7 @@ test('completing a weekly 09:00 chore keeps its time across a daylight-saving ch
   await expect(getBinsRow(device.page)).toContainText(/Sat 3 Apr, 0?9:00/);
 });
 
-test('reminders follow a sync, outlast a switch of homes and end with the session', async ({
+test('reminders follow a sync, outlast a switch of homes, open their row and end with the session', async ({
   api,
   openDevice,
 }) => {
@@ -271,7 +273,10 @@ test('reminders follow a sync, outlast a switch of homes and end with the sessio
     endAt: '2027-01-14T20:00',
   });
   await expect.poll(listReminders).toHaveLength(2);
-  await device.updateState({ homeIdToOpen: otherHome.id });
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Flat 2, switch home').click();
+  await page.getByRole('radio', { name: 'Cabin' }).click();
 
   await expect
     .poll(listReminders)
@@ -280,6 +285,11 @@ test('reminders follow a sync, outlast a switch of homes and end with the sessio
       'House meeting 2027-01-14T19:00:00.000Z',
       'Firewood 2027-01-16T11:00:00.000Z',
     ]);
+  const [binsReminder] = (await device.getState()).scheduledReminders;
+  await device.updateState({ unhandledTap: binsReminder?.data });
+  await expect(page.getByRole('heading', { name: 'Bins' })).toBeVisible();
+
+  await getButton(page, 'Back').click();
   await openSettingsRow(page, /^Account/);
   await getButton(page, 'Sign out').click();
   await getDialogButton(page, 'Sign out').click();

@@ -10,8 +10,13 @@ import { test } from '../support/fixtures';
 const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
 const NOW = '2027-01-12T09:00:00Z';
 
-async function uploadPhoto(api: TestApi, user: TestUser): Promise<string> {
+async function uploadPhoto(
+  api: TestApi,
+  user: TestUser,
+  home: TestHome,
+): Promise<string> {
   const body = new FormData();
+  body.append('homeId', home.id);
   body.append('file', await openAsBlob(PHOTO_PATH), 'photo.png');
   const response = await fetch(`${api.url}/media`, {
     method: 'POST',
@@ -46,7 +51,7 @@ async function createBusyHome(
     [priya, '2026-12-29', '2026-12-30T18:00:00Z'],
     [theo, '2027-01-05', '2027-01-05T18:00:00Z'],
   ] as const) {
-    const photoRef = await uploadPhoto(api, user);
+    const photoRef = await uploadPhoto(api, user, home);
     await createCompletion(api, user, home, {
       choreId,
       dueAt,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Chore } from '@/api/types';
@@ -16,6 +16,26 @@ import { useCompleteChore } from './use-complete-chore';
 import { useMemberName } from './use-member-name';
 import { useWriteGuard } from './use-write-guard';
 
+const CHECKED_DURATION_MS = 600;
+
+/**
+ * Returns whether `choreId` was just checked. A repeating chore keeps its row, where a double tap
+ * would complete the next occurrence too. The state holds an id, because lists recycle rows.
+ */
+function useBriefCheck(
+  choreId: string,
+): [isChecked: boolean, showCheck: () => void] {
+  const [checkedId, setCheckedId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (checkedId === null) return;
+    const timer = setTimeout(() => setCheckedId(null), CHECKED_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [checkedId]);
+
+  return [checkedId === choreId, () => setCheckedId(choreId)];
+}
+
 /** A pending chore. Its checkbox completes it, or opens it when it requires a photo. */
 export const ChoreRow = memo(function ChoreRow({
   chore,
@@ -28,10 +48,20 @@ export const ChoreRow = memo(function ChoreRow({
   const getMemberName = useMemberName();
   const guardWrite = useWriteGuard();
   const completeChore = useCompleteChore();
+  const [isChecked, showCheck] = useBriefCheck(chore.id);
   const overdueDayCount = countDaysBetween(chore.dueAt, useToday());
 
   function openDetail(): void {
     navigation.navigate('ChoreDetail', { choreId: chore.id });
+  }
+
+  function markDone(): void {
+    if (chore.photoRequired) {
+      openDetail();
+    } else if (!isChecked) {
+      showCheck();
+      void completeChore(chore, null);
+    }
   }
 
   return (
@@ -41,12 +71,8 @@ export const ChoreRow = memo(function ChoreRow({
       leadingControl={
         <Checkbox
           label={t('row.markDone', { title: chore.title })}
-          isChecked={false}
-          onChange={() =>
-            guardWrite(() =>
-              chore.photoRequired ? openDetail() : completeChore(chore, null),
-            )
-          }
+          isChecked={isChecked}
+          onChange={() => guardWrite(markDone)}
         />
       }
       subtitle={

@@ -85,8 +85,10 @@ it('undoes only the latest completion from the history', async () => {
 it('offers Restore instead of Mark done when the open chore is deleted', async () => {
   const device = await renderDetail();
 
-  device.server.commit({ chores: [{ ...CHORE, deletedAt: NOW }] });
-  await act(() => device.store.refresh());
+  await act(async () => {
+    device.server.commit({ chores: [{ ...CHORE, deletedAt: NOW }] });
+    await flushTasks();
+  });
 
   expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Mark done' })).toBeNull();

@@ -15,12 +15,12 @@ import { DeletedNotice } from '@/household/deleted-notice';
 import { DetailHeading } from '@/household/detail-heading';
 import { HomeStatus } from '@/household/home-status';
 import { MissingRow } from '@/household/missing-row';
+import { createNewestFirstSorter } from '@/household/newest-first';
 import { RowStatus } from '@/household/row-status';
-import { useNewestRows } from '@/household/use-newest-rows';
 import { useRowActions } from '@/household/use-row-actions';
 import { useRowPermissions } from '@/household/use-row-permissions';
 import type { ScreenProps } from '@/navigation/params';
-import { useRow } from '@/state/hooks/use-rows';
+import { useRow, useRows } from '@/state/hooks/use-rows';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 
 import { ChoreChips } from './chore-chips';
@@ -35,11 +35,13 @@ function isOpenChore({ status, deletedAt }: Chore): boolean {
 }
 
 function useHistory(choreId: string): ChoreCompletion[] {
-  const completions = useNewestRows('choreCompletions', getDoneAt);
-  return useMemo(
-    () => completions.filter((row) => row.choreId === choreId),
-    [choreId, completions],
-  );
+  const completions = useRows('choreCompletions');
+  return useMemo(() => {
+    const sortNewestFirst = createNewestFirstSorter(getDoneAt);
+    return sortNewestFirst(
+      completions.filter((row) => row.choreId === choreId),
+    );
+  }, [choreId, completions]);
 }
 
 function ChoreBody({

@@ -30,11 +30,13 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
   const getMemberName = useMemberName();
   const today = useToday();
   const styles = useStyles();
+  const isDue = turns.some(({ dueAt }) => getDatePart(dueAt) <= today);
+  const nextIndex = isDue ? 1 : 0;
 
   function describeDate(dueAt: WallClock, index: number): string {
     const date = formatDate(dueAt, 'short');
-    if (index === 0 && getDatePart(dueAt) <= today) return t('detail.now');
-    return index === 1 ? t('detail.next', { date }) : date;
+    if (index < nextIndex) return t('detail.now');
+    return index === nextIndex ? t('detail.next', { date }) : date;
   }
 
   return (

@@ -18,6 +18,7 @@ import { MemberAvatar } from '@/household/member-avatar';
 import { useMemberName } from '@/household/use-member-name';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useFormatters } from '@/i18n/use-formatters';
+import type { ScreenProps } from '@/navigation/params';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 import { useToday } from '@/state/hooks/use-today';
@@ -112,7 +113,9 @@ function SuggestionSection(): ReactElement | null {
   );
 }
 
-export function WorkloadScreen(): ReactElement {
+export function WorkloadScreen({
+  navigation,
+}: ScreenProps<'Workload'>): ReactElement {
   const { t } = useTranslation('chores');
   const { refresh } = useRefresh();
   const summary = useWorkloadSummary();
@@ -132,6 +135,10 @@ export function WorkloadScreen(): ReactElement {
               illustration="chores"
               title={t('workload.emptyTitle')}
               message={t('workload.emptyMessage')}
+              action={{
+                label: t('workload.emptyAction'),
+                onPress: () => navigation.goBack(),
+              }}
             />
           )}
         </ScrollBody>

@@ -154,6 +154,7 @@ export const chores = {
     legend: 'Easy chores earn 1 point, medium 2 and hard 3.',
     emptyTitle: 'No points yet',
     emptyMessage: 'Mark a chore done, and you’ll see how the work is shared.',
+    emptyAction: 'See chores',
     suggestionTitle: 'Who should start a new chore',
     leastYou: 'You’ve done the least lately.',
     leastOther: '{{name}} has done the least lately.',
