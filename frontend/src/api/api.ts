@@ -21,7 +21,7 @@ export interface ApiOptions {
   fetch: (request: Request) => Promise<Response>;
   clock: Clock;
   /** Absent before sign-in. */
-  session?: { token: string; onUnauthenticated: () => void };
+  session?: { token: string; onUnauthenticated?: () => void };
 }
 
 export interface ImageSource {
@@ -52,7 +52,7 @@ export class Api {
 
     const error = createResponseError(result.response, result.error);
     if (hasErrorCode(error, 'unauthenticated')) {
-      this.options.session?.onUnauthenticated();
+      this.options.session?.onUnauthenticated?.();
     }
     throw error;
   }

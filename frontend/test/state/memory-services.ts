@@ -6,6 +6,7 @@ import { Observable } from '@/state/observable';
 
 export class MemorySessionStore implements SessionStore {
   token: string | null = null;
+  retiredTokens: string[] = [];
 
   async getToken(): Promise<string | null> {
     return this.token;
@@ -17,6 +18,14 @@ export class MemorySessionStore implements SessionStore {
 
   async deleteToken(): Promise<void> {
     this.token = null;
+  }
+
+  async getRetiredTokens(): Promise<string[]> {
+    return this.retiredTokens;
+  }
+
+  async setRetiredTokens(tokens: readonly string[]): Promise<void> {
+    this.retiredTokens = [...tokens];
   }
 }
 

@@ -111,6 +111,7 @@ export async function createTestDevice(
   const home = rows.home ?? buildHome();
   device.server.homes = [home];
   device.server.commit({ home, members: buildMembers(), ...rows });
+  await device.manager.start();
   await device.signIn();
   device.session.homes.selectHome(HOME_ID);
   await flushTasks();

@@ -13,6 +13,7 @@ import {
   saveAccount,
   type Account,
 } from './account';
+import { TokenRevoker } from './token-revoker';
 import { UserSession } from './user-session';
 
 const USER_ID_KEY = 'userId';
@@ -40,6 +41,7 @@ export class SessionManager {
   });
 
   private readonly storage: ScopedStorage;
+  private readonly tokenRevoker: TokenRevoker;
   /** Counts calls of `stop`, so that a restore in progress notices one. */
   private stopCount = 0;
   /** The session that the user has asked to end. A 401 for it confirms the end, and is no expiry. */
@@ -47,12 +49,14 @@ export class SessionManager {
 
   constructor(private readonly dependencies: StateDependencies) {
     this.publicApi = new Api(dependencies);
+    this.tokenRevoker = new TokenRevoker(dependencies);
     this.storage = new ScopedStorage(dependencies.storage, 'hallway/');
   }
 
   /** Restores the stored session, without the network when its account is cached. Never rejects. */
   async start(): Promise<void> {
     if (this.state.get().status !== 'restoring') return;
+    this.tokenRevoker.start();
     const { stopCount } = this;
     const restoring = this.restore();
     runInBackground(restoring, this.dependencies.crashReporter);
@@ -68,6 +72,7 @@ export class SessionManager {
   /** Stops all activity and keeps the stored session. */
   stop(): void {
     this.stopCount += 1;
+    this.tokenRevoker.stop();
     this.closeSession({ status: 'restoring' });
   }
 
@@ -81,16 +86,11 @@ export class SessionManager {
     this.openSession(token, account);
   }
 
-  /** Erases the user's data from the device. Revoking the token is attempted once. */
+  /** Erases the user's data from the device. The token is revoked as soon as the server answers. */
   async signOut(): Promise<void> {
     const session = this.getSession();
     if (!session) return;
     this.endingSession = session;
-    const { crashReporter } = this.dependencies;
-    const revoking = session.context.api.call((client) =>
-      client.POST('/auth/sign-out'),
-    );
-    runInBackground(revoking, crashReporter);
     await this.eraseSession(session);
   }
 
@@ -174,7 +174,9 @@ export class SessionManager {
 
   private async eraseSession(session: UserSession): Promise<void> {
     try {
-      await session.erase();
+      await session
+        .erase()
+        .finally(() => this.tokenRevoker.retire(session.context.token));
       await this.storage.removeKeys([USER_ID_KEY]);
     } finally {
       await this.dependencies.sessionStore.deleteToken();
