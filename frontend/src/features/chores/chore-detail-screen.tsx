@@ -34,7 +34,7 @@ function isOpenChore({ status, deletedAt }: Chore): boolean {
   return status === 'pending' && deletedAt === null;
 }
 
-function useHistory(choreId: string): ChoreCompletion[] {
+function useHistory(choreId: string): readonly ChoreCompletion[] {
   const completions = useRows('choreCompletions');
   return useMemo(() => {
     const sortNewestFirst = createNewestFirstSorter(getDoneAt);
