@@ -151,6 +151,7 @@ test('an item is edited, deleted by a swipe and restored', async ({
   await page.getByRole('button', { name: 'Options for Vinegar' }).click();
   await page.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('1 l');
+  await page.getByRole('button', { name: 'Category, Groceries' }).click();
   await page.getByRole('radio', { name: 'Cleaning' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('heading', { name: 'Cleaning' })).toBeVisible();

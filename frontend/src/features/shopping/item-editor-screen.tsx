@@ -5,13 +5,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
-import { ChipSelect } from '@/components/chip';
 import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import { IconTile } from '@/components/icon-tile';
+import { FieldGroup } from '@/components/picker-field';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
-import { Section } from '@/components/section';
+import { SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/switch-row';
 import { getChangedFields } from '@/domain/changed-fields';
 import { LIMITS } from '@/domain/limits';
@@ -32,11 +32,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
   const { enqueue } = useWrites();
   const { isReadOnly } = useAccess();
   const items = useRows('shoppingItems');
-  // Without icons, the four chips fit on one line.
-  const categoryOptions = useCategoryOptions().map(({ value, label }) => ({
-    value,
-    label,
-  }));
+  const categoryOptions = useCategoryOptions();
   const [original] = useState<ItemFields>(() => {
     const { name, quantity, category, urgent } = item;
     return { name, quantity, category, urgent };
@@ -89,12 +85,12 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <Section title={t('editor.category')}>
+      <FieldGroup>
         <Controller
           control={control}
           name="category"
           render={({ field: { value, onChange } }) => (
-            <ChipSelect
+            <SelectField
               label={t('editor.category')}
               options={categoryOptions}
               value={value}
@@ -102,7 +98,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
             />
           )}
         />
-      </Section>
+      </FieldGroup>
       <RowGroup>
         <Controller
           control={control}
