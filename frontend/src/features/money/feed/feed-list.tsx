@@ -11,6 +11,7 @@ import { groupByMonth, type FeedEntry } from './feed-entries';
 import { SettlementRow } from './settlement-row';
 
 type FeedListProps = {
+  /** Must not be a deferred value: FlashList keeps state from a render that React discards. */
   entries: readonly FeedEntry[];
   header?: ReactNode;
   emptyState: ReactElement;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,17 +26,16 @@ export function SearchScreen({
   const entries = useFeedEntries();
   const searchIndex = useSearchIndex(entries);
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, ...params });
-  const deferredFilter = useDeferredValue(filter);
   const matches = useMemo(
-    () => filterFeed(searchIndex, deferredFilter),
-    [searchIndex, deferredFilter],
+    () => filterFeed(searchIndex, filter),
+    [searchIndex, filter],
   );
   const months = useMemo(
     () => groupByMonth(entries).map(({ month }) => month),
     [entries],
   );
 
-  const query = deferredFilter.query.trim();
+  const query = filter.query.trim();
   const noMatches = (
     <EmptyState
       isCompact

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useRowsWithDeleted } from '@/state/hooks/use-rows';
 
@@ -6,9 +6,8 @@ import { createFeedEntries, type FeedEntry } from './feed-entries';
 
 /** Includes deleted rows, so that no balance moves without a trace. */
 export function useFeedEntries(): readonly FeedEntry[] {
-  // Deferring lets a save paint before a long history is sorted again.
-  const expenses = useDeferredValue(useRowsWithDeleted('expenses'));
-  const settlements = useDeferredValue(useRowsWithDeleted('settlements'));
+  const expenses = useRowsWithDeleted('expenses');
+  const settlements = useRowsWithDeleted('settlements');
   return useMemo(
     () => createFeedEntries(expenses, settlements),
     [expenses, settlements],
