@@ -22,7 +22,15 @@ test('acceptance check 1: a new home has empty states and an invite code', async
   await page.getByRole('radio', { name: /^Euro/ }).click();
   await getButton(page, 'Create home').click();
 
-  await expect(page.getByText('No chores yet')).toBeVisible();
+  for (const emptyText of [
+    'You’re all settled',
+    'No chores yet',
+    'Shopping list is empty',
+    'Nothing planned',
+    'No announcements yet',
+  ]) {
+    await expect(page.getByText(emptyText)).toBeVisible();
+  }
   await getButton(page, 'Home settings').click();
   await expect(getButton(page, 'Copy invite code')).toHaveText(/^[A-Z2-9]{6}$/);
   await expect(page.getByText('Flat 2 · EUR · UTC')).toBeVisible();
@@ -107,4 +115,30 @@ test('the last admin settles, names a successor and leaves', async ({
   expect(members).toContainEqual(
     expect.objectContaining({ userId: jonas.id, role: 'admin' }),
   );
+});
+
+test('leaving waits until an unsent change is discarded', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const home = await api.createHome([maya, jonas]);
+  const device = await openDevice({ user: jonas, home });
+  const { page } = device;
+  await page.route('**/shopping-items', (route) => route.abort());
+  await device.openTab('Shopping');
+  await getButton(page, 'Add Milk').click();
+  await device.openTab('Home');
+  await openSettingsRow(page, 'Leave home');
+  await expect(page.getByText('1 change hasn’t been sent')).toBeVisible();
+  await expect(getButton(page, 'Leave home')).toBeDisabled();
+
+  await getButton(page, 'Discard').click();
+  await getDialogButton(page, 'Discard').click();
+  await getButton(page, 'Leave home').click();
+  await getDialogButton(page, 'Leave').click();
+
+  await expect(page.getByText('No homes yet')).toBeVisible();
+  expect((await api.fetchRows(maya, home)).shoppingItems).toBeUndefined();
 });

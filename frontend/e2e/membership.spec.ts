@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { approvePendingPurchases } from '../dev/dev-state';
 import {
@@ -11,6 +11,13 @@ import { test } from './support/fixtures';
 
 const TRIAL_START = '2027-01-04T09:00:00Z';
 const DAY_15 = '2027-01-18T10:00:00Z';
+
+/** Goes from the Dashboard to Membership and buys the preselected annual Whole Home plan. */
+async function buyWholeHome(page: Page): Promise<void> {
+  await openSettingsRow(page, /^Membership/);
+  await getButton(page, 'Get Whole Home').click();
+  await expect(page.getByText('Whole Home is active')).toBeVisible();
+}
 
 test('acceptance check 10: the home is read-only after the trial', async ({
   api,
@@ -26,9 +33,18 @@ test('acceptance check 10: the home is read-only after the trial', async ({
   const { page } = device;
 
   await expect(page.getByText('Flat 2 is read-only for you.')).toBeVisible();
-  await device.openTab('Chores');
-  await getButton(page, 'Add a chore').first().click();
-  await getDialogButton(page, 'See plans').click();
+  for (const [tabName, buttonName] of [
+    ['Chores', 'Add a chore'],
+    ['Money', 'Add an expense'],
+    ['Shopping', 'Add Milk'],
+    ['Calendar', 'Add an event'],
+  ] as const) {
+    await device.openTab(tabName);
+    await getButton(page, buttonName).first().click();
+    await getDialogButton(page, 'Not now').click();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+  }
+  await getButton(page, 'See plans').click();
   await expect(page.getByRole('heading', { name: 'Membership' })).toBeVisible();
 });
 
@@ -42,9 +58,7 @@ test('acceptance check 11: Whole Home covers a housemate after the trial', async
   const jonas = await api.createUser('Jonas');
   const home = await api.createHome([maya, jonas]);
   const { page: mayaPage } = await openDevice({ user: maya, home });
-  await openSettingsRow(mayaPage, /^Membership/);
-  await getButton(mayaPage, 'Get Whole Home').click();
-  await expect(mayaPage.getByText('Whole Home is active')).toBeVisible();
+  await buyWholeHome(mayaPage);
   await setClock(DAY_15);
 
   const device = await openDevice({ user: jonas, home });
@@ -124,4 +138,116 @@ test('a verified university address gives Student access', async ({
 
   await expect(getButton(page, /^Student access.*Until/)).toBeVisible();
   await expect(page.getByText('Full access', { exact: true })).toBeVisible();
+});
+
+test('the Dashboard leads to re-verification before Student access ends', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock(TRIAL_START);
+  const user = await api.createUser('Maya');
+  const home = await api.createHome([user]);
+  const email = `${user.id}@student.ethz.ch`;
+  await api.sendRequest(user, 'POST', '/student/start', { email });
+  await api.sendRequest(user, 'POST', '/student/verify', {
+    code: await api.fetchMailedCode(email),
+  });
+  await setClock('2028-01-02T10:00:00Z');
+  const { page } = await openDevice({ user, home });
+  await expect(page.getByText('Student access ends in 2 days')).toBeVisible();
+
+  await getButton(page, 'Verify').click();
+  await getButton(page, /^Student access/).click();
+  await verifyEmail(page, api, email);
+
+  await expect(getButton(page, /^Student access.*2 Jan 2029/)).toBeVisible();
+});
+
+test('a subscriber gets no warning before the renewal date', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock(TRIAL_START);
+  const user = await api.createUser('Maya');
+  const device = await openDevice({ user, home: await api.createHome([user]) });
+  await buyWholeHome(device.page);
+
+  await setClock('2028-01-02T10:00:00Z');
+  await device.launch();
+
+  await expect(device.page.getByText('To do today')).toBeVisible();
+  await expect(getButton(device.page, /^(See plans|Verify)$/)).toHaveCount(0);
+});
+
+test('Manage subscription opens the store', async ({ api, openDevice }) => {
+  const user = await api.createUser('Maya');
+  const device = await openDevice({ user, home: await api.createHome([user]) });
+  await buyWholeHome(device.page);
+
+  await getButton(device.page, 'Manage subscription').click();
+
+  await expect
+    .poll(async () => (await device.getState()).openedUrls)
+    .toEqual(['store:subscriptions']);
+});
+
+test('switching from Whole Home to Housemate warns, then replaces the plan', async ({
+  api,
+  openDevice,
+}) => {
+  const user = await api.createUser('Maya');
+  const home = await api.createHome([user]);
+  const { page } = await openDevice({ user, home });
+  await buyWholeHome(page);
+
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await page.getByRole('radio', { name: /^Housemate/ }).click();
+  await getButton(page, 'Switch to Housemate').click();
+  await expect(page.getByText('Stop covering Flat 2?')).toBeVisible();
+  await getDialogButton(page, 'Switch plan').click();
+
+  await expect(getButton(page, 'Your current plan')).toBeDisabled();
+  await expect(page.getByText('Covered home')).toBeHidden();
+});
+
+test('a housemate replaces lapsed coverage without a warning', async ({
+  api,
+  openDevice,
+  setClock,
+}) => {
+  await setClock(TRIAL_START);
+  const maya = await api.createUser('Maya');
+  const home = await api.createHome([maya]);
+  await buyWholeHome((await openDevice({ user: maya, home })).page);
+  await setClock('2028-01-05T10:00:00Z');
+  const jonas = await api.createUser('Jonas');
+  await api.joinHome(jonas, home);
+  const { page } = await openDevice({ user: jonas, home });
+
+  await buyWholeHome(page);
+
+  expect(await api.listHomes(jonas)).toMatchObject([
+    { coveredByUserId: jonas.id },
+  ]);
+});
+
+test('an admin ends coverage by changing the plan type, after a warning', async ({
+  api,
+  openDevice,
+}) => {
+  const user = await api.createUser('Maya');
+  const home = await api.createHome([user]);
+  const { page } = await openDevice({ user, home });
+  await buyWholeHome(page);
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Whole Home.*You cover everyone/).click();
+  await page.getByRole('radio', { name: /^Housemate/ }).click();
+  await getDialogButton(page, 'End coverage').click();
+
+  await expect
+    .poll(() => api.listHomes(user))
+    .toMatchObject([{ planType: 'housemate', coveredByUserId: null }]);
 });

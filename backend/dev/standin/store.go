@@ -1,6 +1,7 @@
 package standin
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"strings"
@@ -11,7 +12,8 @@ import (
 )
 
 // Store stands in for both app stores. It accepts the receipt {"productId", "transactionId"} as a
-// subscription that starts when it is first seen and does not renew.
+// subscription that starts when it is first seen and does not renew. Receipts with the same optional
+// "subscriptionId" are plan changes of one subscription.
 type Store struct {
 	clock           *Clock
 	startsByReceipt sync.Map
@@ -25,8 +27,9 @@ func NewStore(clock *Clock) *Store {
 // VerifyPurchase implements billing.AppStore and billing.PlayStore.
 func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purchase, error) {
 	var transaction struct {
-		ProductID     string `json:"productId"`
-		TransactionID string `json:"transactionId"`
+		ProductID      string `json:"productId"`
+		TransactionID  string `json:"transactionId"`
+		SubscriptionID string `json:"subscriptionId"`
 	}
 	if json.Unmarshal([]byte(receipt), &transaction) != nil || transaction.TransactionID == "" {
 		return domain.Purchase{}, domain.NewError(domain.CodeInvalidPurchase, "receipt must be JSON with productId and transactionId")
@@ -37,12 +40,13 @@ func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purcha
 	}
 	now := s.clock.Now()
 	startedAt, _ := s.startsByReceipt.LoadOrStore(receipt, now)
-	// As with a Play purchase token, the receipt is the id by which the subscription is read again.
+	// As with a Play purchase token, the default id is the receipt, by which the subscription is read again.
 	return domain.Purchase{
-		SubscriptionID: receipt,
-		ProductID:      transaction.ProductID,
-		ExpiresAt:      startedAt.(time.Time).AddDate(0, monthCount, 0),
-		ReportedAt:     now,
+		SubscriptionID:  cmp.Or(transaction.SubscriptionID, receipt),
+		PeriodStartedAt: startedAt.(time.Time),
+		ProductID:       transaction.ProductID,
+		ExpiresAt:       startedAt.(time.Time).AddDate(0, monthCount, 0),
+		ReportedAt:      now,
 	}, nil
 }
 

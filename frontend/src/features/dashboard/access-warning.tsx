@@ -7,15 +7,18 @@ import { useAccess } from '@/state/hooks/use-home';
 
 const WARNING_DAY_COUNT = 3;
 
-/** Warns during the last days of access. `HomeStatus` takes over once it has ended. */
+/**
+ * Warns during the last days of a trial or of Student access. A subscription gets no warning,
+ * because it renews at its expiry unless the payer has cancelled it in the store.
+ */
 export function AccessWarning(): ReactElement | null {
   const { t } = useTranslation(['dashboard', 'sync']);
   const navigation = useNavigation();
   const { isReadOnly, source, daysLeft } = useAccess();
 
-  if (isReadOnly || !source || !daysLeft || daysLeft > WARNING_DAY_COUNT) {
-    return null;
-  }
+  if (source !== 'trial' && source !== 'student') return null;
+  if (isReadOnly || !daysLeft || daysLeft > WARNING_DAY_COUNT) return null;
+
   return (
     <Banner
       tone="warning"
@@ -23,7 +26,11 @@ export function AccessWarning(): ReactElement | null {
       title={t(`accessWarning.title.${source}`, { count: daysLeft })}
       message={t(`accessWarning.message.${source}`)}
       action={{
-        label: t('sync:readOnly.seePlans'),
+        label: t(
+          source === 'trial'
+            ? 'sync:readOnly.seePlans'
+            : 'accessWarning.verify',
+        ),
         onPress: () => navigation.navigate('Membership'),
       }}
     />

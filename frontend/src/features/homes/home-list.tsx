@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/badge';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { IconTile } from '@/components/icon-tile';
@@ -15,8 +13,7 @@ import { getTimeZoneCity } from './time-zone-city';
 
 export function HomeList(): ReactElement {
   const { t } = useTranslation('homes');
-  const navigation = useNavigation();
-  const { homes, selectedHomeId, status, error } = useHomes();
+  const { homes, status, error } = useHomes();
   const { selectHome, refreshHomes } = useHomeActions();
 
   if (status === 'loading') {
@@ -36,25 +33,19 @@ export function HomeList(): ReactElement {
   }
   return (
     <RowGroup>
-      {homes.map(({ id, name, currency, timeZone }) => {
-        const isOpen = id === selectedHomeId;
-        return (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={t('picker.homeSummary', {
-              currency,
-              city: getTimeZoneCity(timeZone),
-            })}
-            leading={<IconTile icon={isOpen ? 'home' : 'home-outline'} />}
-            trailing={
-              isOpen && <Badge label={t('picker.current')} tone="primary" />
-            }
-            hasChevron={!isOpen}
-            onPress={() => (isOpen ? navigation.goBack() : selectHome(id))}
-          />
-        );
-      })}
+      {homes.map(({ id, name, currency, timeZone }) => (
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={t('picker.homeSummary', {
+            currency,
+            city: getTimeZoneCity(timeZone),
+          })}
+          leading={<IconTile icon="home-outline" />}
+          hasChevron
+          onPress={() => selectHome(id)}
+        />
+      ))}
     </RowGroup>
   );
 }

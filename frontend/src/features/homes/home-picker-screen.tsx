@@ -18,16 +18,13 @@ export function HomePickerScreen({
 }: ScreenProps<'HomePicker'>): ReactElement {
   const { t } = useTranslation('homes');
   const styles = useStyles();
-  const { homes, selectedHomeId } = useHomes();
+  const { homes } = useHomes();
   const { refreshHomes } = useHomeActions();
 
   useEffect(() => void refreshHomes(), [refreshHomes]);
 
   return (
-    <Screen
-      title={t('picker.title')}
-      leading={selectedHomeId === null ? undefined : 'back'}
-    >
+    <Screen title={t('picker.title')}>
       <ScrollBody onRefresh={refreshHomes}>
         <ConnectionNotice message={t('picker.needsConnection')} />
         <HomeList />

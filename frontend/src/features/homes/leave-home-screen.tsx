@@ -9,6 +9,7 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { ConnectionNotice } from '@/household/connection-notice';
 import { useCommandRunner } from '@/household/use-command-runner';
+import { useCoverageStatus } from '@/household/use-coverage-status';
 import { useBalances, useHome, useMembers } from '@/state/hooks/use-home';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 import {
@@ -25,7 +26,6 @@ import {
   UnsentWritesBanner,
 } from './leave-requirements';
 import { useAdminRequests } from './use-admin-requests';
-import { useCoverageStatus } from './use-coverage-status';
 
 /** Shows everything that would make the server refuse, each with its resolution. */
 export function LeaveHomeScreen(): ReactElement {

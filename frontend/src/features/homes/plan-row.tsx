@@ -9,15 +9,15 @@ import { ListRow } from '@/components/list-row';
 import { RadioCard } from '@/components/radio-card';
 import { Sheet } from '@/components/sheet';
 import { toPlainDate } from '@/domain/dates';
+import type { CoverageStatus } from '@/household/coverage-status';
 import { RowSpinner } from '@/household/row-spinner';
 import { useCommandRunner } from '@/household/use-command-runner';
+import { useCoverageStatus } from '@/household/use-coverage-status';
 import { useMemberName } from '@/household/use-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useHome, useMembers } from '@/state/hooks/use-home';
 
-import type { CoverageStatus } from './coverage-status';
 import { useAdminRequests } from './use-admin-requests';
-import { useCoverageStatus } from './use-coverage-status';
 
 const PLAN_TYPES = ['housemate', 'wholeHome'] as const;
 

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/action-sheet';
 import type { Command } from '@/household/use-command-runner';
+import { useCoverageStatus } from '@/household/use-coverage-status';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useBalances, useHome, useMembers } from '@/state/hooks/use-home';
 import type { HomeMember } from '@/state/rows/home-members';
 
 import { hasOtherAdmin } from './leave-plan';
 import { useAdminRequests } from './use-admin-requests';
-import { useCoverageStatus } from './use-coverage-status';
 
 export type MemberAction = Omit<SheetAction, 'onPress'> & { command: Command };
 

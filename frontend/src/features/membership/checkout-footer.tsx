@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import type { ConfirmOptions } from '@/components/confirm-dialog';
 import { useConfirm } from '@/components/confirm-provider';
 import { useErrorMessage } from '@/i18n/use-error-message';
 import type { Product } from '@/services/billing';
@@ -44,7 +45,7 @@ interface CheckoutFooterProps {
 
 export function CheckoutFooter({
   product,
-  selection: { home, ownedProduct },
+  selection: { home, hasOtherPayer, ownedProduct },
 }: CheckoutFooterProps): ReactElement {
   const { t } = useTranslation(['membership', 'common']);
   const confirm = useConfirm();
@@ -68,20 +69,35 @@ export function CheckoutFooter({
       : t('plans.switch', { plan });
   }
 
-  async function startCheckout(): Promise<void> {
-    const homeToCover = isWholeHome ? home : undefined;
-    const payerId = homeToCover?.coveredByUserId;
-    const isConfirmed =
-      !payerId ||
-      payerId === userId ||
-      (await confirm({
-        title: t('plans.coveredTitle', { homeName: homeToCover.name }),
+  function getWarning(): ConfirmOptions | null {
+    if (!home) return null;
+    const homeName = home.name;
+    if (isWholeHome && hasOtherPayer) {
+      return {
+        title: t('plans.coveredTitle', { homeName }),
         message: t('plans.coveredMessage'),
         confirmLabel: t('plans.coveredConfirm'),
-      }));
-    if (isConfirmed) {
-      checkout.placeOrder({ product, homeId: homeToCover?.id ?? null });
+      };
     }
+    const isCovering =
+      ownedProduct?.plan === 'wholeHome' && home.coveredByUserId === userId;
+    if (!isWholeHome && isCovering) {
+      return {
+        title: t('plans.downgradeTitle', { homeName }),
+        message: t('plans.downgradeMessage'),
+        confirmLabel: t('plans.downgradeConfirm'),
+      };
+    }
+    return null;
+  }
+
+  async function startCheckout(): Promise<void> {
+    const warning = getWarning();
+    if (warning && !(await confirm(warning))) return;
+    checkout.placeOrder({
+      product,
+      homeId: isWholeHome && home ? home.id : null,
+    });
   }
 
   return (

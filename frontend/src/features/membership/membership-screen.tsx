@@ -7,7 +7,9 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { SkeletonList } from '@/components/skeleton-list';
 import { ConnectionNotice } from '@/household/connection-notice';
+import { useCoverageStatus } from '@/household/use-coverage-status';
 import { useServices } from '@/services/services-context';
+import { useHomes } from '@/state/hooks/use-homes';
 
 import { AccessCard } from './access-card';
 import { CheckoutFooter } from './checkout-footer';
@@ -18,7 +20,11 @@ import { SubscriptionSection } from './subscription-section';
 import { useMembership } from './use-membership';
 import { usePlanSelection } from './use-plan-selection';
 
-export function MembershipScreen(): ReactElement {
+function MembershipContent({
+  isOpenHomeUncovered = false,
+}: {
+  isOpenHomeUncovered?: boolean;
+}): ReactElement {
   const { t } = useTranslation('membership');
   const { billing } = useServices();
   const { data: membership, error, isFetching, refetch } = useMembership();
@@ -26,7 +32,7 @@ export function MembershipScreen(): ReactElement {
     queryKey: ['products'],
     queryFn: () => billing.getProducts(),
   });
-  const selection = usePlanSelection(membership);
+  const selection = usePlanSelection(membership, isOpenHomeUncovered);
   const product = productsQuery.data?.find(
     ({ plan, period }) =>
       plan === selection.plan && period === selection.period,
@@ -64,5 +70,20 @@ export function MembershipScreen(): ReactElement {
           ))}
       </ScrollBody>
     </Screen>
+  );
+}
+
+function HomeMembershipContent(): ReactElement {
+  const { kind } = useCoverageStatus();
+
+  return <MembershipContent isOpenHomeUncovered={kind !== 'covered'} />;
+}
+
+/** Also opens from the Home picker, where no home is open. */
+export function MembershipScreen(): ReactElement {
+  return useHomes().selectedHomeId === null ? (
+    <MembershipContent />
+  ) : (
+    <HomeMembershipContent />
   );
 }

@@ -7,6 +7,7 @@ import {
   PRODUCT_CATALOG,
 } from '@/services/billing';
 import { useHomes } from '@/state/hooks/use-homes';
+import { useUser } from '@/state/hooks/use-session';
 
 import { findActiveEntitlement, SUBSCRIPTION_KINDS } from './entitlements';
 
@@ -21,6 +22,8 @@ export interface PlanSelection {
   period: BillingPeriod;
   /** The home that Whole Home would cover. Undefined while the user has no home. */
   home: Home | undefined;
+  /** Whether the coverage of `home` by another member may still be active. */
+  hasOtherPayer: boolean;
   /** The product of the user's active subscription. */
   ownedProduct: (typeof PRODUCT_CATALOG)[number] | undefined;
   select: (choices: PlanChoices) => void;
@@ -29,8 +32,10 @@ export interface PlanSelection {
 /** The user's choices, over defaults that follow their subscription and the open home. */
 export function usePlanSelection(
   membership: Membership | undefined,
+  isOpenHomeUncovered: boolean,
 ): PlanSelection {
   const { homes, selectedHomeId } = useHomes();
+  const { id: userId } = useUser();
   const [choices, setChoices] = useState<PlanChoices>({});
 
   const subscription =
@@ -42,13 +47,17 @@ export function usePlanSelection(
     ownedProduct?.plan === 'wholeHome' ? membership?.coveredHomeId : null;
   const homeId = coveredHomeId ?? choices.homeId ?? selectedHomeId;
   const home = homes.find(({ id }) => id === homeId) ?? homes[0];
-  const suggestedPlan =
-    home && home.coveredByUserId === null ? 'wholeHome' : 'housemate';
+  // A home keeps its payer after the coverage lapses, and only the open home's expiry is known.
+  const isUncovered = isOpenHomeUncovered && home?.id === selectedHomeId;
+  const payerId = isUncovered ? null : (home?.coveredByUserId ?? null);
+  const hasOtherPayer = payerId !== null && payerId !== userId;
+  const suggestedPlan = home && !hasOtherPayer ? 'wholeHome' : 'housemate';
 
   return {
     plan: choices.plan ?? ownedProduct?.plan ?? suggestedPlan,
     period: choices.period ?? ownedProduct?.period ?? 'annual',
     home,
+    hasOtherPayer,
     ownedProduct,
     select: (newChoices) => setChoices({ ...choices, ...newChoices }),
   };

@@ -111,6 +111,24 @@ describe('ticking an item', () => {
       { body: { status: 'pending', purchaseId: 'seen-purchase' } },
     ]);
   });
+
+  it('keeps a purchase while its name is pending again', async () => {
+    const device = await renderShopping([
+      buildItem({ name: 'Lemons' }),
+      buildItem({
+        name: 'Lemon',
+        status: 'purchased',
+        purchaseId: 'old-purchase',
+        purchasedBy: BEN,
+        purchasedAt: NOW,
+      }),
+    ]);
+
+    await pressCheckbox('Lemon');
+
+    expect(device.getQueuedWrites()).toEqual([]);
+    expect(screen.getByText('Already on the list: Lemon')).toBeOnTheScreen();
+  });
 });
 
 describe('quick-add', () => {

@@ -19,7 +19,7 @@ import { useShoppingItems } from './use-shopping-items';
 export function ShoppingScreen(): ReactElement {
   const { t } = useTranslation();
   const items = useShoppingItems();
-  const actions = useItemActions();
+  const actions = useItemActions(items.pending);
   const addItem = useAddItem(items.pending);
   const guardWrite = useWriteGuard();
   const { isReadOnly } = useAccess();

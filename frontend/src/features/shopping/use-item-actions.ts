@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
+import { useToast } from '@/components/use-toast';
 import { useRowActions } from '@/household/use-row-actions';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useServices } from '@/services/services-context';
 import { useWrites } from '@/state/hooks/use-writes';
 
 import { createExpensePrefill } from './expense-prefill';
+import { findItemByName } from './item-key';
 
 export interface ItemActions {
   canDelete: (item: ShoppingItem) => boolean;
@@ -20,21 +22,35 @@ export interface ItemActions {
 }
 
 /** The result keeps its identity when an item changes, so memoized rows can take it as a prop. */
-export function useItemActions(): ItemActions {
+export function useItemActions(
+  pendingItems: readonly ShoppingItem[],
+): ItemActions {
   const { t } = useTranslation(['shopping', 'common']);
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { generateId } = useWrites();
   const { tryEnqueue, canDelete, deleteWithUndo } = useRowActions();
   const guardWrite = useWriteGuard();
+  const toast = useToast();
+  const latestPendingItems = useRef(pendingItems);
+
+  useEffect(() => {
+    latestPendingItems.current = pendingItems;
+  }, [pendingItems]);
 
   return useMemo(
     () => ({
       canDelete: ({ addedBy }) => canDelete(addedBy),
       deleteItem: ({ id, name }) =>
         void deleteWithUndo('shoppingItems', id, t('deleted', { name })),
-      toggleStatus: ({ id, purchaseId }) =>
+      toggleStatus: ({ id, name, purchaseId }) =>
         guardWrite(() => {
+          if (
+            purchaseId !== null &&
+            findItemByName(latestPendingItems.current, name)
+          ) {
+            return toast.showMessage(t('quickAdd.duplicate', { name }));
+          }
           haptics.playSelection();
           return tryEnqueue({
             type: 'setShoppingItemStatus',
@@ -72,6 +88,7 @@ export function useItemActions(): ItemActions {
       haptics,
       navigation,
       t,
+      toast,
       tryEnqueue,
     ],
   );

@@ -14,17 +14,12 @@ export const dashboard = {
       trial_other: 'Your trial ends in {{count}} days.',
       student_one: 'Your Student access ends within a day.',
       student_other: 'Your Student access ends in {{count}} days.',
-      housemate_one: 'Your membership is due within a day.',
-      housemate_other: 'Your membership is due in {{count}} days.',
-      wholeHome_one: 'Whole Home is due within a day.',
-      wholeHome_other: 'Whole Home is due in {{count}} days.',
     },
     message: {
       trial: 'Nothing is charged. This home then becomes read-only for you.',
       student: 'Verify your university email again to keep it.',
-      housemate: 'Unless it renews, this home becomes read-only for you.',
-      wholeHome: 'Unless it renews, this home becomes read-only for you.',
     },
+    verify: 'Verify',
   },
   gettingStarted: {
     title: 'Get started · {{doneCount}} of {{stepCount}}',

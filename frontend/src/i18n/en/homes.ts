@@ -8,7 +8,6 @@ export const homes = {
     emptyMessage:
       'Start one for your household, or join with a housemate’s code.',
     homeSummary: '{{currency}} · {{city}}',
-    current: 'Open now',
     account: 'Account',
     you: 'You',
     needsConnection: 'Creating or joining a home needs a connection.',

@@ -58,6 +58,10 @@ export const membership = {
     coveredMessage:
       'While your housemate’s Whole Home membership is active, yours can only cover another home.',
     coveredConfirm: 'Buy anyway',
+    downgradeTitle: 'Stop covering {{homeName}}?',
+    downgradeMessage:
+      'Housemate is for you alone. Once it starts, anyone without their own trial or membership becomes read-only.',
+    downgradeConfirm: 'Switch plan',
   },
   purchase: {
     done: '{{plan}} is active. Thank you!',
