@@ -48,6 +48,8 @@ export interface DevState {
   sessionToken: string | null;
   retiredTokens: string[];
   isAirplaneMode: boolean;
+  /** The system text size, where 2 is 200%. */
+  fontScale: number;
   isPhotoPermissionDenied: boolean;
   isAppleSignInAvailable: boolean;
   appleSubject: string;
@@ -72,6 +74,7 @@ export const INITIAL_DEV_STATE: DevState = {
   sessionToken: null,
   retiredTokens: [],
   isAirplaneMode: false,
+  fontScale: 1,
   isPhotoPermissionDenied: false,
   isAppleSignInAvailable: true,
   appleSubject: 'dev-apple-user',

@@ -10,6 +10,7 @@ import { createFakeAppleSignIn } from '../fake-apple-sign-in';
 import { createRecordingServices } from '../recording-services';
 import { preserveCoveredScreenLayout } from './covered-screen-layout';
 import { BrowserDateTimePicker } from './date-time-picker';
+import { simulateFontScale } from './font-scale';
 import { loadBrowserPhotoFiles } from './photo-files';
 
 async function pickDocument(): Promise<PickedDocument | null> {
@@ -35,6 +36,7 @@ export async function loadBrowserServices(
   Omit<Services, keyof Settings | 'billing' | 'push' | 'crashReporter'>
 > {
   preserveCoveredScreenLayout();
+  simulateFontScale(store);
   return {
     ...createRecordingServices(store),
     generateId,
