@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { useIsLargeText } from '@/theme/use-is-large-text';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useTheme } from '@/theme/use-theme';
 
 import type { Action } from './action';
@@ -38,11 +39,13 @@ export function Banner({
   const { background, foreground } = useTheme().tones[tone];
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const hasIcon = !isLargeText && !(isNarrow && action);
   const textColor = { color: foreground };
   const actionButton = action && (
     <Touchable
       onPress={() => action.onPress()}
-      style={!isLargeText && styles.action}
+      style={isLargeText ? styles.stackedAction : styles.action}
     >
       <AppText
         variant="label"
@@ -57,7 +60,7 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: background }]}>
-      <Icon name={icon} size={22} color={foreground} />
+      {hasIcon && <Icon name={icon} size={22} color={foreground} />}
       <View style={styles.body}>
         <View accessible role="status" style={styles.text}>
           {title ? (
@@ -88,5 +91,6 @@ const useStyles = createStylesHook(({ spacing, radius }) => ({
   },
   body: { flex: 1 },
   text: { paddingVertical: spacing.md },
+  stackedAction: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   action: { maxWidth: '35%' },
 }));

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
@@ -36,6 +37,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const tint = tone && tones[tone];
   const foreground = tint?.foreground ?? colors.onSurface;
   const visibleIcon = isSelected ? 'check' : icon;
@@ -43,6 +45,7 @@ export function Chip({
     <View
       style={[
         styles.chip,
+        isNarrow && styles.narrowChip,
         tint && {
           backgroundColor: tint.background,
           borderColor: tint.background,
@@ -140,6 +143,7 @@ const useStyles = createStylesHook(({ colors, spacing, radius, size }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  narrowChip: { paddingHorizontal: spacing.sm - 1 },
   label: { flexShrink: 1 },
   staticTarget: { flexShrink: 1, paddingVertical: spacing.xs },
   // The negative margins cancel the part of the touch target that extends past the visible chip.

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
 
@@ -8,6 +8,10 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { Illustration } from './illustrations/illustration';
 import type { IllustrationName } from './illustrations/illustration';
+
+/** Below this window height, at the default text size, the full layout pushes the action out of view. */
+const MIN_FULL_HEIGHT = 700;
+const TEXT_WIDTH = 290;
 
 type EmptyStateProps = PropsWithChildren<{
   illustration: IllustrationName;
@@ -28,15 +32,17 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isSmall = isCompact || height / fontScale < MIN_FULL_HEIGHT;
 
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <Illustration name={illustration} size={isCompact ? 112 : 156} />
-      <View style={styles.text}>
+    <View style={[styles.container, isSmall && styles.compact]}>
+      <Illustration name={illustration} size={isSmall ? 112 : 156} />
+      <View style={[styles.text, { maxWidth: TEXT_WIDTH * fontScale }]}>
         <AppText
           role="heading"
           aria-level={2}
-          variant={isCompact ? 'title' : 'subheadline'}
+          variant={isSmall ? 'title' : 'subheadline'}
           align="center"
         >
           {title}
@@ -58,8 +64,8 @@ const useStyles = createStylesHook(({ spacing }) => ({
     paddingTop: 2 * spacing.xxl,
     paddingBottom: spacing.lg,
   },
-  compact: { gap: spacing.md, paddingTop: spacing.lg },
-  text: { maxWidth: 290, gap: spacing.sm },
+  compact: { gap: spacing.lg, paddingTop: spacing.lg },
+  text: { gap: spacing.sm },
   action: { minWidth: 176 },
   extra: { alignSelf: 'stretch', gap: spacing.md },
 }));

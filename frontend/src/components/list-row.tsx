@@ -34,6 +34,8 @@ export type ListRowProps = RowAccessibilityActions & {
   /** `leadingControl` and `trailingControl` are siblings of the pressable area. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
+  /** Keeps an icon-sized `trailingControl` beside the text, where large text moves others below it. */
+  isControlInline?: boolean;
   hasChevron?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -95,13 +97,14 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && !props.isControlInline;
   const { fontScale } = useWindowDimensions();
   const [isPressed, setIsPressed] = useState(false);
 
   const mainStyle = [
     styles.main,
     Boolean(leadingControl) && styles.afterControl,
-    Boolean(trailingControl) && !isLargeText && styles.beforeControl,
+    Boolean(trailingControl) && !isStacked && styles.beforeControl,
   ];
   const actionProps = {
     accessibilityActions: props.accessibilityActions,
@@ -121,8 +124,8 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 
   return (
-    <View style={[!isLargeText && styles.line, isPressed && styles.pressed]}>
-      <View style={[styles.line, !isLargeText && styles.fill]}>
+    <View style={[!isStacked && styles.line, isPressed && styles.pressed]}>
+      <View style={[styles.line, !isStacked && styles.fill]}>
         {leadingControl ? (
           <View style={styles.leadingControl}>{leadingControl}</View>
         ) : null}
@@ -155,7 +158,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       </View>
       {trailingControl ? (
         <View
-          style={[styles.trailingControl, isLargeText && styles.stackedControl]}
+          style={[styles.trailingControl, isStacked && styles.stackedControl]}
         >
           {trailingControl}
         </View>
@@ -198,7 +201,7 @@ const useStyles = createStylesHook(({ colors, spacing, size }) => ({
     columnGap: spacing.xs,
   },
   trailing: {
-    marginLeft: 'auto',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

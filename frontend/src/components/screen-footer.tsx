@@ -28,5 +28,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
+    // Fades out the content that scrolls behind the footer.
+    boxShadow: `0 -6px 6px ${colors.background}`,
   },
 }));

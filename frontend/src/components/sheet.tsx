@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -18,7 +19,6 @@ import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { OverlayLayer } from './overlay-layer';
 
-const ENTRY_OFFSET = 160;
 const DISMISS_OFFSET = 80;
 const SLIDE_TIMING = { duration: 200 };
 
@@ -31,6 +31,7 @@ export type SheetProps = PropsWithChildren<{
 }>;
 
 function SheetPanel({
+  isVisible,
   title,
   onClose,
   isFullHeight = false,
@@ -40,19 +41,27 @@ function SheetPanel({
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(ENTRY_OFFSET);
+  const dragOffset = useSharedValue(0);
+  const openFraction = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: offset.get() }],
+    transform: [
+      { translateY: dragOffset.get() },
+      { translateY: `${100 * (1 - openFraction.get())}%` },
+    ],
   }));
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
 
-  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
+  useEffect(
+    () => openFraction.set(withTiming(isVisible ? 1 : 0, SLIDE_TIMING)),
+    [isVisible, openFraction],
+  );
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(spacing.sm)
-    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
-      offset.set(withTiming(0, SLIDE_TIMING));
+      dragOffset.set(withTiming(0, SLIDE_TIMING));
       if (translationY > DISMISS_OFFSET) {
         onClose();
       }
@@ -62,14 +71,16 @@ function SheetPanel({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={styles.container}
+      style={[styles.container, !isVisible && styles.closing]}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={styles.scrim}
-      />
+      <Animated.View style={[styles.scrim, fadeStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </Animated.View>
       <Animated.View
         style={[
           styles.panel,
@@ -113,20 +124,41 @@ function SheetPanel({
   );
 }
 
-/** A bottom sheet. `children` mount when it opens and unmount when it closes. */
+/** A bottom sheet. `children` mount when it opens and unmount once it has slid out. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  if (!props.isVisible) {
+  const { isVisible } = props;
+  const isMotionReduced = useReducedMotion();
+  // A caller may clear the content when it closes the sheet, so the exit shows the last content.
+  const [lastVisibleProps, setLastVisibleProps] = useState<SheetProps | null>(
+    null,
+  );
+
+  if (isVisible && props !== lastVisibleProps) {
+    setLastVisibleProps(props);
+  }
+
+  useEffect(() => {
+    if (isVisible || lastVisibleProps === null) return;
+    const timer = setTimeout(
+      () => setLastVisibleProps(null),
+      SLIDE_TIMING.duration,
+    );
+    return () => clearTimeout(timer);
+  }, [isVisible, lastVisibleProps]);
+
+  if (lastVisibleProps === null || (!isVisible && isMotionReduced)) {
     return null;
   }
   return (
-    <OverlayLayer label={props.title} onClose={props.onClose}>
-      <SheetPanel {...props} />
+    <OverlayLayer label={lastVisibleProps.title} onClose={props.onClose}>
+      <SheetPanel {...lastVisibleProps} isVisible={isVisible} />
     </OverlayLayer>
   );
 }
 
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
+  closing: { pointerEvents: 'none' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,

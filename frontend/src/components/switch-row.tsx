@@ -11,6 +11,8 @@ import { ListRow } from './list-row';
 import type { ListRowProps } from './list-row';
 
 const THUMB_TRAVEL = 20;
+const INACTIVE_THUMB_SCALE = 0.72;
+const THUMB_TIMING = { duration: 150 };
 
 type SwitchRowProps = Pick<
   ListRowProps,
@@ -29,7 +31,8 @@ export function SwitchRow({
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, THUMB_TIMING) },
+      { scale: withTiming(value ? 1 : INACTIVE_THUMB_SCALE, THUMB_TIMING) },
     ],
   }));
 
@@ -59,11 +62,13 @@ export function SwitchRow({
 const useStyles = createStylesHook(({ colors, spacing, radius, opacity }) => ({
   track: {
     width: 50,
-    padding: spacing.xs,
+    padding: spacing.xxs,
+    borderWidth: 2,
     borderRadius: radius.full,
+    borderColor: colors.outline,
     backgroundColor: colors.surfaceVariant,
   },
-  activeTrack: { backgroundColor: colors.primary },
+  activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: {
     width: 22,
     height: 22,

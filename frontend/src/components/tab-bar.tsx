@@ -83,7 +83,7 @@ const useStyles = createStylesHook(({ colors, spacing, size }) => ({
   },
   // Android drops the radius when a background is added later, unless the view clips its content.
   pill: {
-    width: 58,
+    width: 54,
     height: 30,
     overflow: 'hidden',
     alignItems: 'center',

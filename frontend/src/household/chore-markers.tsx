@@ -36,6 +36,11 @@ export function ChoreMarkers({ chore }: { chore: Chore }): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
-  icons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+const useStyles = createStylesHook(({ spacing, typography }) => ({
+  icons: {
+    minHeight: typography.caption.lineHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 }));

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/list-row';
 import { countDaysBetween } from '@/domain/dates';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useToday } from '@/state/hooks/use-today';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { ChoreMarkers } from './chore-markers';
 import { MemberAvatar } from './member-avatar';
@@ -49,6 +50,7 @@ export const ChoreRow = memo(function ChoreRow({
   const guardWrite = useWriteGuard();
   const completeChore = useCompleteChore();
   const [isChecked, showCheck] = useBriefCheck(chore.id);
+  const isLargeText = useIsLargeText();
   const overdueDayCount = countDaysBetween(chore.dueAt, useToday());
 
   function openDetail(): void {
@@ -90,7 +92,7 @@ export const ChoreRow = memo(function ChoreRow({
           <ChoreMarkers chore={chore} />
         </>
       }
-      trailing={<MemberAvatar userId={chore.assigneeId} />}
+      trailing={!isLargeText && <MemberAvatar userId={chore.assigneeId} />}
     />
   );
 });

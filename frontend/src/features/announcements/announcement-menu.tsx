@@ -12,11 +12,13 @@ import { useMembers } from '@/state/hooks/use-home';
 
 type AnnouncementMenuProps = {
   announcement: Announcement;
+  isVisible: boolean;
   onClose: () => void;
 };
 
 export function AnnouncementMenu({
   announcement: { id, authorId, body, pinned },
+  isVisible,
   onClose,
 }: AnnouncementMenuProps): ReactElement {
   const { t } = useTranslation(['announcements', 'common']);
@@ -66,7 +68,7 @@ export function AnnouncementMenu({
 
   return (
     <ActionSheet
-      isVisible
+      isVisible={isVisible}
       title={t('menu.title')}
       onClose={onClose}
       actions={actions.filter((action) => action !== false)}

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
 import { HomeContent } from '@/household/home-content';
+import { useRowMenu } from '@/household/use-row-menu';
 import { useWriteGuard } from '@/household/use-write-guard';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow } from '@/state/hooks/use-rows';
@@ -16,10 +17,8 @@ export function AnnouncementsScreen({
 }: ScreenProps<'Announcements'>): ReactElement {
   const { t } = useTranslation('announcements');
   const guardWrite = useWriteGuard();
-  const [menuAnnouncementId, setMenuAnnouncementId] = useState<string | null>(
-    null,
-  );
-  const menuAnnouncement = useRow('announcements', menuAnnouncementId);
+  const menu = useRowMenu();
+  const menuAnnouncement = useRow('announcements', menu.rowId);
 
   return (
     <Screen title={t('title')} leading="back">
@@ -29,13 +28,14 @@ export function AnnouncementsScreen({
           onCompose={() =>
             guardWrite(() => navigation.navigate('AnnouncementEditor'))
           }
-          onOpenMenu={setMenuAnnouncementId}
+          onOpenMenu={menu.openMenu}
         />
       </HomeContent>
-      {menuAnnouncement?.deletedAt === null && (
+      {menuAnnouncement && (
         <AnnouncementMenu
           announcement={menuAnnouncement}
-          onClose={() => setMenuAnnouncementId(null)}
+          isVisible={menu.isOpen && menuAnnouncement.deletedAt === null}
+          onClose={menu.closeMenu}
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { Fab } from '@/components/fab';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useToday } from '@/state/hooks/use-today';
 
@@ -38,29 +39,34 @@ export function AgendaView({
   );
 
   return (
-    <EntryList
-      header={header}
-      sections={sections}
-      emptyState={
-        <EmptyState
-          illustration="calendar"
-          title={t('agenda.emptyTitle')}
-          message={t('agenda.emptyMessage')}
-          action={{ label: t('addEvent'), icon: 'plus', onPress: onAddEvent }}
-        />
-      }
-      footer={
-        <>
-          <AppText variant="caption" align="center">
-            {t('agenda.shownUntil', { date: formatDate(lastDate, 'short') })}
-          </AppText>
-          <Button
-            variant="text"
-            label={t('agenda.showMore')}
-            onPress={() => setMonthCount(monthCount + PAGE_MONTH_COUNT)}
+    <>
+      <EntryList
+        header={header}
+        sections={sections}
+        emptyState={
+          <EmptyState
+            illustration="calendar"
+            title={t('agenda.emptyTitle')}
+            message={t('agenda.emptyMessage')}
+            action={{ label: t('addEvent'), icon: 'plus', onPress: onAddEvent }}
           />
-        </>
-      }
-    />
+        }
+        footer={
+          <>
+            <AppText variant="caption" align="center">
+              {t('agenda.shownUntil', { date: formatDate(lastDate, 'short') })}
+            </AppText>
+            <Button
+              variant="text"
+              label={t('agenda.showMore')}
+              onPress={() => setMonthCount(monthCount + PAGE_MONTH_COUNT)}
+            />
+          </>
+        }
+      />
+      {sections.length > 0 && (
+        <Fab label={t('addEvent')} onPress={onAddEvent} />
+      )}
+    </>
   );
 }

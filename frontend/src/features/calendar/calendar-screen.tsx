@@ -58,7 +58,7 @@ export function CalendarScreen(): ReactElement {
     <Screen
       title={t('common:tabs.calendar')}
       leading={{
-        icon: 'link-variant',
+        icon: 'calendar-sync-outline',
         label: t('feed.title'),
         onPress: () => navigation.navigate('CalendarFeed'),
       }}
@@ -66,15 +66,17 @@ export function CalendarScreen(): ReactElement {
     >
       <HomeContent>
         {isMonthView ? (
-          <MonthView
-            header={header}
-            selectedDate={selectedDate}
-            onSelect={setPickedDate}
-          />
+          <>
+            <MonthView
+              header={header}
+              selectedDate={selectedDate}
+              onSelect={setPickedDate}
+            />
+            <Fab label={t('addEvent')} onPress={openEventEditor} />
+          </>
         ) : (
           <AgendaView header={header} onAddEvent={openEventEditor} />
         )}
-        <Fab label={t('addEvent')} onPress={openEventEditor} />
       </HomeContent>
     </Screen>
   );

@@ -19,6 +19,7 @@ import { useMemberName } from '@/household/use-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 import { useToday } from '@/state/hooks/use-today';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import { type CalendarEntry, getEventRange } from './calendar-entries';
 import { EVENT_ICONS } from './event-types';
@@ -33,6 +34,7 @@ function EventEntryRow({
   const { t } = useTranslation('calendar');
   const { formatTime, formatTimeRange } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { id, title, type, startAt, endAt, allDay, location } = event;
   const { firstDate, lastDate } = getEventRange(event);
 
@@ -70,7 +72,8 @@ function EventEntryRow({
         </>
       }
       trailing={
-        type === 'meeting' && <Badge tone="primary" label={t('type.meeting')} />
+        type === 'meeting' &&
+        !isNarrow && <Badge tone="primary" label={t('type.meeting')} />
       }
       onPress={() => navigation.navigate('EventDetail', { eventId: id })}
     />
@@ -84,6 +87,7 @@ function ChoreEntryRow({
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
   const name = useMemberName()(turn.assigneeId);
+  const isNarrow = useIsNarrow();
   const time = getTimePart(turn.dueAt);
   const isLate = isOverdue(turn.dueAt, useToday());
 
@@ -101,7 +105,7 @@ function ChoreEntryRow({
           <ChoreMarkers chore={chore} />
         </>
       }
-      trailing={<MemberAvatar userId={turn.assigneeId} />}
+      trailing={!isNarrow && <MemberAvatar userId={turn.assigneeId} />}
       onPress={() => navigation.navigate('ChoreDetail', { choreId: chore.id })}
     />
   );
@@ -114,6 +118,7 @@ function CompletionEntryRow({
   const navigation = useNavigation();
   const isMe = useMembers().myId === completion.doneBy;
   const name = useMemberName()(completion.doneBy);
+  const isNarrow = useIsNarrow();
 
   return (
     <ListRow
@@ -121,7 +126,7 @@ function CompletionEntryRow({
       title={chore.title}
       leading={<IconTile icon="check" tone="neutral" />}
       subtitle={isMe ? t('entry.doneByYou') : t('entry.doneBy', { name })}
-      trailing={<MemberAvatar userId={completion.doneBy} />}
+      trailing={!isNarrow && <MemberAvatar userId={completion.doneBy} />}
       onPress={() => navigation.navigate('ChoreDetail', { choreId: chore.id })}
     />
   );
@@ -135,13 +140,14 @@ function AbsenceEntryRow({
   const navigation = useNavigation();
   const isMe = useMembers().myId === absence.userId;
   const name = useMemberName()(absence.userId);
+  const isNarrow = useIsNarrow();
 
   return (
     <ListRow
       title={isMe ? t('entry.awayYou') : t('entry.awayOther', { name })}
-      leading={<IconTile icon="bag-suitcase-outline" tone="warning" />}
+      leading={<IconTile icon="beach" tone="warning" />}
       subtitle={formatDateRange(absence.startDate, absence.endDate)}
-      trailing={<MemberAvatar userId={absence.userId} />}
+      trailing={!isNarrow && <MemberAvatar userId={absence.userId} />}
       onPress={() => navigation.navigate('Absences')}
     />
   );

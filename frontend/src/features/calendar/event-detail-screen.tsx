@@ -26,19 +26,17 @@ import { useMembers } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 
-import { EVENT_ICONS } from './event-types';
-
 function EventFacts({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation('calendar');
   const { formatDate, formatDateRange, formatTimeRange } = useFormatters();
-  const { type, startAt, endAt, allDay, location, createdBy } = event;
+  const { startAt, endAt, allDay, location, createdBy } = event;
   const isMine = useMembers().myId === createdBy;
   const name = useMemberName()(createdBy);
 
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon={EVENT_ICONS[type]} />}
+        leading={<IconTile icon="clock-outline" />}
         title={
           getDatePart(startAt) === getDatePart(endAt)
             ? formatDate(startAt, 'long')

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { AppText } from '@/components/app-text';
@@ -20,6 +20,8 @@ import { addCalendarMonths, getMonthRange } from './months';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
+/** Below this window width, seven touch targets fit only if the card spans the whole window. */
+const MIN_INSET_WIDTH = 348;
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 0,
@@ -55,6 +57,7 @@ export function MonthCard(selection: MonthSelection): ReactElement {
   const { firstWeekday, formatMonth } = useFormatters();
   const styles = useStyles();
   const today = useToday();
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WIDTH;
   const { selectedDate, onSelect } = selection;
 
   function showMonthOf(date: PlainDate): void {
@@ -66,7 +69,7 @@ export function MonthCard(selection: MonthSelection): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidth]}>
       <View style={styles.header}>
         <AppText
           role="heading"
@@ -110,6 +113,7 @@ export function MonthCard(selection: MonthSelection): ReactElement {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   card: { padding: spacing.xs },
+  fullWidth: { marginHorizontal: -spacing.lg, borderRadius: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -101,7 +101,7 @@ export function AssignmentFields({
       {firstId && isAbsent(firstId, dueDate, absences) ? (
         <Banner
           tone="warning"
-          icon="bag-suitcase-outline"
+          icon="beach"
           message={
             firstId === myId
               ? t('editor.awayYou')

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/row-group';
 import { MemberAvatar } from '@/household/member-avatar';
 import { useMemberName } from '@/household/use-member-name';
 import { useMembers } from '@/state/hooks/use-home';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import { moveInRotation } from './chore-form';
 
@@ -26,6 +27,7 @@ function RotationRow({
 }: RotationFieldProps & { userId: string }): ReactElement {
   const { t } = useTranslation('chores');
   const name = useMemberName()(userId);
+  const isNarrow = useIsNarrow();
   const index = rotation.indexOf(userId);
   const isIncluded = index >= 0;
   const turn =
@@ -43,7 +45,7 @@ function RotationRow({
       leading={
         <>
           <CheckIndicator shape="square" isChecked={isIncluded} />
-          <MemberAvatar userId={userId} />
+          {!isNarrow && <MemberAvatar userId={userId} />}
         </>
       }
       onPress={() =>

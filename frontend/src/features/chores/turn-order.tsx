@@ -19,6 +19,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { useRows } from '@/state/hooks/use-rows';
 import { useToday } from '@/state/hooks/use-today';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 const MIN_TURN_COUNT = 4;
 const NAME_WIDTH = 72;
@@ -30,6 +31,7 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
   const getMemberName = useMemberName();
   const today = useToday();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isDue = turns.some(({ dueAt }) => getDatePart(dueAt) <= today);
   const nextIndex = isDue ? 1 : 0;
 
@@ -44,14 +46,14 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.strip}
+        contentContainerStyle={[styles.strip, isNarrow && styles.narrowStrip]}
       >
         {turns.map(({ dueAt, assigneeId }, index) => {
           const name = getMemberName(assigneeId);
           const date = describeDate(dueAt, index);
           return (
             <Fragment key={dueAt}>
-              {index > 0 && (
+              {index > 0 && !isNarrow && (
                 <View style={styles.chevron}>
                   <Icon name="chevron-right" size={18} />
                 </View>
@@ -144,6 +146,7 @@ const AVATAR_SLOT_SIZE = 58;
 const useStyles = createStylesHook(({ spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
   strip: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.md },
+  narrowStrip: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   turn: { minWidth: AVATAR_SLOT_SIZE, alignItems: 'center' },
   avatar: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },
   chevron: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },

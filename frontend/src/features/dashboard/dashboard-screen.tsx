@@ -72,9 +72,10 @@ export function DashboardScreen(): ReactElement {
           />
         </ScrollBody>
       </HomeContent>
-      {isSwitcherVisible && (
-        <HomeSwitcher onClose={() => setIsSwitcherVisible(false)} />
-      )}
+      <HomeSwitcher
+        isVisible={isSwitcherVisible}
+        onClose={() => setIsSwitcherVisible(false)}
+      />
     </Screen>
   );
 }

@@ -9,8 +9,10 @@ import { RowGroup } from '@/components/row-group';
 import { useHomeActions, useHomes } from '@/state/hooks/use-homes';
 
 export function HomeSwitcher({
+  isVisible,
   onClose,
 }: {
+  isVisible: boolean;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -19,11 +21,13 @@ export function HomeSwitcher({
   const { selectHome, refreshHomes } = useHomeActions();
 
   // The user may have joined a home on another device.
-  useEffect(() => void refreshHomes(), [refreshHomes]);
+  useEffect(() => {
+    if (isVisible) void refreshHomes();
+  }, [isVisible, refreshHomes]);
 
   return (
     <ActionSheet
-      isVisible
+      isVisible={isVisible}
       title={t('homes.title')}
       onClose={onClose}
       actions={[

@@ -16,6 +16,7 @@ import type { ItemActions } from './use-item-actions';
 type ItemMenuProps = {
   item: ShoppingItem;
   actions: ItemActions;
+  isVisible: boolean;
   onAddAgain: () => void;
   onClose: () => void;
 };
@@ -49,6 +50,7 @@ function ItemDetails({ item }: { item: ShoppingItem }): ReactElement {
 export function ItemMenu({
   item,
   actions,
+  isVisible,
   onAddAgain,
   onClose,
 }: ItemMenuProps): ReactElement {
@@ -93,7 +95,7 @@ export function ItemMenu({
 
   return (
     <ActionSheet
-      isVisible
+      isVisible={isVisible}
       title={item.name}
       onClose={onClose}
       actions={menuActions.filter((action) => action !== false)}

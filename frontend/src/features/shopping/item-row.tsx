@@ -11,6 +11,8 @@ import { Touchable } from '@/components/touchable';
 import { MemberAvatar } from '@/household/member-avatar';
 import { RowStatus } from '@/household/row-status';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsNarrow } from '@/theme/use-is-narrow';
+import { useTheme } from '@/theme/use-theme';
 
 import type { ItemActions } from './use-item-actions';
 
@@ -28,7 +30,9 @@ export const ItemRow = memo(function ItemRow({
   onOpenMenu,
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation('shopping');
+  const { colors } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isPurchased = item.status === 'purchased';
   const count = COUNT_PATTERN.exec(item.quantity)?.[1];
 
@@ -51,11 +55,21 @@ export const ItemRow = memo(function ItemRow({
           trailing={
             <>
               <RowStatus collection="shoppingItems" id={item.id} isIconOnly />
-              {item.urgent && !isPurchased && (
-                <Badge label={t('urgent')} tone="error" />
-              )}
+              {item.urgent &&
+                !isPurchased &&
+                (isNarrow ? (
+                  <Icon
+                    name="flag"
+                    size={18}
+                    color={colors.error}
+                    label={t('urgent')}
+                  />
+                ) : (
+                  <Badge label={t('urgent')} tone="error" />
+                ))}
             </>
           }
+          isControlInline
           trailingControl={
             <Touchable
               aria-label={t('menu.open', { name: item.name })}
@@ -66,7 +80,6 @@ export const ItemRow = memo(function ItemRow({
                 userId={item.purchasedBy ?? item.addedBy}
                 size="small"
               />
-              <Icon name="dots-vertical" size={18} />
             </Touchable>
           }
         />
@@ -76,10 +89,10 @@ export const ItemRow = memo(function ItemRow({
 });
 
 const useStyles = createStylesHook(({ spacing }) => ({
+  // The margins cancel the part of the touch target that extends past the avatar.
   menuButton: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xxs,
+    marginLeft: -spacing.xs,
     marginRight: -spacing.sm,
   },
 }));

@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, useWindowDimensions, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import type { ShoppingCategory, ShoppingItem } from '@/api/types';
 import { ChipRow } from '@/components/chip';
@@ -15,6 +15,7 @@ import { TextField } from '@/components/text-field';
 import { LIMITS } from '@/domain/limits';
 import { countCodePoints } from '@/domain/text';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import { CategoryChip } from './category-chip';
 import {
@@ -25,9 +26,6 @@ import {
 import { parseQuickAdd, type ParsedItem } from './parse-quick-add';
 import { SuggestionChip } from './suggestion-chip';
 import type { AddItem } from './use-add-item';
-
-/** The window width, at the default text size, below which the example does not fit the field. */
-const EXAMPLE_MIN_WIDTH = 360;
 
 interface Draft {
   text: string;
@@ -59,7 +57,7 @@ function useLengthError({ name, quantity }: ParsedItem): string | undefined {
 export function QuickAddBar({ items, onAdd }: QuickAddBarProps): ReactElement {
   const { t } = useTranslation('shopping');
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const input = useRef<TextInput>(null);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
 
@@ -122,11 +120,7 @@ export function QuickAddBar({ items, onAdd }: QuickAddBarProps): ReactElement {
         ref={input}
         isLabelHidden
         label={t('quickAdd.label')}
-        placeholder={t(
-          width / fontScale < EXAMPLE_MIN_WIDTH
-            ? 'quickAdd.label'
-            : 'quickAdd.placeholder',
-        )}
+        placeholder={t(isNarrow ? 'quickAdd.label' : 'quickAdd.placeholder')}
         value={draft.text}
         error={error}
         onChangeText={updateText}

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
 import { HomeContent } from '@/household/home-content';
+import { useRowMenu } from '@/household/use-row-menu';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useAccess } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
@@ -24,8 +25,8 @@ export function ShoppingScreen(): ReactElement {
   const guardWrite = useWriteGuard();
   const { isReadOnly } = useAccess();
   const { status } = useHomeLoadState();
-  const [menuItemId, setMenuItemId] = useState<string | null>(null);
-  const menuItem = useRow('shoppingItems', menuItemId);
+  const menu = useRowMenu();
+  const menuItem = useRow('shoppingItems', menu.rowId);
 
   function addItemIfAllowed({ name, quantity, category }: NewItem): void {
     guardWrite(() => addItem({ name, quantity, category, urgent: false }));
@@ -43,16 +44,17 @@ export function ShoppingScreen(): ReactElement {
         <ItemList
           items={items}
           actions={actions}
-          onOpenMenu={setMenuItemId}
+          onOpenMenu={menu.openMenu}
           emptyState={<EmptyList onAdd={addItemIfAllowed} />}
         />
       </HomeContent>
-      {menuItem?.deletedAt === null && (
+      {menuItem && (
         <ItemMenu
           item={menuItem}
           actions={actions}
+          isVisible={menu.isOpen && menuItem.deletedAt === null}
           onAddAgain={() => addItemIfAllowed(menuItem)}
-          onClose={() => setMenuItemId(null)}
+          onClose={menu.closeMenu}
         />
       )}
     </Screen>
