@@ -295,3 +295,24 @@ test('reminders follow a sync, outlast a switch of homes, open their row and end
   await getDialogButton(page, 'Sign out').click();
   await expect.poll(listReminders).toEqual([]);
 });
+
+test('one tap adds a new member to the rotations and keeps the current turn', async ({
+  api,
+  openDevice,
+}) => {
+  const { maya, jonas, home, createChore } = await createHousehold(api);
+  await createChore({ rotationIndex: 1 });
+  const priya = await api.createUser('Priya');
+  await api.joinHome(priya, home);
+  const device = await openDevice({ user: maya, home });
+  await device.openTab('Chores');
+  await expect(device.page.getByText('Priya moved in')).toBeVisible();
+
+  await getButton(device.page, /^Add$/).click();
+
+  await expect
+    .poll(async () => (await api.fetchRows(maya, home)).chores)
+    .toMatchObject([
+      { rotation: [maya.id, jonas.id, priya.id], assigneeId: jonas.id },
+    ]);
+});

@@ -15,6 +15,7 @@ import { useRows } from '@/state/hooks/use-rows';
 import type { ChoreScope } from './chore-list-props';
 import { CompletionList } from './completion-list';
 import { PendingList } from './pending-list';
+import { RotationOfferCard } from './rotation-offer-card';
 
 const STATUSES = ['pending', 'completed'] as const;
 const SCOPES = ['mine', 'all'] as const;
@@ -30,6 +31,7 @@ export function ChoresScreen(): ReactElement {
   const header = (
     <>
       <HomeStatus />
+      <RotationOfferCard />
       <SegmentedSwitch
         label={t('list.status.label')}
         options={STATUSES.map((value) => ({

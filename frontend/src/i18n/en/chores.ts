@@ -52,6 +52,14 @@ export const chores = {
       mine: 'Chores show up here once you’ve marked them done.',
     },
   },
+  joinOffer: {
+    title: '{{names}} moved in',
+    question_one: 'Should they take turns at “{{title}}”?',
+    question_other:
+      'Should they take turns at the {{count}} chores that rotate?',
+    added_one: 'Added to {{count}} chore',
+    added_other: 'Added to {{count}} chores',
+  },
   starters: {
     bins: 'Take out the bins',
     bathroom: 'Clean the bathroom',

@@ -218,7 +218,6 @@ export const money = {
     offerTitle: 'Add {{names}} to “{{title}}”?',
     offerEqual: 'From {{date}}, {{count}} people would split it equally.',
     offerCustom: 'You choose everyone’s new amount next.',
-    decline: 'No thanks',
     addedToast: 'Added {{names}} to “{{title}}”',
     emptyTitle: 'No repeating bills',
     emptyMessage:
@@ -233,7 +232,8 @@ export const money = {
     outcome: 'After this payment',
     alone: {
       title: 'Nobody to settle with',
-      message: 'Invite your housemates from Home settings first.',
+      message: 'Payments are between two people who live here.',
+      action: 'Invite someone',
     },
     recorded: 'Payment recorded',
     duplicate: {

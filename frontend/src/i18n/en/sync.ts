@@ -1,5 +1,6 @@
 export const sync = {
   unassigned: 'Unassigned',
+  declineOffer: 'No thanks',
   readOnly: {
     ended: {
       trial: 'Your trial has ended.',

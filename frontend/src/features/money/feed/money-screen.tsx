@@ -24,7 +24,6 @@ function MoneyOverview(): ReactElement {
 
   return (
     <>
-      {' '}
       <FeedList
         entries={entries}
         hasFab={hasEntries}

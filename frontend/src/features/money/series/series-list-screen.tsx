@@ -11,16 +11,16 @@ import { useMembers } from '@/state/hooks/use-home';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 
 import { useAddExpenseAction } from '../use-add-expense-action';
-import { JoinOfferCard } from './join-offer-card';
+import { SeriesOfferCard } from './series-offer-card';
 import { SeriesRow } from './series-row';
-import { useJoinOffers } from './use-join-offers';
+import { useSeriesOffers } from './use-series-offers';
 import { useSortedSeries } from './use-sorted-series';
 
 export function SeriesListScreen(): ReactElement {
   const { t } = useTranslation('money');
   const { canEdit } = useMembers();
   const { active, paused } = useSortedSeries();
-  const { offers, dismissOffer } = useJoinOffers();
+  const { offers, dismissOffers } = useSeriesOffers();
   const { refresh } = useRefresh();
   const addExpenseAction = useAddExpenseAction();
 
@@ -44,10 +44,10 @@ export function SeriesListScreen(): ReactElement {
             <>
               <HomeStatus />
               {offers.map((offer) => (
-                <JoinOfferCard
-                  key={offer.series.id}
+                <SeriesOfferCard
+                  key={offer.row.id}
                   offer={offer}
-                  onDismiss={() => dismissOffer(offer)}
+                  onDismiss={() => dismissOffers([offer])}
                 />
               ))}
             </>

@@ -7,7 +7,7 @@ import { Banner } from '@/components/banner';
 import { useMemberName } from '@/household/use-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 
-import { useJoinOffers } from './use-join-offers';
+import { useSeriesOffers } from './use-series-offers';
 import { useSortedSeries } from './use-sorted-series';
 
 /** Banners for paused series, and for members who could be added to a series. */
@@ -17,9 +17,8 @@ export function SeriesNotices(): ReactElement {
   const { formatNameList } = useFormatters();
   const getMemberName = useMemberName();
   const { paused } = useSortedSeries();
-  const { offers } = useJoinOffers();
+  const { offers, joinedUserIds } = useSeriesOffers();
 
-  const joinedUserIds = [...new Set(offers.flatMap(({ userIds }) => userIds))];
   const reviewAction: Action = {
     label: t('series.review'),
     onPress: () => navigation.navigate('SeriesList'),
@@ -43,7 +42,7 @@ export function SeriesNotices(): ReactElement {
           })}
           message={t('series.joinedQuestion', {
             count: offers.length,
-            title: offers[0].series.title,
+            title: offers[0].row.title,
           })}
           action={reviewAction}
         />

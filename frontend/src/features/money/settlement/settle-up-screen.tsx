@@ -12,6 +12,7 @@ import { proposeParties } from './parties';
 import { SettlementForm } from './settlement-form';
 
 export function SettleUpScreen({
+  navigation,
   route: { params: { fromUserId, toUserId, amountMinor } = {} },
 }: ScreenProps<'SettleUp'>): ReactElement {
   const { t } = useTranslation('money');
@@ -39,6 +40,10 @@ export function SettleUpScreen({
             illustration="money"
             title={t('settlement.alone.title')}
             message={t('settlement.alone.message')}
+            action={{
+              label: t('settlement.alone.action'),
+              onPress: () => navigation.replace('HomeSettings'),
+            }}
           />
         </ScrollBody>
       </HomeContent>

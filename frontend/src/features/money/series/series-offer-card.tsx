@@ -1,29 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
+import type { ExpenseSeries } from '@/api/types';
 import { useToast } from '@/components/use-toast';
 import { splitEqually } from '@/domain/split';
+import { JoinOfferCard } from '@/household/join-offer-card';
+import type { JoinOffer } from '@/household/join-offers';
 import { useRowActions } from '@/household/use-row-actions';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
-import { createStylesHook } from '@/theme/create-styles-hook';
 
 import { useMemberPhrases } from '../use-member-phrases';
-import type { JoinOffer } from './join-offers';
 
-type JoinOfferCardProps = { offer: JoinOffer; onDismiss: () => void };
+type SeriesOfferCardProps = {
+  offer: JoinOffer<ExpenseSeries>;
+  onDismiss: () => void;
+};
 
-export function JoinOfferCard({
-  offer: { series, userIds },
+export function SeriesOfferCard({
+  offer: { row: series, userIds },
   onDismiss,
-}: JoinOfferCardProps): ReactElement {
-  const { t } = useTranslation(['money', 'common']);
-  const styles = useStyles();
+}: SeriesOfferCardProps): ReactElement {
+  const { t } = useTranslation('money');
   const navigation = useNavigation();
   const toast = useToast();
   const { formatDate, formatNameList } = useFormatters();
@@ -55,43 +54,18 @@ export function JoinOfferCard({
   }
 
   return (
-    <Card>
-      <AppText variant="row">
-        {t('series.offerTitle', { names, title })}
-      </AppText>
-      <AppText variant="caption">
-        {splitMode === 'custom'
+    <JoinOfferCard
+      title={t('series.offerTitle', { names, title })}
+      message={
+        splitMode === 'custom'
           ? t('series.offerCustom')
           : t('series.offerEqual', {
               date: formatDate(series.nextRunOn, 'short'),
               count: participantIds.length,
-            })}
-      </AppText>
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="text"
-          label={t('series.decline')}
-          onPress={onDismiss}
-        />
-        <Button
-          isCompact
-          variant="tonal"
-          label={t('common:add')}
-          onPress={() => void addParticipants()}
-        />
-      </View>
-    </Card>
+            })
+      }
+      onAccept={() => void addParticipants()}
+      onDismiss={onDismiss}
+    />
   );
 }
-
-const useStyles = createStylesHook(({ spacing }) => ({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-    marginBottom: -spacing.xs,
-  },
-}));
