@@ -15,9 +15,20 @@ const PRICES_IN_CENTS: Record<ProductId, number> = {
   'hallway.wholehome.annual': 4499,
 };
 
-/** Only the dev server accepts this receipt. */
-function createPurchase(productId: string, transactionId: string): Purchase {
-  const receipt = JSON.stringify({ productId, transactionId });
+/**
+ * Only the dev server accepts this receipt. `userId` serves as the subscription's id, so a second
+ * purchase changes the plan instead of adding one.
+ */
+function createPurchase(
+  productId: string,
+  transactionId: string,
+  userId: string,
+): Purchase {
+  const receipt = JSON.stringify({
+    productId,
+    transactionId,
+    subscriptionId: userId,
+  });
   return { productId, transactionId, store: 'appStore', receipt };
 }
 
@@ -57,14 +68,14 @@ export function createFakeBilling(
       }));
     },
 
-    async purchase(productId) {
+    async purchase(productId, userId) {
       await waitForStore();
       const { storeStatus, purchaseOutcome } = store.getState();
       if (storeStatus === 'unavailable') {
         return { status: 'unavailable' };
       }
 
-      const purchase = createPurchase(productId, generateId());
+      const purchase = createPurchase(productId, generateId(), userId);
       if (purchaseOutcome === 'purchased') {
         reportedIds.add(purchase.transactionId);
         savePurchase({ ...purchase, status: 'approved' });
