@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
 export type AppTextInputProps = TextInputProps & {
@@ -22,7 +23,7 @@ export function AppTextInput({
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -6,6 +6,7 @@ import type { ColorName } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { FONT_FAMILIES } from '@/theme/fonts';
 import type { FontWeight } from '@/theme/fonts';
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALES } from '@/theme/typography';
 import type { TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
@@ -33,7 +34,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles[variant],

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { AppText } from './app-text';
 
@@ -13,19 +14,22 @@ export function RowValue({
   caption,
   color,
 }: RowValueProps): ReactElement {
+  // Large text moves the value below the title of its row.
+  const align = useIsLargeText() ? 'left' : 'right';
+
   return (
     <View>
       <AppText
         variant="row"
         weight="bold"
         color={color}
-        align="right"
+        align={align}
         isTabular
       >
         {value}
       </AppText>
       {caption ? (
-        <AppText variant="caption" align="right">
+        <AppText variant="caption" align={align}>
           {caption}
         </AppText>
       ) : null}

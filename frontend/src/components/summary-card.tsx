@@ -37,7 +37,7 @@ export function SummaryCard({
       <AppText
         variant="amount"
         color="onSummary"
-        maxFontSizeMultiplier={1.3}
+
         style={value.length > 13 && styles.longValue}
       >
         {value}

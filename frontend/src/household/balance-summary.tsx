@@ -6,7 +6,7 @@ import { SummaryCard } from '@/components/summary-card';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useBalances, useHome } from '@/state/hooks/use-home';
 
-import { useMemberName } from './use-member-name';
+import { useShortMemberName } from './use-short-member-name';
 import { useWriteGuard } from './use-write-guard';
 
 type BalanceSummaryProps = {
@@ -23,7 +23,7 @@ export function BalanceSummary({
   const { formatMoney, formatNameList } = useFormatters();
   const { currency } = useHome();
   const { mine, debts } = useBalances();
-  const getMemberName = useMemberName();
+  const getMemberName = useShortMemberName();
   const guardWrite = useWriteGuard();
 
   const value = formatMoney(Math.abs(mine.netMinor), currency);

@@ -14,7 +14,7 @@ import { useIsLargeText } from '@/theme/use-is-large-text';
 import { ChoreMarkers } from './chore-markers';
 import { MemberAvatar } from './member-avatar';
 import { useCompleteChore } from './use-complete-chore';
-import { useMemberName } from './use-member-name';
+import { useShortMemberName } from './use-short-member-name';
 import { useWriteGuard } from './use-write-guard';
 
 const CHECKED_DURATION_MS = 600;
@@ -46,7 +46,7 @@ export const ChoreRow = memo(function ChoreRow({
   const { t } = useTranslation('chores');
   const { formatRelativeDateTime } = useFormatters();
   const navigation = useNavigation();
-  const getMemberName = useMemberName();
+  const getMemberName = useShortMemberName();
   const guardWrite = useWriteGuard();
   const completeChore = useCompleteChore();
   const [isChecked, showCheck] = useBriefCheck(chore.id);

@@ -39,3 +39,14 @@ export const TYPOGRAPHY = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Headings grow less than body text, as the system's do, so that a word still fits one line. */
+export const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  amount: 1.3,
+  headline: 1.5,
+  subheadline: 1.65,
+  title: 1.8,
+};

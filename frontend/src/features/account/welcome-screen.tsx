@@ -37,7 +37,7 @@ function WelcomeHeader(): ReactElement {
       {!isKeyboardVisible && (
         <Illustration name="house" size={isTall ? 220 : 128} />
       )}
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="display">
         {t('common:appName')}
       </AppText>
       {!isKeyboardVisible && (

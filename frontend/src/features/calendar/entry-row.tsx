@@ -15,7 +15,7 @@ import {
 import { ChoreMarkers } from '@/household/chore-markers';
 import { MemberAvatar } from '@/household/member-avatar';
 import { RowStatus } from '@/household/row-status';
-import { useMemberName } from '@/household/use-member-name';
+import { useShortMemberName } from '@/household/use-short-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 import { useToday } from '@/state/hooks/use-today';
@@ -86,7 +86,7 @@ function ChoreEntryRow({
   const { t } = useTranslation('calendar');
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
-  const name = useMemberName()(turn.assigneeId);
+  const name = useShortMemberName()(turn.assigneeId);
   const isNarrow = useIsNarrow();
   const time = getTimePart(turn.dueAt);
   const isLate = isOverdue(turn.dueAt, useToday());
@@ -117,7 +117,7 @@ function CompletionEntryRow({
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const isMe = useMembers().myId === completion.doneBy;
-  const name = useMemberName()(completion.doneBy);
+  const name = useShortMemberName()(completion.doneBy);
   const isNarrow = useIsNarrow();
 
   return (
@@ -139,7 +139,7 @@ function AbsenceEntryRow({
   const { formatDateRange } = useFormatters();
   const navigation = useNavigation();
   const isMe = useMembers().myId === absence.userId;
-  const name = useMemberName()(absence.userId);
+  const name = useShortMemberName()(absence.userId);
   const isNarrow = useIsNarrow();
 
   return (

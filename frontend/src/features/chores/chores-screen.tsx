@@ -59,7 +59,7 @@ export function ChoresScreen(): ReactElement {
     <Screen
       title={t('common:tabs.chores')}
       leading={{
-        icon: 'bag-suitcase-outline',
+        icon: 'beach',
         label: t('away.title'),
         onPress: () => navigation.navigate('Absences'),
       }}

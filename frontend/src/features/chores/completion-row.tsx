@@ -8,7 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { MemberAvatar } from '@/household/member-avatar';
 import { RowPhoto } from '@/household/row-photo';
 import { RowStatus } from '@/household/row-status';
-import { useMemberName } from '@/household/use-member-name';
+import { useShortMemberName } from '@/household/use-short-member-name';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRowPhoto } from '@/state/hooks/use-photo';
 import { createStylesHook } from '@/theme/create-styles-hook';
@@ -36,7 +36,7 @@ export function CompletionRow({
   const { t } = useTranslation('chores');
   const styles = useStyles();
   const { status } = useRowPhoto(completion, 'thumbnail');
-  const name = useMemberName()(completion.doneBy);
+  const name = useShortMemberName()(completion.doneBy);
   const isMine = useMembers().myId === completion.doneBy;
 
   // With its "Retry photo" button, a failed photo is too wide to share the row.

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { MemberAvatar } from '@/household/member-avatar';
-import { useMemberName } from '@/household/use-member-name';
+import { useShortMemberName } from '@/household/use-short-member-name';
 import { useMembers } from '@/state/hooks/use-home';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
@@ -26,7 +26,7 @@ function RotationRow({
   onChange,
 }: RotationFieldProps & { userId: string }): ReactElement {
   const { t } = useTranslation('chores');
-  const name = useMemberName()(userId);
+  const name = useShortMemberName()(userId);
   const isNarrow = useIsNarrow();
   const index = rotation.indexOf(userId);
   const isIncluded = index >= 0;

@@ -11,6 +11,7 @@ export function useAddExpenseAction(): Action {
 
   return {
     label: t('addExpense'),
+    icon: 'plus',
     onPress: () => guardWrite(() => navigation.navigate('ExpenseEditor')),
   };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMemberName } from '@/household/use-member-name';
+import { useShortMemberName } from '@/household/use-short-member-name';
 import { useMembers } from '@/state/hooks/use-home';
 
 import type { Parties } from './settlement/parties';
@@ -15,7 +15,7 @@ interface MemberPhrases {
 export function useMemberPhrases(): MemberPhrases {
   const { t } = useTranslation('money');
   const { myId } = useMembers();
-  const getMemberName = useMemberName();
+  const getMemberName = useShortMemberName();
 
   function getInlineName(userId: string | null): string {
     return userId === myId ? t('youInSentence') : getMemberName(userId);

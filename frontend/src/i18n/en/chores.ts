@@ -170,10 +170,10 @@ export const chores = {
   away: {
     title: 'Away',
     add: 'Add time away',
-    explanation: 'Chores that rotate pass over whoever is away.',
+    explanation: 'Chores that take turns skip whoever is away.',
     emptyTitle: 'Everyone’s home',
     emptyMessage:
-      'Going somewhere? Add the dates, and chores that rotate will pass over you.',
+      'Going somewhere? Add the dates, and your turns go to the next person.',
     current: 'Away now',
     upcoming: 'Coming up',
     period_one: '{{range}} · {{count}} day',

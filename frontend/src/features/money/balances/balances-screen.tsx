@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/banner';
+import { AppText } from '@/components/app-text';
 import { GroupedList } from '@/components/grouped-list';
 import { Screen } from '@/components/screen';
 import type { Balance } from '@/domain/balances';
@@ -48,11 +48,11 @@ export function BalancesScreen(): ReactElement {
           getItemKey={(balance) => balance.userId}
           renderItem={(balance) => <BalanceBreakdown balance={balance} />}
           onRefresh={refresh}
-          header={
-            <>
-              <HomeStatus />
-              <Banner tone="neutral" message={t('balances.simplification')} />
-            </>
+          header={<HomeStatus />}
+          footer={
+            <AppText variant="caption" align="center">
+              {t('balances.simplification')}
+            </AppText>
           }
         />
       </HomeContent>

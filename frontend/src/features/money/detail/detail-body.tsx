@@ -66,7 +66,7 @@ export function DetailBody({
           variant="amount"
           align="center"
           color={isDeleted ? 'onSurfaceVariant' : 'onSurface'}
-          maxFontSizeMultiplier={1.3}
+
           numberOfLines={1}
           adjustsFontSizeToFit
           style={isDeleted && styles.struckThrough}

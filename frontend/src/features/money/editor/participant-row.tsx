@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CompactAmountField } from '@/components/amount-field';
 import { CheckIndicator } from '@/components/checkbox';
 import { ListRow } from '@/components/list-row';
 import { RowValue } from '@/components/row-value';
 import { MemberAvatar } from '@/household/member-avatar';
-import { useMemberName } from '@/household/use-member-name';
+import { useShortMemberName } from '@/household/use-short-member-name';
 import { useHome, useMembers } from '@/state/hooks/use-home';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import { useHomeCurrency } from '../use-home-currency';
 import { useMemberPhrases } from '../use-member-phrases';
@@ -18,9 +19,6 @@ import {
   type ResolvedSplit,
   type SplitDraft,
 } from './split-draft';
-
-/** Below this window width, the avatar gives its room to the name beside an input. */
-const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 type ParticipantProps = {
   userId: string;
@@ -73,15 +71,14 @@ function ParticipantInput({
 export function ParticipantRow(props: ParticipantProps): ReactElement {
   const { userId, draft, split, onChange } = props;
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { sortByJoinOrder } = useMembers();
   const { formatAmount } = useHomeCurrency();
-  const getMemberName = useMemberName();
+  const getMemberName = useShortMemberName();
   const share = split.shares.find((candidate) => candidate.userId === userId);
   const shareText = share && formatAmount(share.shareMinor);
   const isIncluded = share !== undefined;
-  const hasAvatar =
-    draft.method === 'equal' || width >= MIN_AVATAR_WINDOW_WIDTH;
+  const hasAvatar = draft.method === 'equal' || !isNarrow;
 
   function toggleParticipant(): void {
     const userIds = isIncluded

@@ -8,7 +8,7 @@ import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { RowValue } from '@/components/row-value';
-import { useMemberName } from '@/household/use-member-name';
+import { useShortMemberName } from '@/household/use-short-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 
@@ -51,7 +51,7 @@ export const ExpenseRow = memo(function ExpenseRow({
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { formatAmount } = useHomeCurrency();
-  const getMemberName = useMemberName();
+  const getMemberName = useShortMemberName();
 
   function openDetail(): void {
     navigation.navigate('ExpenseDetail', { expenseId: expense.id });

@@ -90,7 +90,7 @@ export function MonthChart(props: MonthChartProps): ReactElement {
       <View accessible aria-live="polite" style={styles.total}>
         <AppText
           variant="amount"
-          maxFontSizeMultiplier={1.3}
+
           numberOfLines={1}
           adjustsFontSizeToFit
         >
