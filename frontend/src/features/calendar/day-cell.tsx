@@ -1,27 +1,24 @@
-import { createContext, type ReactElement, use } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
 import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
-import type { PlainDate } from '@/domain/dates';
+import { getDayOfMonth, type PlainDate } from '@/domain/dates';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useToday } from '@/state/hooks/use-today';
 import type { ColorName } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { useTheme } from '@/theme/use-theme';
 
-import type { CalendarEntry, EntriesByDate } from './calendar-entries';
+import type { CalendarEntry } from './calendar-entries';
 
-export interface MonthSelection {
-  selectedDate: PlainDate;
-  entriesByDate: EntriesByDate;
+type DayCellProps = {
+  date: PlainDate;
+  entries?: readonly CalendarEntry[];
+  isSelected: boolean;
   onSelect: (date: PlainDate) => void;
-}
-
-/** The calendar library passes only its own props to a day, so the others come from here. */
-export const MonthSelectionContext = createContext<MonthSelection | null>(null);
+};
 
 const DOT_KINDS = ['event', 'chore', 'completion'] as const;
 const DOT_COLORS = {
@@ -63,24 +60,23 @@ function AbsenceBand({
   );
 }
 
-export function DayCell({ date }: { date?: DateData }): ReactElement | null {
+export const DayCell = memo(function DayCell({
+  date,
+  entries = [],
+  isSelected,
+  onSelect,
+}: DayCellProps): ReactElement {
   const { t } = useTranslation('calendar');
   const { formatDate, formatNumber } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
   const today = useToday();
-  const selection = use(MonthSelectionContext);
 
-  if (!date || !selection) return null;
-
-  const { dateString, day } = date;
-  const entries = selection.entriesByDate.get(dateString) ?? [];
   const kinds = DOT_KINDS.filter((kind) =>
     entries.some((entry) => entry.kind === kind),
   );
-  const isSelected = dateString === selection.selectedDate;
-  const isToday = dateString === today;
-  const dateText = formatDate(dateString, 'long');
+  const isToday = date === today;
+  const dateText = formatDate(date, 'long');
 
   return (
     <Touchable
@@ -90,10 +86,10 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
         date: isToday ? t('month.today', { date: dateText }) : dateText,
         count: entries.length,
       })}
-      onPress={() => selection.onSelect(dateString)}
+      onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <AbsenceBand date={dateString} entries={entries} />
+      <AbsenceBand date={date} entries={entries} />
       <View
         style={[
           styles.circle,
@@ -106,7 +102,7 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
           weight={isSelected || isToday ? 'bold' : 'regular'}
           maxFontSizeMultiplier={1.3}
         >
-          {formatNumber(day)}
+          {formatNumber(getDayOfMonth(date))}
         </AppText>
       </View>
       <View style={styles.dots}>
@@ -119,14 +115,14 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
       </View>
     </Touchable>
   );
-}
+});
 
 const CIRCLE_SIZE = 32;
 const DOT_SIZE = 5;
 
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   cell: {
-    alignSelf: 'stretch',
+    flex: 1,
     minWidth: 0,
     alignItems: 'center',
     justifyContent: 'flex-start',

@@ -1,6 +1,9 @@
-import { addMonths, endOfMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
 
 import {
+  addCalendarDays,
+  getDayOfMonth,
   getMonthPart,
   type PlainDate,
   toLocalDate,
@@ -8,6 +11,8 @@ import {
 } from '@/domain/dates';
 
 import type { DateRange } from './calendar-entries';
+
+const DAYS_PER_WEEK = 7;
 
 /** Returns the first and the last date of the month that contains `date`. */
 export function getMonthRange(date: PlainDate): DateRange {
@@ -22,4 +27,29 @@ export function addCalendarMonths(
   monthCount: number,
 ): PlainDate {
   return toPlainDate(addMonths(toLocalDate(date), monthCount));
+}
+
+/**
+ * Returns the weeks of the month that contains `date`, with null for the days of other months.
+ * `firstWeekday` is 0 for Sunday to 6 for Saturday.
+ */
+export function listMonthWeeks(
+  date: PlainDate,
+  firstWeekday: number,
+): (PlainDate | null)[][] {
+  const { firstDate, lastDate } = getMonthRange(date);
+  const dayCount = getDayOfMonth(lastDate);
+  const leadingCount =
+    (toLocalDate(firstDate).getDay() - firstWeekday + DAYS_PER_WEEK) %
+    DAYS_PER_WEEK;
+  const weekCount = Math.ceil((leadingCount + dayCount) / DAYS_PER_WEEK);
+
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_, columnIndex) => {
+      const dayIndex = weekIndex * DAYS_PER_WEEK + columnIndex - leadingCount;
+      return dayIndex >= 0 && dayIndex < dayCount
+        ? addCalendarDays(firstDate, dayIndex)
+        : null;
+    }),
+  );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useMemberAbsences } from '@/household/use-member-absences';
 import { useRows } from '@/state/hooks/use-rows';
@@ -16,9 +16,8 @@ export function useCalendarEntries({
 }: DateRange): EntriesByDate {
   const absences = useMemberAbsences();
   const events = useRows('events');
-  // Deferred, because this tab stays mounted while chores are completed on another one.
-  const chores = useDeferredValue(useRows('chores'));
-  const completions = useDeferredValue(useRows('choreCompletions'));
+  const chores = useRows('chores');
+  const completions = useRows('choreCompletions');
   const today = useToday();
 
   return useMemo(
