@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +11,9 @@ import { SectionHeader } from './section';
 import type { SectionHeaderProps } from './section';
 import { useScrollProps } from './use-scroll-props';
 import type { ScrollOptions } from './use-scroll-props';
+
+/** FlashList lays out all of its data on each change, so it gets more only as the user scrolls. */
+const INITIAL_ENTRY_LIMIT = 100;
 
 export type ListSection<Item> = {
   key: string;
@@ -35,21 +38,23 @@ type GroupedListProps<Item> = ScrollOptions & {
   emptyState?: ReactElement;
 };
 
+/** Returns the first `entryLimit` headers and rows. */
 function flattenSections<Item>(
   sections: readonly ListSection<Item>[],
   getItemKey: (item: Item) => string,
+  entryLimit: number,
 ): ListEntry<Item>[] {
-  return sections
-    .filter(({ header, items }) => header !== undefined || items.length > 0)
-    .flatMap(({ key, header, items }): ListEntry<Item>[] => [
-      { kind: 'header', key: `section:${key}`, header },
-      ...items.map((item, index) => ({
-        kind: 'row' as const,
-        key: getItemKey(item),
-        item,
-        position: getRowPosition(index, items.length),
-      })),
-    ]);
+  const entries: ListEntry<Item>[] = [];
+  for (const { key, header, items } of sections) {
+    if (entries.length === entryLimit) break;
+    if (header === undefined && items.length === 0) continue;
+    entries.push({ kind: 'header', key: `section:${key}`, header });
+    items.slice(0, entryLimit - entries.length).forEach((item, index) => {
+      const position = getRowPosition(index, items.length);
+      entries.push({ kind: 'row', key: getItemKey(item), item, position });
+    });
+  }
+  return entries;
 }
 
 /** A virtualized list in which each section is a grouped card. */
@@ -65,10 +70,15 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>): ReactElement {
   const styles = useStyles();
   const scrollProps = useScrollProps(scrollOptions);
+  const [entryLimit, setEntryLimit] = useState(INITIAL_ENTRY_LIMIT);
   const entries = useMemo(
-    () => flattenSections(sections, getItemKey),
-    [sections, getItemKey],
+    () => flattenSections(sections, getItemKey, entryLimit),
+    [sections, getItemKey, entryLimit],
   );
+
+  function raiseEntryLimit(): void {
+    if (entries.length === entryLimit) setEntryLimit(entryLimit * 2);
+  }
 
   function renderEntry({
     item: entry,
@@ -103,6 +113,8 @@ export function GroupedList<Item>({
       getItemType={(entry) =>
         entry.kind === 'row' ? (getItemType?.(entry.item) ?? 'row') : 'header'
       }
+      onEndReached={raiseEntryLimit}
+      onEndReachedThreshold={3}
       // With position maintenance, a row inserted at the top would land above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
