@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Absence, CalendarEvent, Chore } from '@/api/types';
 import {

@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 import type { Expense, ExpenseCategory } from '@/api/types';
 import { getMonthPart, toLocalDate, toPlainDate } from '@/domain/dates';
