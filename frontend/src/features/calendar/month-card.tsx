@@ -14,6 +14,8 @@ import { createStylesHook } from '@/theme/create-styles-hook';
 import { MonthGrid, type MonthSelection } from './month-grid';
 import { addCalendarMonths, getMonthRange } from './months';
 
+/** Below this window width, seven touch targets fit only if the card spans the whole window. */
+const MIN_INSET_WIDTH = 348;
 const SWIPE_START_OFFSET = 16;
 const SWIPE_DISTANCE = 48;
 
