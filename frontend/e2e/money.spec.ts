@@ -358,3 +358,20 @@ test('Insights leads to a month’s expenses, which a search narrows', async ({
   await page.getByRole('searchbox').fill('cafe');
   await expect(getButton(page, /You paid/)).toHaveText([/Café visit/]);
 });
+
+test('a new expense’s category follows its title until one is picked', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya } = await createHousehold(api);
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Money');
+
+  await startExpense(page, '39.99', 'Internet');
+  await expect(page.getByRole('radio', { name: 'Utilities' })).toBeChecked();
+
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await getField(page, 'What was it for?').fill('Rent');
+  await expect(page.getByRole('radio', { name: 'Other' })).toBeChecked();
+});

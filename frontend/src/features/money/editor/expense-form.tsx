@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ComponentProps } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Controller, useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Expense } from '@/api/types';
-import { ChipSelect } from '@/components/chip';
 import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import type { IconButtonProps } from '@/components/icon-button';
@@ -15,9 +14,9 @@ import { useAccess } from '@/state/hooks/use-home';
 import { useToday } from '@/state/hooks/use-today';
 
 import { parseAmountOrZero } from '../amount-schema';
-import { CATEGORIES } from '../categories';
 import { FormAmountField } from '../form-amount-field';
 import { useHomeCurrency } from '../use-home-currency';
+import { CategoryField } from './category-field';
 import type { ExpenseFormValues } from './expense-form-values';
 import { createExpenseSchema, type ExpenseFormResult } from './expense-schema';
 import { ReceiptField } from './receipt-field';
@@ -113,21 +112,7 @@ export function ExpenseForm({
         autoCapitalize="sentences"
         returnKeyType="done"
       />
-      <Controller
-        control={control}
-        name="category"
-        render={({ field }) => (
-          <ChipSelect
-            label={t('editor.category')}
-            options={CATEGORIES.map((value) => ({
-              value,
-              label: t(`category.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <CategoryField control={control} />
       <ScheduleFields
         control={control}
         kind={scheduleKind}
