@@ -27,7 +27,7 @@ const (
 // config holds the environment variables, which .env.example describes.
 type config struct {
 	DatabaseURL    string     `env:"DATABASE_URL,notEmpty"`
-	PoolSize       int        `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	PoolSize       int        `env:"DATABASE_POOL_SIZE" envDefault:"10"`
 	Host           string     `env:"LISTEN_HOST"`
 	Port           int        `env:"PORT" envDefault:"8080"`
 	MetricsAddress string     `env:"METRICS_ADDRESS"`

@@ -23,28 +23,26 @@ const (
 	sessionExtensionInterval = 24 * time.Hour
 )
 
-// Authenticate returns the session that token stands for.
+// Authenticate returns the session that token stands for, and extends it.
 func (s *Service) Authenticate(ctx context.Context, token string) (*database.Session, error) {
-	sessionID, err := s.parseToken(token)
+	session, err := s.ParseToken(token)
 	if err != nil {
-		return nil, domain.NewError(domain.CodeUnauthenticated, "the bearer token is missing or invalid")
+		return nil, err
 	}
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	session := database.Session{ID: sessionID}
-	err = db.Raw("SELECT user_id, expires_at FROM sessions WHERE id = ? AND expires_at > ?", sessionID, now).
-		Row().Scan(&session.UserID, &session.ExpiresAt)
+	err = db.Raw("SELECT expires_at FROM sessions WHERE id = ? AND expires_at > ?", session.ID, now).Row().Scan(&session.ExpiresAt)
 	if errors.Is(err, sql.ErrNoRows) {
-		return nil, domain.NewError(domain.CodeUnauthenticated, "the session is expired or revoked")
+		return nil, database.NewSessionEndedError()
 	}
 	if err != nil {
-		return nil, fmt.Errorf("load session %s: %w", sessionID, err)
+		return nil, fmt.Errorf("load session %s: %w", session.ID, err)
 	}
 	if session.ExpiresAt.Sub(now) < sessionIdleTimeout-sessionExtensionInterval {
-		if err := db.Model(&session).Update("expires_at", now.Add(sessionIdleTimeout)).Error; err != nil {
-			return nil, fmt.Errorf("extend session %s: %w", sessionID, err)
+		if err := db.Model(session).Update("expires_at", now.Add(sessionIdleTimeout)).Error; err != nil {
+			return nil, fmt.Errorf("extend session %s: %w", session.ID, err)
 		}
 	}
-	return &session, nil
+	return session, nil
 }
 
 // SignOut revokes a session, with its push token and sockets.
@@ -67,7 +65,7 @@ func (s *Service) openSession(ctx context.Context, user *database.User) (*api.Se
 	if err := s.DB.WithContext(ctx).Create(&session).Error; err != nil {
 		return nil, fmt.Errorf("create a session for user %s: %w", user.ID, err)
 	}
-	claims := jwt.RegisteredClaims{ID: session.ID.String(), IssuedAt: jwt.NewNumericDate(now)}
+	claims := jwt.RegisteredClaims{ID: session.ID.String(), Subject: user.ID.String(), IssuedAt: jwt.NewNumericDate(now)}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.SessionSecret)
 	if err != nil {
 		return nil, fmt.Errorf("sign the token of session %s: %w", session.ID, err)
@@ -75,12 +73,15 @@ func (s *Service) openSession(ctx context.Context, user *database.User) (*api.Se
 	return &api.Session{Token: token, User: *user}, nil
 }
 
-func (s *Service) parseToken(token string) (sessionID uuid.UUID, err error) {
+// ParseToken returns the ids in a genuine token. The caller must check that the session still exists.
+func (s *Service) ParseToken(token string) (*database.Session, error) {
 	var claims jwt.RegisteredClaims
 	getKey := func(*jwt.Token) (any, error) { return s.SessionSecret, nil }
-	_, err = jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
-	if err != nil {
-		return uuid.Nil, err
+	_, tokenErr := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
+	sessionID, sessionErr := uuid.Parse(claims.ID)
+	userID, userErr := uuid.Parse(claims.Subject)
+	if errors.Join(tokenErr, sessionErr, userErr) != nil {
+		return nil, domain.NewError(domain.CodeUnauthenticated, "the bearer token is missing or invalid")
 	}
-	return uuid.Parse(claims.ID)
+	return &database.Session{ID: sessionID, UserID: userID}, nil
 }

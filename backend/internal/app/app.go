@@ -86,9 +86,13 @@ func New(ctx context.Context, options Options) (_ *App, err error) {
 	}
 
 	hub := realtime.NewHub(db, options.Database, options.Clock, options.Logger)
+	feed, err := changefeed.New(db, options.Clock, hub)
+	if err != nil {
+		return nil, err
+	}
 	limiter := &ratelimit.Limiter{DB: db, Clock: options.Clock}
 	app := &App{
-		Services:    &httpapi.Handlers{DB: db, Hub: hub, Feed: changefeed.New(db, options.Clock, hub)},
+		Services:    &httpapi.Handlers{DB: db, Hub: hub, Feed: feed},
 		Metrics:     newMetrics(pool, hub),
 		DB:          db,
 		logger:      options.Logger,

@@ -5,6 +5,9 @@ import (
 	"net"
 	"net/http"
 	"time"
+
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 )
 
 const (
@@ -14,12 +17,19 @@ const (
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second
 	maxHeaderBytes  = 16 << 10
+	// minCompressedBytes is the size below which compression saves less than it costs.
+	minCompressedBytes = 32 << 10
 )
 
 // Serve answers requests on listener until ctx ends, then lets those in flight finish.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	// Stateless gzip keeps no megabyte-sized encoder for each response in flight.
+	compress, err := gzhttp.NewWrapper(gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.StatelessCompression), gzhttp.EnableZstd(false))
+	if err != nil {
+		return err
+	}
 	server := &http.Server{
-		Handler:           handler,
+		Handler:           compress(handler),
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       transferTimeout,
 		WriteTimeout:      transferTimeout,

@@ -83,6 +83,7 @@ func (b *Batch) lockUser(userID uuid.UUID) (*database.User, error) {
 
 // recordVersionQuery stores the version and the idempotency key, and returns the members who may
 // receive the change. For a home that the batch deleted it stores nothing and returns no member.
+// The key can exist only if a concurrent copy of this write also changed nothing.
 const recordVersionQuery = `
 WITH home AS (
   UPDATE homes SET version = ? WHERE id = ? RETURNING id, version
@@ -91,6 +92,7 @@ WITH home AS (
 ), recorded AS (
   INSERT INTO idempotency_keys (home_id, user_id, key, version)
   SELECT home.id, request.user_id, request.key, home.version FROM home, request WHERE request.key IS NOT NULL
+  ON CONFLICT DO NOTHING
 )
 SELECT coalesce(json_agg(user_id), '[]') FROM members
 WHERE home_id = (SELECT id FROM home) AND left_at IS NULL`

@@ -22,16 +22,13 @@ type Feed struct {
 }
 
 // New returns a feed that publishes committed changes to hub.
-func New(db *gorm.DB, clock domain.Clock, hub *realtime.Hub) *Feed {
-	return &Feed{db: db, clock: clock, hub: hub, pageQuery: buildPageQuery()}
+func New(db *gorm.DB, clock domain.Clock, hub *realtime.Hub) (*Feed, error) {
+	pageQuery, err := buildPageQuery(db)
+	return &Feed{db: db, clock: clock, hub: hub, pageQuery: pageQuery}, err
 }
 
-// Actor is a user writing to a home.
-type Actor struct {
-	UserID         uuid.UUID
-	HomeID         uuid.UUID
-	IdempotencyKey *string
-}
+// Actor is a user who reads or writes a home.
+type Actor = database.Actor
 
 // Policy says which members may make a write.
 type Policy int
@@ -50,23 +47,22 @@ const (
 func (f *Feed) Write(ctx context.Context, actor Actor, policy Policy, change func(*Tx) error) (*database.ChangeSet, error) {
 	var response *database.ChangeSet
 	err := f.runBatch(ctx, func(batch *Batch) error {
-		tx, err := batch.LockHome(actor.HomeID)
+		home, membership, err := database.LockHomeAsMember(batch.DB, actor)
 		if err != nil {
 			return err
 		}
-		// A separate statement, because only one that starts after the lock sees what its last holder wrote.
-		membership, err := database.LoadMembership(tx.DB, actor.HomeID, actor.UserID, actor.IdempotencyKey)
-		if err != nil {
+		if err := membership.RequireSession(actor, batch.Now); err != nil {
 			return err
 		}
 		if membership.RecordedVersion != nil {
-			response = database.NewVersionNotice(membership.Epoch, *membership.RecordedVersion)
+			response = database.NewVersionNotice(home.Epoch, *membership.RecordedVersion)
 			return nil
 		}
 		if membership.HasLeft {
 			return database.NewNotMemberError(actor.HomeID)
 		}
 
+		tx := batch.openHome(home)
 		tx.UserID = actor.UserID
 		tx.isAdmin = membership.Role == database.RoleAdmin
 		tx.hasFullAccess = access.Compute(membership, tx.Now).IsActive()

@@ -7,7 +7,8 @@ import (
 )
 
 // ChangeSet is the rows of one home that changed after FromVersion, up to and including ToVersion.
-// It is the body of a write's response, a socket message and a sync page.
+// It is the body of a write's response, a socket message and a sync page. The sync query is built
+// from its lists.
 type ChangeSet struct {
 	Epoch            uuid.UUID          `json:"epoch"`
 	FromVersion      int64              `json:"fromVersion"`
@@ -30,23 +31,6 @@ type ChangeSet struct {
 // NewVersionNotice returns an empty change set, which makes a phone sync if it is behind version.
 func NewVersionNotice(epoch uuid.UUID, version int64) *ChangeSet {
 	return &ChangeSet{Epoch: epoch, FromVersion: version, ToVersion: version}
-}
-
-// GetListsByTable returns a pointer to each row list of c, keyed by the table that fills it.
-// The sync query covers exactly these tables.
-func (c *ChangeSet) GetListsByTable() map[string]any {
-	return map[string]any{
-		"members":           &c.Members,
-		"chores":            &c.Chores,
-		"chore_completions": &c.ChoreCompletions,
-		"absences":          &c.Absences,
-		"expenses":          &c.Expenses,
-		"expense_series":    &c.ExpenseSeries,
-		"settlements":       &c.Settlements,
-		"shopping_items":    &c.ShoppingItems,
-		"events":            &c.Events,
-		"announcements":     &c.Announcements,
-	}
 }
 
 // Access says until when, and through what, a member has full access to a home.

@@ -1,8 +1,6 @@
 package database
 
 import (
-	"database/sql"
-	"errors"
 	"fmt"
 	"time"
 
@@ -12,15 +10,25 @@ import (
 	"hallway/backend/internal/domain"
 )
 
+// Actor is a user who reads or writes a home.
+type Actor struct {
+	UserID uuid.UUID
+	HomeID uuid.UUID
+	// SessionID is checked along with the membership, which saves a query. It is nil if the user
+	// was authenticated some other way.
+	SessionID      *uuid.UUID
+	IdempotencyKey *string
+}
+
 // Membership is what authorizing one user in one home needs, read in a single statement.
 type Membership struct {
-	Epoch          uuid.UUID
-	HomeVersion    int64
-	HomeRowVersion int64
-	Role           string
-	HasLeft        bool
+	HomeEpoch   uuid.UUID
+	HomeVersion int64
+	Role        string
+	HasLeft     bool
 	// RecordedVersion is the version of the write that already used the idempotency key, if any.
 	RecordedVersion    *int64
+	SessionExpiresAt   *time.Time
 	TrialStartedAt     time.Time
 	HousemateExpiresAt *time.Time
 	StudentExpiresAt   *time.Time
@@ -28,38 +36,67 @@ type Membership struct {
 }
 
 const membershipQuery = `
-SELECT h.epoch, h.version, h.row_version, m.role, m.left_at IS NOT NULL,
-  (SELECT version FROM idempotency_keys WHERE home_id = h.id AND user_id = u.id AND key = ?),
-  u.trial_started_at, personal.housemate_expires_at, personal.student_expires_at,
-  (SELECT max(expires_at) FROM entitlements
-   WHERE h.plan_type = 'wholeHome' AND user_id = h.covered_by_user_id AND kind = 'wholeHome')
-FROM members m
-JOIN homes h ON h.id = m.home_id
-JOIN users u ON u.id = m.user_id
-CROSS JOIN LATERAL (
-  SELECT max(expires_at) FILTER (WHERE kind = 'housemate') AS housemate_expires_at,
-         max(expires_at) FILTER (WHERE kind = 'student') AS student_expires_at
-  FROM entitlements WHERE user_id = u.id) personal
-WHERE m.home_id = ? AND m.user_id = ?`
+SELECT h.epoch AS home_epoch, h.version AS home_version, m.role, m.left_at IS NOT NULL AS has_left,
+  (SELECT version FROM idempotency_keys WHERE home_id = $1 AND user_id = $2 AND key = $3) AS recorded_version,
+  (SELECT expires_at FROM sessions WHERE id = $4) AS session_expires_at,
+  u.trial_started_at, entitled.*
+FROM members m, homes h, users u, LATERAL (
+  SELECT max(expires_at) FILTER (WHERE kind = 'housemate' AND user_id = $2) AS housemate_expires_at,
+    max(expires_at) FILTER (WHERE kind = 'student' AND user_id = $2) AS student_expires_at,
+    max(expires_at) FILTER (WHERE kind = 'wholeHome' AND user_id = h.covered_by_user_id) AS coverage_expires_at
+  FROM entitlements WHERE user_id = ANY (ARRAY[$2, h.covered_by_user_id])) entitled
+WHERE m.home_id = $1 AND m.user_id = $2 AND h.id = $1 AND u.id = $2`
 
-// LoadMembership returns the membership of a current or former member. idempotencyKey may be nil.
-func LoadMembership(db *gorm.DB, homeID, userID uuid.UUID, idempotencyKey *string) (*Membership, error) {
-	var m Membership
-	err := db.Raw(membershipQuery, idempotencyKey, homeID, userID).Row().Scan(
-		&m.Epoch, &m.HomeVersion, &m.HomeRowVersion, &m.Role, &m.HasLeft, &m.RecordedVersion,
-		&m.TrialStartedAt, &m.HousemateExpiresAt, &m.StudentExpiresAt, &m.CoverageExpiresAt)
-	if errors.Is(err, sql.ErrNoRows) {
-		return nil, NewNotMemberError(homeID)
-	}
-	if err != nil {
-		return nil, fmt.Errorf("load the membership in home %s: %w", homeID, err)
-	}
-	return &m, nil
+const lockingMembershipQuery = `
+SELECT homes.*, membership.* FROM (` + membershipQuery + `) membership, homes
+WHERE homes.id = $1 FOR NO KEY UPDATE OF homes`
+
+// LoadMembership returns the membership of a current or former member.
+func LoadMembership(db *gorm.DB, actor Actor) (*Membership, error) {
+	var membership Membership
+	return &membership, queryMembership(db, membershipQuery, actor, &membership)
 }
 
-// LoadCurrentMembership is LoadMembership for reads, which a former member may not do.
+// LockHomeAsMember locks the home of a current or former member, and returns it with the membership.
+func LockHomeAsMember(db *gorm.DB, actor Actor) (*Home, *Membership, error) {
+	var row struct {
+		Home
+		Membership
+	}
+	if err := queryMembership(db, lockingMembershipQuery, actor, &row); err != nil {
+		return nil, nil, err
+	}
+	if row.Version == row.HomeVersion {
+		return &row.Home, &row.Membership, nil
+	}
+	// The statement waited for another write. It read the locked row after that write and the
+	// membership before it, so the membership is read again.
+	membership, err := LoadMembership(db, actor)
+	return &row.Home, membership, err
+}
+
+func queryMembership(db *gorm.DB, query string, actor Actor, destination any) error {
+	result := db.Raw(query, actor.HomeID, actor.UserID, actor.IdempotencyKey, actor.SessionID).Find(destination)
+	if result.Error != nil {
+		return fmt.Errorf("load the membership in home %s: %w", actor.HomeID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return NewNotMemberError(actor.HomeID)
+	}
+	return nil
+}
+
+// RequireSession refuses if the session of actor has expired or was revoked.
+func (m *Membership) RequireSession(actor Actor, now time.Time) error {
+	if actor.SessionID != nil && (m.SessionExpiresAt == nil || !now.Before(*m.SessionExpiresAt)) {
+		return NewSessionEndedError()
+	}
+	return nil
+}
+
+// LoadCurrentMembership returns the membership of an authenticated user who has not left the home.
 func LoadCurrentMembership(db *gorm.DB, homeID, userID uuid.UUID) (*Membership, error) {
-	membership, err := LoadMembership(db, homeID, userID, nil)
+	membership, err := LoadMembership(db, Actor{HomeID: homeID, UserID: userID})
 	if err != nil {
 		return nil, err
 	}
@@ -67,6 +104,11 @@ func LoadCurrentMembership(db *gorm.DB, homeID, userID uuid.UUID) (*Membership, 
 		return nil, NewNotMemberError(homeID)
 	}
 	return membership, nil
+}
+
+// NewSessionEndedError is the answer for a genuine token whose session no longer exists.
+func NewSessionEndedError() error {
+	return domain.NewError(domain.CodeUnauthenticated, "the session is expired or revoked")
 }
 
 // NewNotMemberError is also the answer for a home that does not exist, so that ids cannot be probed.

@@ -42,6 +42,20 @@ func TestSignedOutCallerReadsAndChangesNothing(t *testing.T) {
 	assert.Equal(t, before, f.Ana.Sync(f.Home))
 }
 
+func TestRevokedSessionReadsAndChangesNothing(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	before := f.Ben.Sync(f.Home)
+	f.Ana.Post("/auth/sign-out", nil).RequireSuccess()
+
+	for _, r := range listRoutes(t) {
+		if !r.isPublic() {
+			f.sendValidRequest(f.Ana.Client, r, f.fillPath(r, f.Home.ID)).RequireError(http.StatusUnauthorized, domain.CodeUnauthenticated)
+		}
+	}
+	assert.Equal(t, before, f.Ben.Sync(f.Home))
+}
+
 func TestMemberOfAnotherHomeReadsAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

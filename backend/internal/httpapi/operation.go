@@ -22,6 +22,8 @@ type operation struct {
 	isPublic       bool
 	isUpload       bool
 	isBodyRequired bool
+	// returnsChanges is true for the routes that the change feed answers.
+	returnsChanges bool
 	// bodySchema is nil unless the route takes JSON.
 	bodySchema *openapi3.Schema
 }
@@ -39,6 +41,9 @@ func indexOperations() (operationIndex, error) {
 	for path, item := range document.Paths.Map() {
 		for method, definition := range item.Operations() {
 			entry := operation{isPublic: definition.Security != nil && len(*definition.Security) == 0}
+			if success := definition.Responses.Status(http.StatusOK); success != nil {
+				entry.returnsChanges = success.Ref == "#/components/responses/Changes"
+			}
 			if definition.RequestBody != nil {
 				body := definition.RequestBody.Value
 				entry.isBodyRequired = body.Required

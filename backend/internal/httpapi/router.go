@@ -6,7 +6,6 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/prometheus/client_golang/prometheus"
 
@@ -29,8 +28,6 @@ type RouterOptions struct {
 const (
 	requestTimeout = 30 * time.Second
 	uploadTimeout  = 2 * time.Minute
-	// minCompressedBytes is the size below which compression saves less than it costs.
-	minCompressedBytes = 32 << 10
 )
 
 // NewRouter returns the router of the whole API.
@@ -55,9 +52,8 @@ func NewRouter(handlers *Handlers, options RouterOptions) (*gin.Engine, error) {
 
 	routes := router.Group("",
 		operations.limitRequest,
-		operations.authenticate(handlers.Accounts.Authenticate, options.RequestLimiter),
-		operations.validateRequest,
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/media"})))
+		operations.authenticate(handlers.Accounts, options.RequestLimiter),
+		operations.validateRequest)
 	server := api.NewStrictHandlerWithOptions(handlers, []api.StrictMiddlewareFunc{detachContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  abortWithInvalidInput,
 		HandlerErrorFunc:         abortWithError,

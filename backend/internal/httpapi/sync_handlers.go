@@ -2,10 +2,12 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 
 	"hallway/backend/api"
+	"hallway/backend/internal/changefeed"
 	"hallway/backend/internal/domain"
 )
 
@@ -16,7 +18,19 @@ func (h *Handlers) SyncHome(ctx context.Context, request api.SyncHomeRequestObje
 	if since < 0 {
 		return nil, domain.NewFieldError("since", "since is %d; it must not be negative", since)
 	}
-	return respondWithChanges[api.SyncHome200JSONResponse](h.Feed.Sync(ctx, request.HomeID, getUserID(ctx), since))
+	page, err := h.Feed.Sync(ctx, getActor(ctx, request.HomeID), since)
+	return pageResponse{page}, err
+}
+
+// pageResponse writes a page whose rows are already encoded.
+type pageResponse struct {
+	page *changefeed.Page
+}
+
+// VisitSyncHomeResponse implements api.SyncHomeResponseObject.
+func (r pageResponse) VisitSyncHomeResponse(writer http.ResponseWriter) error {
+	writer.Header().Set("Content-Type", gin.MIMEJSON)
+	return r.page.WriteJSON(writer)
 }
 
 // openHomeSocket handles GET /homes/{homeId}/socket, outside the generated routes because it takes
