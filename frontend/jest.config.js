@@ -12,6 +12,14 @@ function createNativeProject(platform) {
   return {
     ...sharedConfig,
     displayName: platform,
+    // Metro bundles the gesture handler's source. In its CommonJS build, the worklets
+    // plugin does not recognize the gesture callbacks and leaves them unconverted.
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',

@@ -1,9 +1,8 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { useTheme } from '@/theme/use-theme';
@@ -29,11 +28,12 @@ export function SwipeRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
 
   function handleOpen(): void {
-    // The list recycles this view for another item, and a failed delete keeps the row.
-    swipeable.current?.reset();
+    // The list recycles this view for another item, so a new key closes it. The library's
+    // reset() leaves its tap gesture enabled, which cancels every later press on the row.
+    setSwipeCount((count) => count + 1);
     onDelete();
   }
 
@@ -48,7 +48,7 @@ export function SwipeRow({
 
   return (
     <ReanimatedSwipeable
-      ref={swipeable}
+      key={swipeCount}
       enabled={isEnabled}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
