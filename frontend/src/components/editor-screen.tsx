@@ -98,6 +98,7 @@ export function EditorScreen({
     <Screen {...headerProps} leading={leading} avoidsKeyboard={false}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - bottomInset + spacing.xxl}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

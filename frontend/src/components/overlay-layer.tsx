@@ -32,6 +32,8 @@ export function OverlayLayer({
         <Animated.View
           entering={FadeIn.duration(150)}
           onAccessibilityEscape={onClose}
+          // As in `Modal`, a touch must not bubble to a pressable React ancestor.
+          onStartShouldSetResponder={() => true}
           style={styles.fill}
         >
           {content}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
@@ -62,21 +63,24 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible ? <ToastView {...props} onHide={hide} /> : null,
 };
 
-/** Renders the toasts of `useToast` above the tab bar, the FAB and screen footers. */
+/** Renders the toasts of `useToast` above the tab bar, the FAB, screen footers and the keyboard. */
 export function ToastHost(): ReactElement {
   const { size, spacing } = useTheme();
-  const bottomOffset =
-    useSafeAreaInsets().bottom +
-    size.tabBar +
-    size.fab +
-    spacing.lg +
-    spacing.sm;
+  const tabBarHeight = useSafeAreaInsets().bottom + size.tabBar;
+  // The library avoids the keyboard only on iOS, and then covers the footer above it.
   const toast = (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={bottomOffset}
-    />
+    <KeyboardStickyView
+      offset={{ opened: tabBarHeight }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={tabBarHeight + size.fab + spacing.lg + spacing.sm}
+      />
+    </KeyboardStickyView>
   );
 
   // On iOS, modal screens are presented above the root view.

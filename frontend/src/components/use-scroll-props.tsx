@@ -16,7 +16,7 @@ export type ScrollOptions = {
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'refreshControl' | 'keyboardShouldPersistTaps'
+  'refreshControl' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps'
 > & {
   contentContainerStyle: ViewStyle;
 };
@@ -39,6 +39,8 @@ export function useScrollProps({
   }
 
   return {
+    // The iOS keyboard has no key that closes it, and it covers the tab bar.
+    keyboardDismissMode: 'interactive',
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       paddingHorizontal: spacing.lg,

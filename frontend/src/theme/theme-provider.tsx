@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -11,6 +12,11 @@ import { ThemeContext } from './use-theme';
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  // The native root view shows while one navigator replaces another.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
 
   return (
     <ThemeContext value={theme}>

@@ -8,10 +8,25 @@ import { useServices } from '@/services/services-context';
 import { useHome } from '@/state/hooks/use-home';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
+export function InviteCodeText(): ReactElement {
+  const styles = useStyles();
+  const { inviteCode } = useHome();
+
+  return (
+    <AppText
+      variant="amount"
+      align="center"
+      maxFontSizeMultiplier={1.2}
+      style={styles.code}
+    >
+      {inviteCode}
+    </AppText>
+  );
+}
+
 /** The open home's invite code, which a tap copies. */
 export function InviteCode(): ReactElement {
   const { t } = useTranslation('homes');
-  const styles = useStyles();
   const { clipboard } = useServices();
   const { inviteCode } = useHome();
   const { runCommand } = useCommandRunner();
@@ -27,14 +42,7 @@ export function InviteCode(): ReactElement {
         })
       }
     >
-      <AppText
-        variant="amount"
-        align="center"
-        maxFontSizeMultiplier={1.2}
-        style={styles.code}
-      >
-        {inviteCode}
-      </AppText>
+      <InviteCodeText />
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ import { useHome } from '@/state/hooks/use-home';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
-import { InviteCode } from './invite-code';
+import { InviteCodeText } from './invite-code';
 
 const QR_CODE_SIZE = 200;
 
@@ -42,7 +42,7 @@ export function InviteQrSheet({
           backgroundColor={LIGHT_COLORS.surface}
         />
       </View>
-      <InviteCode />
+      <InviteCodeText />
       <AppText color="onSurfaceVariant" align="center">
         {t('invite.qrHint', { homeName: name })}
       </AppText>
