@@ -1,11 +1,13 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import { createDeviceConnectivity } from './connectivity';
+import { subscribeToForeground } from './foreground';
 
-jest.mock('./foreground', () => ({}));
+jest.mock('./foreground', () => ({ subscribeToForeground: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 it("probes the server's health route", () => {
@@ -14,6 +16,14 @@ it("probes the server's health route", () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({ reachabilityUrl: 'https://api.invalid/healthz' }),
   );
+});
+
+it('probes again on a return to the foreground', () => {
+  createDeviceConnectivity('https://api.invalid');
+
+  jest.mocked(subscribeToForeground).mock.lastCall?.[0]();
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it.each([

@@ -11,6 +11,8 @@ export function createDeviceConnectivity(apiUrl: string): Connectivity {
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });
+  // iOS reports no change to a suspended app, and a probe that was cut off reads as offline.
+  subscribeToForeground(() => void NetInfo.refresh());
 
   return {
     onChange: (listener) =>

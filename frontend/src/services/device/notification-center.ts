@@ -53,6 +53,11 @@ export function createNotificationPermission(
     async requestPermission() {
       // Android shows the prompt only once a channel exists.
       await createChannel(channel);
+      // On Android, even a needless request can pause and resume the app, so a
+      // caller that runs on each return to the foreground would loop.
+      if ((await Notifications.getPermissionsAsync()).granted) {
+        return 'granted';
+      }
       const { granted } = await Notifications.requestPermissionsAsync();
       return granted ? 'granted' : 'denied';
     },

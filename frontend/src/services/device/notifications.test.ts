@@ -4,7 +4,9 @@ import { createDeviceReminders } from './reminders';
 
 interface SystemState {
   hasChannel: boolean;
+  isGranted: boolean;
   isPromptAccepted: boolean;
+  permissionRequestCount: number;
   launchData: object | null;
   scheduledTitles: string[];
 }
@@ -16,9 +18,11 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: {},
   setNotificationChannelAsync: async () => void (mockSystem.hasChannel = true),
   // Like Android, shows no prompt before a channel exists.
-  requestPermissionsAsync: async () => ({
-    granted: mockSystem.hasChannel && mockSystem.isPromptAccepted,
-  }),
+  requestPermissionsAsync: async () => {
+    mockSystem.permissionRequestCount += 1;
+    return { granted: mockSystem.hasChannel && mockSystem.isPromptAccepted };
+  },
+  getPermissionsAsync: async () => ({ granted: mockSystem.isGranted }),
   getDevicePushTokenAsync: async () => ({ type: 'android', data: 'fcm-token' }),
   addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
   getLastNotificationResponse: () =>
@@ -51,7 +55,9 @@ function createReminder(hoursFromNow: number): Reminder {
 beforeEach(() => {
   Object.assign(mockSystem, {
     hasChannel: false,
+    isGranted: false,
     isPromptAccepted: true,
+    permissionRequestCount: 0,
     launchData: null,
     scheduledTitles: [],
   });
@@ -69,6 +75,14 @@ describe('push', () => {
     mockSystem.isPromptAccepted = false;
 
     expect(await push.register()).toBeNull();
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    mockSystem.isGranted = true;
+
+    await push.register();
+
+    expect(mockSystem.permissionRequestCount).toBe(0);
   });
 
   it('reports the tap that launched the app exactly once', () => {
