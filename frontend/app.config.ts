@@ -16,6 +16,26 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
 ];
 
+// expo-notifications depends on ShortcutBadger, which declares these. The app sets no badge.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const RELEASE_PROFILES = ['preview', 'production'];
 const RELEASE_URL_SETTINGS = [
   'EXPO_PUBLIC_API_URL',
@@ -45,7 +65,8 @@ function listPlugins(): Plugins {
   const plugins: Plugins = [
     '@react-native-community/datetimepicker',
     'expo-apple-authentication',
-    'expo-localization',
+    // The text is English only, so a right-to-left device must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -120,7 +141,10 @@ export default function createConfig(): ExpoConfig {
       },
       // A restored copy of the write queue would be replayed from a second phone.
       allowBackup: false,
-      blockedPermissions: BLOCKED_PERMISSIONS,
+      blockedPermissions: [
+        ...BLOCKED_PERMISSIONS,
+        ...LAUNCHER_BADGE_PERMISSIONS,
+      ],
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
       intentFilters: linkHosts.map((host) => ({
         action: 'VIEW',

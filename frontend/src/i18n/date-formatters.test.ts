@@ -31,6 +31,10 @@ it.each([
   expect(american.formatRelativeDate(value)).toBe(expected);
 });
 
+it('uses the Gregorian calendar in a locale that defaults to another', () => {
+  expect(createFormatters('th-TH').formatMonth('2028-01')).toContain('2028');
+});
+
 it('includes the year of a date outside the current year', () => {
   expect(british.formatDate('2028-01-03', 'short')).toBe('3 Jan 2028');
 });

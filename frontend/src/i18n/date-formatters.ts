@@ -85,7 +85,12 @@ export function createDateFormatters({
     const key = JSON.stringify(options);
     const format =
       formats.get(key) ??
-      new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+      new Intl.DateTimeFormat(languageTag, {
+        ...options,
+        // Months and years must match the month grid in locales with another default calendar.
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      });
     formats.set(key, format);
     return format.format(
       new Date(`${getDatePart(value)}T${getTimePart(value) ?? '00:00'}:00Z`),
