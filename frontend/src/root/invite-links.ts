@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
+import { useHomeActions, useHomes } from '@/state/hooks/use-homes';
 import { usePendingInviteCode } from '@/state/hooks/use-session';
 
 import { parseInviteCode } from './parse-invite-code';
@@ -26,17 +27,28 @@ export function useInviteLinks(): void {
   }, [setCode]);
 }
 
-/** Opens the join screen with the stored invite code. */
+/**
+ * Opens the join screen with the stored invite code, or the home itself for a member of it.
+ * Android delivers the launching link again each time that it restores the app.
+ */
 export function PendingInviteOpener(): null {
   const navigation = useNavigation();
   const [code, setCode] = usePendingInviteCode();
+  const { homes } = useHomes();
+  const { selectHome } = useHomeActions();
 
   useEffect(() => {
-    if (code !== null) {
-      setCode(null);
+    if (code === null) {
+      return;
+    }
+    setCode(null);
+    const joinedHome = homes.find(({ inviteCode }) => inviteCode === code);
+    if (joinedHome) {
+      selectHome(joinedHome.id);
+    } else {
       navigation.navigate('JoinHome', { code });
     }
-  }, [code, navigation, setCode]);
+  }, [code, homes, navigation, selectHome, setCode]);
 
   return null;
 }

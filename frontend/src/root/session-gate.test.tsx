@@ -97,6 +97,18 @@ it("keeps an invite link's code through sign-in", async () => {
   expect(await screen.findByText('JoinHome K7M4QX')).toBeOnTheScreen();
 });
 
+it('opens the home of an invite link for one of its members', async () => {
+  const user = await api.createUser('Maya');
+  const otherHome = await api.createHome([user], { name: 'Cabin' });
+  await renderApp({ user, home: await api.createHome([user]) });
+  await screen.findByText('Flat 2: Tabs');
+  const openLink = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+
+  act(() => openLink?.({ url: `hallway://join/${otherHome.inviteCode}` }));
+
+  expect(await screen.findByText('Cabin: Tabs')).toBeOnTheScreen();
+});
+
 it('opens the post of the push that launched the app', async () => {
   const user = await api.createUser('Maya');
   const home = await api.createHome([user]);
