@@ -34,3 +34,11 @@ func (i *ShoppingItem) GetOwnerID() uuid.UUID { return i.AddedBy }
 func (i *ShoppingItem) AppendTo(changes *ChangeSet) {
 	changes.ShoppingItems = append(changes.ShoppingItems, i)
 }
+
+// ConcurrentPurchase is a purchase of an item that shows a later one. Phones do not sync it.
+type ConcurrentPurchase struct {
+	ItemID      uuid.UUID `gorm:"primaryKey"`
+	PurchaseID  uuid.UUID `gorm:"primaryKey"`
+	PurchasedBy uuid.UUID
+	PurchasedAt time.Time
+}

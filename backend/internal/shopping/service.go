@@ -56,7 +56,9 @@ func (s *Service) Update(ctx context.Context, actor changefeed.Actor, id uuid.UU
 		domain.ApplyField(&item.Category, patch.Category)
 		domain.ApplyField(&item.Urgent, patch.Urgent)
 		if patch.Status != nil {
-			applyStatus(tx, item, *patch.Status, *patch.PurchaseID)
+			if err := applyStatus(tx, item, *patch.Status, *patch.PurchaseID); err != nil {
+				return err
+			}
 		}
 		return tx.Update(item)
 	})
@@ -70,14 +72,4 @@ func (s *Service) Delete(ctx context.Context, actor changefeed.Actor, id uuid.UU
 // Restore undoes a delete.
 func (s *Service) Restore(ctx context.Context, actor changefeed.Actor, id uuid.UUID) (*database.ChangeSet, error) {
 	return changefeed.Restore[database.ShoppingItem](ctx, s.Feed, actor, id, nil)
-}
-
-// applyStatus lets purchased win over pending: an untick reverts only the purchase that it names.
-func applyStatus(tx *changefeed.Tx, item *database.ShoppingItem, status string, purchaseID uuid.UUID) {
-	switch {
-	case status == database.ItemPurchased:
-		item.Status, item.PurchaseID, item.PurchasedBy, item.PurchasedAt = status, &purchaseID, &tx.UserID, &tx.Now
-	case item.PurchaseID != nil && *item.PurchaseID == purchaseID:
-		item.Status, item.PurchaseID, item.PurchasedBy, item.PurchasedAt = status, nil, nil, nil
-	}
 }

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -157,4 +158,50 @@ func TestNameLengthCountsCodePoints(t *testing.T) {
 	h.Ben.Post(h.Home.Path("shopping-items"), apitest.Object{"id": uuid.New(), "name": name}).RequireSuccess()
 
 	assert.Equal(t, name, getItem(h).Name)
+}
+
+func TestRevertedTickKeepsAConcurrentPurchase(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path, revertedPurchaseID := addItem(h), uuid.New()
+	setStatus(h.Ana, path, "purchased", uuid.New())
+	expected := getItem(h)
+	h.AdvanceTime(time.Hour)
+
+	setStatus(h.Cleo, path, "purchased", revertedPurchaseID)
+	setStatus(h.Cleo, path, "pending", revertedPurchaseID)
+
+	assert.Equal(t, expected, getItem(h))
+}
+
+func TestUntickingBothConcurrentPurchasesMakesTheItemPending(t *testing.T) {
+	t.Parallel()
+	firstID, secondID := uuid.New(), uuid.New()
+	for name, untickedIDs := range map[string][]uuid.UUID{"oldest first": {firstID, secondID}, "newest first": {secondID, firstID}} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			h := apitest.NewHousehold(t)
+			path := addItem(h)
+			setStatus(h.Ana, path, "purchased", firstID)
+			setStatus(h.Cleo, path, "purchased", secondID)
+
+			for _, purchaseID := range untickedIDs {
+				setStatus(h.Ben, path, "pending", purchaseID)
+			}
+
+			assert.Equal(t, database.ItemPending, getItem(h).Status)
+		})
+	}
+}
+
+func TestRepeatedTickIsOnePurchase(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path, purchaseID := addItem(h), uuid.New()
+	setStatus(h.Ana, path, "purchased", purchaseID)
+	setStatus(h.Ana, path, "purchased", purchaseID)
+
+	setStatus(h.Ana, path, "pending", purchaseID)
+
+	assert.Equal(t, database.ItemPending, getItem(h).Status)
 }
