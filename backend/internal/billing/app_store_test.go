@@ -1,6 +1,7 @@
 package billing_test
 
 import (
+	"maps"
 	"net/http"
 	"sync"
 	"testing"
@@ -236,4 +237,44 @@ func TestNotificationOnAnotherRootIsRefused(t *testing.T) {
 	h.signer = appstoretest.NewSigner(t, appstoretest.ChainOptions{})
 
 	h.sendNotification("TEST", nil).RequireError(http.StatusUnprocessableEntity, domain.CodeInvalidPurchase)
+}
+
+func TestRefundedTransactionGrantsNothingToANewAccount(t *testing.T) {
+	t.Parallel()
+	h := newAppStoreHousehold(t)
+	period, transaction := h.getPeriodClaims(), h.signTransaction(nil)
+	recordTransaction(h.Ben, transaction).RequireSuccess()
+	h.AdvanceTime(day)
+	h.notifyRefund(period)
+	h.Ben.Delete("/me").RequireSuccess()
+
+	recordTransaction(h.Cleo, transaction).RequireSuccess()
+
+	requireReadOnly(h.Cleo, h.Home)
+}
+
+func TestTransactionFirstReportedAfterItsRefundGrantsNothing(t *testing.T) {
+	t.Parallel()
+	h := newAppStoreHousehold(t)
+	period, transaction := h.getPeriodClaims(), h.signTransaction(nil)
+	h.AdvanceTime(day)
+	h.notifyRefund(period)
+
+	recordTransaction(h.Ben, transaction).RequireSuccess()
+
+	requireReadOnly(h.Ben, h.Home)
+}
+
+func TestReversedRefundRestoresAccess(t *testing.T) {
+	t.Parallel()
+	h := newAppStoreHousehold(t)
+	period := h.getPeriodClaims()
+	recordTransaction(h.Ben, h.signTransaction(period)).RequireSuccess()
+	h.AdvanceTime(day)
+	h.notifyRefund(maps.Clone(period))
+	h.AdvanceTime(day)
+
+	h.notifyTransaction("REFUND_REVERSED", period)
+
+	addItem(h.Ben, h.Home).RequireSuccess()
 }

@@ -117,3 +117,23 @@ func TestPayerLeavingEndsCoverage(t *testing.T) {
 
 	requireReadOnly(h.Cleo, h.Home)
 }
+
+func TestHousematePlanTypeEndsCoverage(t *testing.T) {
+	t.Parallel()
+	h := newExpiredHousehold(t)
+	h.Ben.Buy(wholeHomeMonthly, h.Home)
+
+	h.Ana.Patch(h.Home.Path(), apitest.Object{"planType": "housemate"}).RequireSuccess()
+
+	requireReadOnly(h.Cleo, h.Home)
+}
+
+func TestWholeHomePlanTypeAloneGrantsNoAccess(t *testing.T) {
+	t.Parallel()
+	h := newExpiredHousehold(t)
+	h.Ben.Buy(wholeHomeMonthly, nil)
+
+	h.Ana.Patch(h.Home.Path(), apitest.Object{"planType": "wholeHome"}).RequireSuccess()
+
+	requireReadOnly(h.Cleo, h.Home)
+}

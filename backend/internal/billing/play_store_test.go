@@ -139,3 +139,18 @@ func TestReplacedSubscriptionCannotBeRestored(t *testing.T) {
 
 	requireReadOnly(h.Ben, h.Home)
 }
+
+func TestNextJobRunReadsAnExpiringSubscriptionAgain(t *testing.T) {
+	t.Parallel()
+	h := newPlayHousehold(t)
+	h.subscribeBen()
+	h.AdvanceTime(30 * day)
+	h.RunJobs()
+	h.setState("token", "ACTIVE")
+
+	// A run reads a subscription some time after it starts, so less than its period has passed.
+	h.AdvanceTime(5*time.Minute - 30*time.Second)
+	h.RunJobs()
+
+	addItem(h.Ben, h.Home).RequireSuccess()
+}

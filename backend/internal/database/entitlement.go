@@ -50,3 +50,12 @@ func SaveEntitlement(db *gorm.DB, entitlement *Entitlement, transferCutoff time.
 	}
 	return saved.RowsAffected == 1, nil
 }
+
+// AppStoreRefund is a billing period that the App Store revoked.
+type AppStoreRefund struct {
+	SubscriptionID  string    `gorm:"primaryKey"`
+	PeriodStartedAt time.Time `gorm:"primaryKey"`
+	// ExpiresAt is the end of access after the refund.
+	ExpiresAt  time.Time
+	ReportedAt time.Time
+}
