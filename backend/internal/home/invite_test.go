@@ -105,3 +105,11 @@ func TestHomeAdmitsAtMostOneHundredMembers(t *testing.T) {
 
 	joinWithCode(h.SignIn("Dara").Client, h.Home.InviteCode).RequireError(http.StatusUnprocessableEntity, domain.CodeHomeFull)
 }
+
+func TestWrongInviteCodesAreLimitedPerIPAddress(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t, func(options *app.Options) { options.Limits.WrongInvitesPerIPPerHour = 1 })
+	joinWithCode(h.Ana.Client, "000000").RequireError(http.StatusNotFound, domain.CodeInviteCodeNotFound)
+
+	joinWithCode(h.Ben.Client, "000000").RequireError(http.StatusTooManyRequests, domain.CodeRateLimited)
+}

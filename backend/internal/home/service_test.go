@@ -118,3 +118,11 @@ func TestLastAdminCannotBeDemoted(t *testing.T) {
 
 	h.Ana.Patch(h.Home.Path("members", h.Ana.ID), apitest.Object{"role": "member"}).RequireError(http.StatusConflict, domain.CodeLastAdmin)
 }
+
+func TestCurrencyIsLockedByADeletedExpense(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	h.Ben.Delete(h.Ben.CreateRow(h.Home, "expenses", apitest.NewExpense(h.Ben, 100, h.Ana))).RequireSuccess()
+
+	h.Ana.Patch(h.Home.Path(), apitest.Object{"currency": "CHF"}).RequireError(http.StatusConflict, domain.CodeCurrencyLocked)
+}

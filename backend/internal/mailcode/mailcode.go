@@ -6,6 +6,7 @@ import (
 	"crypto/hmac"
 	"crypto/rand"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"math/big"
 	"time"
@@ -54,9 +55,12 @@ type Request struct {
 	UserID *uuid.UUID
 }
 
-// SendCode stores a new code and mails it. The mail limits also bound the total number of guesses.
+// SendCode mails a new code. The mail limits also bound the total number of guesses. A mail that
+// fails keeps the previous code, and counts only against the IP address.
 func (s *Service) SendCode(ctx context.Context, request Request) error {
-	if err := s.Limiter.Consume(ctx, s.listCounters(request)...); err != nil {
+	ipCounter := ratelimit.Counter{Name: "mails per IP address per hour", Subject: request.ClientIP, Limit: s.Limits.MailsPerIPPerHour, Window: time.Hour}
+	subjectCounters := s.listSubjectCounters(request)
+	if err := s.Limiter.Consume(ctx, append([]ratelimit.Counter{ipCounter}, subjectCounters...)...); err != nil {
 		return err
 	}
 	number, err := rand.Int(rand.Reader, big.NewInt(codeCount))
@@ -64,23 +68,12 @@ func (s *Service) SendCode(ctx context.Context, request Request) error {
 		return fmt.Errorf("generate a code: %w", err)
 	}
 	code := fmt.Sprintf("%06d", number)
-	err = s.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&database.VerificationCode{
-		SubjectHash: s.hashText(request.Subject),
-		UserID:      request.UserID,
-		Email:       request.Email,
-		CodeHash:    s.hashText(request.Subject + " " + code),
-		ExpiresAt:   s.Clock.Now().Add(codeLifetime),
-	}).Error
-	if err != nil {
-		return fmt.Errorf("store a code: %w", err)
-	}
-
 	text := fmt.Sprintf("Enter this code in Hallway to %s:\n\n%s\n\n"+
 		"It works for 10 minutes. If you didn't ask for it, you can ignore this email.\n", request.Action, code)
 	if err := s.Mailer.Send(ctx, request.Email, code+" is your Hallway code", text); err != nil {
-		return fmt.Errorf("%w: %w", domain.NewError(domain.CodeUnavailable, "the mail server did not accept the mail"), err)
+		return errors.Join(domain.NewError(domain.CodeUnavailable, "the mail server did not accept the mail"), err, s.Limiter.Refund(ctx, subjectCounters...))
 	}
-	return nil
+	return s.storeCode(ctx, request, code)
 }
 
 // ConsumeCode checks a typed code and returns the address that it was mailed to. A code works once.
@@ -117,14 +110,27 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Where("expires_at <= ?", s.Clock.Now()).Delete(&database.VerificationCode{}).Error
 }
 
-func (s *Service) listCounters(request Request) []ratelimit.Counter {
-	counters := []ratelimit.Counter{
-		{Name: "mails per IP address per hour", Subject: request.ClientIP, Limit: s.Limits.MailsPerIPPerHour, Window: time.Hour},
+func (s *Service) storeCode(ctx context.Context, request Request, code string) error {
+	err := s.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&database.VerificationCode{
+		SubjectHash: s.hashText(request.Subject),
+		UserID:      request.UserID,
+		Email:       request.Email,
+		CodeHash:    s.hashText(request.Subject + " " + code),
+		ExpiresAt:   s.Clock.Now().Add(codeLifetime),
+	}).Error
+	if err != nil {
+		return fmt.Errorf("store a code: %w", err)
 	}
+	return nil
+}
+
+// listSubjectCounters returns the counters of the address and, if one is signed in, of the user.
+func (s *Service) listSubjectCounters(request Request) []ratelimit.Counter {
 	subjects := []string{request.Email}
 	if request.UserID != nil {
 		subjects = append(subjects, request.UserID.String())
 	}
+	var counters []ratelimit.Counter
 	for _, subject := range subjects {
 		counters = append(counters,
 			ratelimit.Counter{Name: "mails per hour", Subject: subject, Limit: s.Limits.MailsPerSubjectPerHour, Window: time.Hour},
