@@ -59,16 +59,26 @@ func (s *Server) StartReplica() *Server {
 	return startServer(s.t, s.options, s.StandIns)
 }
 
-func startServer(t *testing.T, options app.Options, standIns *devserver.StandIns) *Server {
+// NewStoppedApp returns another app on the same schema and stand-ins, which the test starts itself.
+func (s *Server) NewStoppedApp() *app.App {
+	s.t.Helper()
+	return newApp(s.t, s.options, s.StandIns)
+}
+
+func newApp(t *testing.T, options app.Options, standIns *devserver.StandIns) *app.App {
 	t.Helper()
 	application, err := devserver.New(t.Context(), options, standIns)
 	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, application.Close()) })
+	return application
+}
+
+func startServer(t *testing.T, options app.Options, standIns *devserver.StandIns) *Server {
+	t.Helper()
+	application := newApp(t, options, standIns)
 	application.Start()
 	listener := httptest.NewServer(application.Router)
-	t.Cleanup(func() {
-		listener.Close()
-		require.NoError(t, application.Close())
-	})
+	t.Cleanup(listener.Close)
 	return &Server{StandIns: standIns, App: application, URL: listener.URL, t: t, options: options}
 }
 

@@ -80,6 +80,7 @@ func RaiseLimits(limits *ratelimit.Limits) {
 	limits.MailsPerSubjectPerDay = math.MaxInt32
 	limits.MailsPerIPPerHour = math.MaxInt32
 	limits.WrongInvitesPerIPPerHour = math.MaxInt32
+	limits.PhotosPerUserPerDay = math.MaxInt32
 	limits.RequestsPerUserPerMinute = math.MaxInt32
 }
 

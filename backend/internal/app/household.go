@@ -24,7 +24,9 @@ func (a *App) wireHousehold(options Options, limiter *ratelimit.Limiter) {
 	services.Shopping = &shopping.Service{Feed: feed}
 	services.Calendar = &calendar.Service{Feed: feed}
 	services.CalendarFeeds = &calendarfeed.Service{DB: a.DB, Clock: options.Clock, PublicURL: options.PublicURL}
-	services.Media = media.NewService(a.DB, options.Clock, options.Files)
+	services.Media = media.NewService(media.Dependencies{
+		DB: a.DB, Clock: options.Clock, Feed: feed, Files: options.Files, Limiter: limiter, Limits: options.Limits,
+	})
 	a.Jobs = append(a.Jobs,
 		Job{Name: "copy repeating expenses", Schedule: "@hourly", Run: services.Expenses.CatchUpHomes},
 		Job{Name: "delete unreferenced photos", Schedule: "@daily", Run: services.Media.DeleteUnreferenced})

@@ -61,9 +61,11 @@ func (a *App) runScheduler(ctx context.Context) {
 		}
 	}
 	scheduler.Start()
+	var startUpRuns sync.WaitGroup
 	for _, entry := range scheduler.Entries() {
-		entry.WrappedJob.Run()
+		startUpRuns.Go(entry.WrappedJob.Run)
 	}
 	<-ctx.Done()
 	<-scheduler.Stop().Done()
+	startUpRuns.Wait()
 }

@@ -26,7 +26,7 @@ AND NOT EXISTS (SELECT FROM users WHERE avatar_ref = photos.ref)`
 // DeleteUnreferenced removes the photos that no row references, once they are older than
 // unreferencedLifetime or their home is deleted.
 func (s *Service) DeleteUnreferenced(ctx context.Context) error {
-	return s.deletePhotos(ctx, "created_at < ? OR (home_id IS NULL AND NOT is_avatar)", s.clock.Now().Add(-unreferencedLifetime))
+	return s.deletePhotos(ctx, "created_at < ? OR (home_id IS NULL AND NOT is_avatar)", s.Clock.Now().Add(-unreferencedLifetime))
 }
 
 // DeleteUserPhotos removes the rows and files of a user's photos that no row references. Account
@@ -68,7 +68,7 @@ func DetachUserPhotos(tx *changefeed.Tx, userID uuid.UUID) error {
 // deletePhotos removes the unreferenced photos that match condition. One that fails does not stop the others.
 func (s *Service) deletePhotos(ctx context.Context, condition string, argument any) error {
 	var refs []uuid.UUID
-	err := s.db.WithContext(ctx).Model(&database.Photo{}).Where(condition, argument).Where(unreferencedCondition).
+	err := s.DB.WithContext(ctx).Model(&database.Photo{}).Where(condition, argument).Where(unreferencedCondition).
 		Pluck("ref", &refs).Error
 	if err != nil {
 		return fmt.Errorf("list the unreferenced photos: %w", err)
@@ -84,7 +84,7 @@ func (s *Service) deletePhotos(ctx context.Context, condition string, argument a
 
 // deletePhoto commits only once the files are gone, so that a failure is retried by the next run.
 func (s *Service) deletePhoto(ctx context.Context, ref uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+	return s.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		// The lock waits for a write that is attaching the photo. Only a statement that starts
 		// afterwards sees that write's reference.
 		if err := db.Clauses(clause.Locking{Strength: "UPDATE"}).Find(&database.Photo{}, "ref = ?", ref).Error; err != nil {

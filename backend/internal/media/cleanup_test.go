@@ -177,3 +177,15 @@ func TestAccountDeletionRemovesOnlyTheUsersFiles(t *testing.T) {
 
 	assert.ElementsMatch(t, expected, h.Files.ListNames())
 }
+
+func TestUploadThatStartedBeforeAnAccountDeletionLeavesNoFile(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	h.Ben.Delete("/me").RequireSuccess()
+
+	// A request that is past its authentication continues in the service.
+	_, err := h.App.Services.Media.Upload(t.Context(), h.Ben.ID, nil, apitest.EncodePNG(t, 8, 8))
+
+	assert.True(t, domain.HasCode(err, domain.CodeUnauthenticated), "error: %v", err)
+	assert.Empty(t, h.Files.ListNames())
+}

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"io/fs"
+	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
@@ -14,8 +15,10 @@ import (
 	"gorm.io/gorm/clause"
 
 	"hallway/backend/internal/access"
+	"hallway/backend/internal/changefeed"
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/domain"
+	"hallway/backend/internal/ratelimit"
 )
 
 // MaxUploadBytes is the size of the largest file that may be uploaded as a photo.
@@ -40,17 +43,25 @@ type FileStore interface {
 	Remove(name string) error
 }
 
+// Dependencies are what a Service is built from.
+type Dependencies struct {
+	DB      *gorm.DB
+	Clock   domain.Clock
+	Feed    *changefeed.Feed
+	Files   FileStore
+	Limiter *ratelimit.Limiter
+	Limits  ratelimit.Limits
+}
+
 // Service implements the media routes and the cleanup job.
 type Service struct {
-	db          *gorm.DB
-	clock       domain.Clock
-	files       FileStore
+	Dependencies
 	decodeSlots *semaphore.Weighted
 }
 
-// NewService returns a service that keeps its photos in files.
-func NewService(db *gorm.DB, clock domain.Clock, files FileStore) *Service {
-	return &Service{db: db, clock: clock, files: files, decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes)}
+// NewService returns a service with no decode in progress.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{Dependencies: dependencies, decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes)}
 }
 
 // Upload stores content as a photo of a home, or as an avatar if homeID is nil, and returns its ref.
@@ -60,18 +71,22 @@ func (s *Service) Upload(ctx context.Context, userID uuid.UUID, homeID *uuid.UUI
 			return uuid.Nil, err
 		}
 	}
+	counter := ratelimit.Counter{Name: "photos per user per day", Subject: userID.String(), Limit: s.Limits.PhotosPerUserPerDay, Window: 24 * time.Hour}
+	if err := s.Limiter.Consume(ctx, counter); err != nil {
+		return uuid.Nil, err
+	}
 	contentBySize, err := s.convertInSlot(ctx, content)
 	if err != nil {
 		return uuid.Nil, err
 	}
 
 	// The row comes first, so that the cleanup job finds the files of an upload that fails halfway.
-	photo := database.Photo{Ref: uuid.New(), HomeID: homeID, UploadedBy: userID, IsAvatar: homeID == nil, CreatedAt: s.clock.Now()}
-	if err := s.db.WithContext(ctx).Create(&photo).Error; err != nil {
-		return uuid.Nil, fmt.Errorf("insert photo %s: %w", photo.Ref, err)
+	photo := database.Photo{Ref: uuid.New(), HomeID: homeID, UploadedBy: userID, IsAvatar: homeID == nil, CreatedAt: s.Clock.Now()}
+	if err := s.insertPhoto(ctx, &photo); err != nil {
+		return uuid.Nil, err
 	}
 	for size, encoded := range contentBySize {
-		if err := s.files.Write(getFileName(photo.Ref, size), encoded); err != nil {
+		if err := s.Files.Write(getFileName(photo.Ref, size), encoded); err != nil {
 			return uuid.Nil, fmt.Errorf("write photo %s in size %s: %w", photo.Ref, size, err)
 		}
 	}
@@ -90,7 +105,7 @@ const visibleCondition = `
 // Open returns a photo as JPEG. One that the user may not see is reported as missing, so that refs
 // cannot be probed.
 func (s *Service) Open(ctx context.Context, userID, ref uuid.UUID, size Size) (io.ReadCloser, error) {
-	err := s.db.WithContext(ctx).Where("ref = ?", ref).Where(visibleCondition, map[string]any{"viewer": userID}).
+	err := s.DB.WithContext(ctx).Where("ref = ?", ref).Where(visibleCondition, map[string]any{"viewer": userID}).
 		Take(&database.Photo{}).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, newNotFoundError(ref)
@@ -98,7 +113,7 @@ func (s *Service) Open(ctx context.Context, userID, ref uuid.UUID, size Size) (i
 	if err != nil {
 		return nil, fmt.Errorf("find photo %s: %w", ref, err)
 	}
-	file, err := s.files.Open(getFileName(ref, size))
+	file, err := s.Files.Open(getFileName(ref, size))
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, newNotFoundError(ref)
 	}
@@ -106,11 +121,11 @@ func (s *Service) Open(ctx context.Context, userID, ref uuid.UUID, size Size) (i
 }
 
 func (s *Service) requireFullAccess(ctx context.Context, homeID, userID uuid.UUID) error {
-	membership, err := database.LoadCurrentMembership(s.db.WithContext(ctx), homeID, userID)
+	membership, err := database.LoadCurrentMembership(s.DB.WithContext(ctx), homeID, userID)
 	if err != nil {
 		return err
 	}
-	if !access.Compute(membership, s.clock.Now()).IsActive() {
+	if !access.Compute(membership, s.Clock.Now()).IsActive() {
 		return domain.NewError(domain.CodeReadOnly, "the access of user %s to home %s has ended", userID, homeID)
 	}
 	return nil
@@ -124,10 +139,20 @@ func (s *Service) convertInSlot(ctx context.Context, content []byte) (map[Size][
 	return convertImage(content)
 }
 
+// insertPhoto locks the uploader, so that an account deletion either refuses the photo or removes it.
+func (s *Service) insertPhoto(ctx context.Context, photo *database.Photo) error {
+	return s.Feed.WriteAsUser(ctx, photo.UploadedBy, func(batch *changefeed.Batch, _ *database.User) error {
+		if err := batch.DB.Create(photo).Error; err != nil {
+			return fmt.Errorf("insert photo %s: %w", photo.Ref, err)
+		}
+		return nil
+	})
+}
+
 // confirmUpload removes the files of a photo whose home or account was deleted while they were
 // written. The lock waits for a removal that is in progress.
 func (s *Service) confirmUpload(ctx context.Context, ref uuid.UUID) error {
-	err := s.db.WithContext(ctx).Clauses(clause.Locking{Strength: "KEY SHARE"}).Take(&database.Photo{}, "ref = ?", ref).Error
+	err := s.DB.WithContext(ctx).Clauses(clause.Locking{Strength: "KEY SHARE"}).Take(&database.Photo{}, "ref = ?", ref).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return errors.Join(newNotFoundError(ref), s.removeFiles(ref))
 	}
@@ -135,7 +160,7 @@ func (s *Service) confirmUpload(ctx context.Context, ref uuid.UUID) error {
 }
 
 func (s *Service) removeFiles(ref uuid.UUID) error {
-	return errors.Join(s.files.Remove(getFileName(ref, SizeFull)), s.files.Remove(getFileName(ref, SizeThumbnail)))
+	return errors.Join(s.Files.Remove(getFileName(ref, SizeFull)), s.Files.Remove(getFileName(ref, SizeThumbnail)))
 }
 
 func getFileName(ref uuid.UUID, size Size) string {

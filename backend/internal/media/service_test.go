@@ -9,6 +9,7 @@ import (
 
 	"hallway/backend/dev/apitest"
 	"hallway/backend/internal/access"
+	"hallway/backend/internal/app"
 	"hallway/backend/internal/domain"
 )
 
@@ -127,4 +128,14 @@ func TestMalformedHomeIDIsRefused(t *testing.T) {
 	response := h.Ben.Upload("/media", map[string]string{"homeId": "flat-2"}, apitest.EncodePNG(t, 8, 8))
 
 	response.RequireInvalidField("homeId")
+}
+
+func TestUploadsAreLimitedPerUser(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t, func(options *app.Options) { options.Limits.PhotosPerUserPerDay = 1 })
+	h.Ben.UploadPhoto(nil)
+
+	response := h.Ben.UploadImage(h.Home, apitest.EncodePNG(t, 8, 8))
+
+	response.RequireError(http.StatusTooManyRequests, domain.CodeRateLimited)
 }

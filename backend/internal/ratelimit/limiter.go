@@ -19,6 +19,7 @@ type Limits struct {
 	MailsPerIPPerHour          int `env:"MAILS_PER_IP_PER_HOUR" envDefault:"100"`
 	WrongInvitesPerUserPerHour int `env:"WRONG_INVITES_PER_USER_PER_HOUR" envDefault:"10"`
 	WrongInvitesPerIPPerHour   int `env:"WRONG_INVITES_PER_IP_PER_HOUR" envDefault:"100"`
+	PhotosPerUserPerDay        int `env:"PHOTOS_PER_USER_PER_DAY" envDefault:"500"`
 	RequestsPerUserPerMinute   int `env:"REQUESTS_PER_USER_PER_MINUTE" envDefault:"6000"`
 }
 
