@@ -27,6 +27,9 @@ const (
 	firstMemberColumn
 )
 
+// MaxRowCount bounds the memory of an import, which the file size does not: a row can be two bytes long.
+const MaxRowCount = 100_000
+
 const (
 	minMemberCount = 2
 	maxMemberCount = 100
@@ -80,6 +83,9 @@ func readTable(content []byte) (header record, records []record, err error) {
 		}
 		if len(next.cells) > 0 && !slices.Equal(next.cells, header.cells) {
 			records = append(records, next)
+		}
+		if len(records) > MaxRowCount {
+			return record{}, nil, domain.NewError(domain.CodeTooLarge, "file exceeds the limit of %d rows", MaxRowCount)
 		}
 	}
 }

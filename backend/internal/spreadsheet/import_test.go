@@ -174,3 +174,23 @@ func TestOversizedFileIsRefused(t *testing.T) {
 	h.Ana.Upload(h.Home.Path("imports"), nil, bytes.Repeat([]byte("a"), spreadsheet.MaxFileBytes+1)).
 		RequireError(http.StatusRequestEntityTooLarge, domain.CodeTooLarge)
 }
+
+func TestFileWithTooManyRowsIsRefused(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+
+	response := h.Ana.Upload(h.Home.Path("imports/preview"), nil, []byte(header+strings.Repeat("note\n", 100_001)))
+
+	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, domain.CodeTooLarge).Message, "100000")
+}
+
+func TestRowsThatExpandToTooManyExpensesAreRefused(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	wideHeader := "Date,Description,Category,Cost,Currency" + strings.Repeat(",Name", 100) + "\n"
+	rowWithFiftyPayers := "2026-11-02,Tea,General,100,EUR" + strings.Repeat(",1,-1", 50) + "\n"
+
+	response := h.Ana.Upload(h.Home.Path("imports/preview"), nil, []byte(wideHeader+strings.Repeat(rowWithFiftyPayers, 2001)))
+
+	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, domain.CodeTooLarge).Message, "100000")
+}

@@ -61,6 +61,10 @@ func planImport(db *gorm.DB, home *database.Home, export *splitwise.Export, memb
 		}
 		plan.importedRows = append(plan.importedRows, database.ImportedRow{HomeID: home.ID, Fingerprint: fingerprint})
 		plan.addRow(export.Rows[index])
+		// A row with several payers yields one expense for each.
+		if len(plan.expenses)+len(plan.settlements) > splitwise.MaxRowCount {
+			return nil, domain.NewError(domain.CodeTooLarge, "file exceeds the limit of %d expenses and settlements", splitwise.MaxRowCount)
+		}
 	}
 	plan.report.ExpenseCount, plan.report.SettlementCount = len(plan.expenses), len(plan.settlements)
 	return plan, nil

@@ -277,7 +277,8 @@ export const money = {
     chooseAnother: 'Choose another file',
     changeFile: 'Change',
     failed: 'That didn’t work',
-    tooLarge: 'That file is too large. Files can be up to 5 MB.',
+    tooLarge:
+      'That file is too large. Files can be up to 5 MB and 100,000 rows.',
     invalidRow: 'Line {{line}} has a value that can’t be read: “{{value}}”.',
     totalMismatch:
       'The rows don’t add up to the total on line {{line}}. Export the group from Splitwise again.',
