@@ -479,9 +479,9 @@ paths:
       operationId: updateChore
       description: >-
         Creator or admin. `rotation`, `rotationIndex` and `assigneeId` are replaced together if
-        any is present. A different `dueAt` resets `anchorDay`. A different `dueAt`, or a
-        `repeatRule` other than none, makes a completed chore pending. A different `repeatRule`
-        also resets `anchorDay`.
+        any is present. A different date in `dueAt`, or a different `repeatRule`, resets
+        `anchorDay`. A different `dueAt`, or a `repeatRule` other than none, makes a completed
+        chore pending.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -661,8 +661,9 @@ paths:
       description: >-
         Creator or admin. `amountMinor`, `splitMode` and `shares` are sent together. Setting
         `receiptRef` clears `receiptPending` unless that is sent too. `repeatRule` starts a
-        series, as on creation, if the expense has none.
-        A deleted expense still takes a non-null `receiptRef`, and ignores the other fields.
+        series, as on creation, if the expense has none. A change to any field but `receiptRef`,
+        `receiptPending` and `repeatRule` sets `updatedBy` and `updatedAt`. A deleted expense
+        still takes a non-null `receiptRef`, and ignores the other fields.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -804,8 +805,8 @@ paths:
       operationId: updateShoppingItem
       description: >-
         Any member may send `status` with `purchaseId`; the other fields need the creator or an
-        admin. Status purchased stores `purchaseId`, replacing any earlier purchase. Status
-        pending has effect only if `purchaseId` equals the stored one.
+        admin. Status purchased adds the purchase `purchaseId`, and status pending reverts only
+        that one. The item shows its latest purchase, and is pending once none remains.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -2049,7 +2050,7 @@ components:
         file:
           type: string
           format: binary
-          description: At most 5 MiB.
+          description: At most 5 MiB, and 100,000 rows with each payer of a row counted as one.
     ImportColumn:
       type: object
       required: [name, userId, netMinor]

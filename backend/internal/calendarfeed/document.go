@@ -72,23 +72,27 @@ func (d document) addEvent(event database.Event) {
 		setDates(entry, event.StartAt.Date(), event.EndAt.Date())
 		return
 	}
-	entry.SetStartAt(d.toInstant(event.StartAt))
-	entry.SetEndAt(d.toInstant(event.EndAt))
+	startAt, endAt := d.toInstant(event.StartAt), d.toInstant(event.EndAt)
+	// A time in the hour that daylight saving skips is shifted, which can reverse the two.
+	if endAt.Before(startAt) {
+		endAt = startAt
+	}
+	entry.SetStartAt(startAt)
+	entry.SetEndAt(endAt)
 }
 
 // addTurns adds the current and the projected occurrences of a chore that fall to userID.
 func (d document) addTurns(chore database.Chore, userID uuid.UUID, absences []domain.Absence) {
 	today := domain.NewDate(d.now.In(d.location))
 	lastDate := today.AddDays(projectedDayCount)
-	isOwnTurn := func() bool { return chore.AssigneeID != nil && *chore.AssigneeID == userID }
-	if isOwnTurn() {
+	if chore.IsAssignedTo(userID) {
 		d.addChore(chore)
 	}
 	if !chore.IsRepeating() {
 		return
 	}
 	for chore.Advance(absences); chore.DueAt.Date() <= lastDate; chore.Advance(absences) {
-		if isOwnTurn() && chore.DueAt.Date() >= today {
+		if chore.IsAssignedTo(userID) && chore.DueAt.Date() >= today {
 			d.addChore(chore)
 		}
 	}

@@ -141,3 +141,21 @@ func TestMemberDoesNotSeeAnotherMembersAddress(t *testing.T) {
 
 	assert.True(t, feed.URL.IsNull())
 }
+
+func TestEventThatStartsInASkippedHourDoesNotEndBeforeItsStart(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	addEvent(h, "Night train", "2027-03-28T02:30", "2027-03-28T03:15")
+
+	entries := readEntries(t, h, createFeed(h, h.Ben))
+
+	assert.GreaterOrEqual(t, listValues(entries, ical.PropDateTimeEnd)[0], listValues(entries, ical.PropDateTimeStart)[0])
+}
+
+func TestHomeNameStaysTextInTheFeed(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	h.Ana.Patch(h.Home.Path(), apitest.Object{"name": "Flat\nBEGIN:VEVENT\nEND:VEVENT"}).RequireSuccess()
+
+	assert.Empty(t, readEntries(t, h, createFeed(h, h.Ben)))
+}

@@ -122,3 +122,25 @@ func TestAbsenceOfAFormerMemberIsDropped(t *testing.T) {
 
 	assert.Empty(t, h.Ana.Sync(h.Home).Absences)
 }
+
+func TestTurnOfADepartedAssigneePassesOverAnAbsentMember(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	addChore(h, apitest.Object{"rotationIndex": 2})
+	addAbsence(h, h.Ana, "2027-01-10", "2027-01-20")
+
+	h.Cleo.Post(h.Home.Path("leave"), nil).RequireSuccess()
+
+	assertTurn(t, h, "2027-01-12", h.Ben)
+}
+
+func TestAbsentAssigneeKeepsTheTurnWhenAnotherMemberLeaves(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	addAbsence(h, h.Ana, "2027-01-10", "2027-01-20")
+	addChore(h, nil)
+
+	h.Cleo.Post(h.Home.Path("leave"), nil).RequireSuccess()
+
+	assertTurn(t, h, "2027-01-12", h.Ana)
+}

@@ -19,8 +19,16 @@ func RemoveMember(tx *changefeed.Tx, userID uuid.UUID) error {
 	if err != nil {
 		return fmt.Errorf("list the chores of user %s: %w", userID, err)
 	}
+	absences, err := database.ListAbsences(tx.DB, tx.Home.ID)
+	if err != nil {
+		return err
+	}
 	for _, chore := range chores {
+		wasAssignee := chore.IsAssignedTo(userID)
 		unassignMember(chore, userID)
+		if wasAssignee {
+			chore.AssignTurn(chore.RotationIndex, absences)
+		}
 		if err := tx.Update(chore); err != nil {
 			return err
 		}

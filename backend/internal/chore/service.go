@@ -107,7 +107,7 @@ func applySchedule(chore *database.Chore, patch api.ChorePatch) {
 	domain.ApplyField(&chore.RepeatRule, patch.RepeatRule)
 	domain.ApplyField(&chore.RepeatInterval, patch.RepeatInterval)
 	// A daily or weekly chore drifts from its anchor day, so a new rule starts from the due date.
-	if chore.DueAt != previousDueAt || chore.RepeatRule != previousRule {
+	if chore.DueAt.Date() != previousDueAt.Date() || chore.RepeatRule != previousRule {
 		chore.AnchorDay = chore.DueAt.Date().Day()
 	}
 	if chore.DueAt != previousDueAt || chore.IsRepeating() {

@@ -218,3 +218,15 @@ func TestSkipPastTheLastYearIsRefused(t *testing.T) {
 
 	response.RequireInvalidField("dueAt")
 }
+
+func TestEditedTimeOfDayKeepsTheAnchorDay(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path := addChore(h, apitest.Object{"dueAt": "2027-01-31", "repeatRule": "monthly"})
+	completeChore(h.Ana, path, "2027-01-31")
+
+	h.Ben.Patch(path, apitest.Object{"dueAt": "2027-02-28T18:00"}).RequireSuccess()
+
+	completeChore(h.Ben, path, "2027-02-28T18:00")
+	assert.EqualValues(t, "2027-03-31T18:00", getChore(h).DueAt)
+}

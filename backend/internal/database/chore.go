@@ -37,6 +37,11 @@ type Chore struct {
 // IsRepeating reports whether completing the chore moves it to another date.
 func (c *Chore) IsRepeating() bool { return domain.RepeatRule(c.RepeatRule) != domain.RepeatNone }
 
+// IsAssignedTo reports whether the current occurrence of the chore is the turn of userID.
+func (c *Chore) IsAssignedTo(userID uuid.UUID) bool {
+	return c.AssigneeID != nil && *c.AssigneeID == userID
+}
+
 // GetRecurrence returns the schedule of the chore.
 func (c *Chore) GetRecurrence() domain.Recurrence {
 	return domain.Recurrence{Rule: domain.RepeatRule(c.RepeatRule), Interval: c.RepeatInterval, AnchorDay: c.AnchorDay}

@@ -95,7 +95,7 @@ func applyPatch(tx *changefeed.Tx, expense *database.Expense, patch api.ExpenseP
 	if err != nil {
 		return err
 	}
-	previous := *expense
+	previousCost, previousDate := expense.Cost, expense.Date
 	err = applyCostPatch(members, &expense.Cost, costPatch{
 		title: patch.Title, amountMinor: patch.AmountMinor, payerID: patch.PayerID,
 		category: patch.Category, splitMode: patch.SplitMode, shares: patch.Shares,
@@ -107,7 +107,8 @@ func applyPatch(tx *changefeed.Tx, expense *database.Expense, patch api.ExpenseP
 		return err
 	}
 	domain.ApplyField(&expense.Date, patch.Date)
-	if !reflect.DeepEqual(previous, *expense) {
+	// A receipt is no edit, because the app attaches it in a write of its own after the upload.
+	if expense.Date != previousDate || !reflect.DeepEqual(expense.Cost, previousCost) {
 		expense.UpdatedBy, expense.UpdatedAt = &tx.UserID, &tx.Now
 	}
 	if patch.RepeatRule == nil || expense.SeriesID != nil {

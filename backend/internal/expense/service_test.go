@@ -223,3 +223,14 @@ func TestReceiptOfAnotherHomeIsRefusedAndNothingIsLost(t *testing.T) {
 
 	assert.Equal(t, expected, h.Ana.Sync(h.Home))
 }
+
+func TestReceiptChangeRecordsNoEditor(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path := addExpense(h, nil)
+
+	h.Ben.Patch(path, apitest.Object{"receiptPending": true}).RequireSuccess()
+	h.Ben.Patch(path, apitest.Object{"receiptRef": h.Ben.UploadPhoto(h.Home)}).RequireSuccess()
+
+	assert.Nil(t, getExpense(h).UpdatedBy)
+}

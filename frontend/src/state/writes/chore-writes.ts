@@ -1,6 +1,6 @@
 import type { Chore, ChorePatch } from '@/api/types';
 import { getChoreSchedule } from '@/domain/chore-schedule';
-import { getDayOfMonth } from '@/domain/dates';
+import { getDatePart, getDayOfMonth } from '@/domain/dates';
 import { getFirstOccurrenceFrom, getNextOccurrence } from '@/domain/recurrence';
 
 import type { HomeDraft } from '../rows/home-draft';
@@ -51,11 +51,13 @@ export const updateChore: WriteDefinition<'updateChore'> = {
       ) {
         Object.assign(updated, resolveAssignment(draft, body));
       }
-      const hasMoved = updated.dueAt !== chore.dueAt;
-      if (hasMoved || updated.repeatRule !== chore.repeatRule) {
+      const hasNewDate =
+        getDatePart(updated.dueAt) !== getDatePart(chore.dueAt);
+      if (hasNewDate || updated.repeatRule !== chore.repeatRule) {
         updated.anchorDay = getDayOfMonth(updated.dueAt);
       }
-      if (hasMoved || updated.repeatRule !== 'none') updated.status = 'pending';
+      if (updated.dueAt !== chore.dueAt || updated.repeatRule !== 'none')
+        updated.status = 'pending';
       return updated;
     });
   },

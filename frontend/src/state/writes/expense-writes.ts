@@ -45,17 +45,21 @@ export const updateExpense: WriteDefinition<'updateExpense'> = {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body: { repeatRule, ...fields } }, context) {
+  apply(draft, { id, body }, context) {
+    const { repeatRule, receiptRef, receiptPending, ...fields } = body;
     draft.updateRow('expenses', id, (expense) => {
       const updated = { ...expense, ...fields };
-      if ('receiptRef' in fields)
-        updated.receiptPending = fields.receiptPending ?? false;
-      if (isDeepEqual(expense, updated)) return {};
-      return {
-        ...updated,
-        updatedBy: context.userId,
-        updatedAt: context.createdAt,
-      };
+      // A receipt is no edit, because it is attached in a write of its own after the upload.
+      if (!isDeepEqual(expense, updated)) {
+        updated.updatedBy = context.userId;
+        updated.updatedAt = context.createdAt;
+      }
+      if (receiptRef !== undefined) {
+        updated.receiptRef = receiptRef;
+        updated.receiptPending = false;
+      }
+      updated.receiptPending = receiptPending ?? updated.receiptPending;
+      return updated;
     });
     startSeries(draft, id, repeatRule, context);
   },

@@ -170,6 +170,54 @@ it('does not edit a deleted row', async () => {
   expect(device.getRows('shoppingItems')).toEqual([item]);
 });
 
+it('keeps the anchor day when only the time of day changes', async () => {
+  const chore = buildChore({
+    repeatRule: 'monthly',
+    dueAt: '2027-02-28',
+    anchorDay: 31,
+  });
+  const device = await createTestDevice({ chores: [chore] });
+
+  await device.enqueue({
+    type: 'updateChore',
+    id: chore.id,
+    body: { dueAt: '2027-02-28T18:00' },
+  });
+
+  expect(device.getRows('chores')).toMatchObject([{ anchorDay: 31 }]);
+});
+
+describe('updateExpense', () => {
+  it('records who edited the expense', async () => {
+    const expense = buildExpense();
+    const device = await createTestDevice({ expenses: [expense] });
+
+    await device.enqueue({
+      type: 'updateExpense',
+      id: expense.id,
+      body: { title: 'Pizza' },
+    });
+
+    expect(device.getRows('expenses')).toMatchObject([{ updatedBy: ANA }]);
+  });
+
+  it('attaches a receipt without recording an editor', async () => {
+    const expense = buildExpense({ receiptPending: true });
+    const device = await createTestDevice({ expenses: [expense] });
+    const receiptRef = randomUUID();
+
+    await device.enqueue({
+      type: 'updateExpense',
+      id: expense.id,
+      body: { receiptRef },
+    });
+
+    expect(device.getRows('expenses')).toEqual([
+      { ...expense, receiptRef, receiptPending: false },
+    ]);
+  });
+});
+
 it('starts a series with the anchor day of the expense', async () => {
   const expense = buildExpense({ date: '2027-01-31' });
   const device = await createTestDevice({ expenses: [expense] });
