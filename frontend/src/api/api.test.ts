@@ -58,6 +58,22 @@ it('reports a failed connection as a retryable network error', async () => {
   });
 });
 
+it('reports an empty body with status 200 as a network error', async () => {
+  const api = createApi(async () => new Response(''));
+
+  await expect(getProfile(api)).rejects.toMatchObject({ code: 'network' });
+});
+
+it('times out when fetch ignores the abort signal', async () => {
+  const clock = new ManualClock(0);
+  const api = createApi(() => new Promise(() => {}), { clock });
+
+  const result = getProfile(api).catch((error: unknown) => error);
+  await clock.advance(REQUEST_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({ code: 'timeout' });
+});
+
 it('times out while the response body is stalled', async () => {
   const clock = new ManualClock(0);
   const fetch = jest.fn(async ({ signal }: Request) => {

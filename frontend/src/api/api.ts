@@ -48,6 +48,13 @@ export class Api {
     timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<SuccessData<Result>> {
     const result = await this.sendWithTimeout(send, timeoutMs);
+    // On Android, Expo's fetch reports a body that was cut off as complete.
+    if (result.response.status === 200 && result.data === undefined) {
+      throw new ApiError({
+        code: 'network',
+        message: 'response with status 200 has no body',
+      });
+    }
     if (result.response.ok) return result.data as SuccessData<Result>;
 
     const error = createResponseError(result.response, result.error);
@@ -72,15 +79,18 @@ export class Api {
     const { apiUrl, fetch, clock } = this.options;
     const controller = new AbortController();
     const cancelTimer = clock.setTimer(() => controller.abort(), timeoutMs);
+    const client = createClient<paths>({
+      baseUrl: apiUrl,
+      fetch,
+      headers: this.headers,
+      signal: controller.signal,
+    });
     try {
-      return await send(
-        createClient<paths>({
-          baseUrl: apiUrl,
-          fetch,
-          headers: this.headers,
-          signal: controller.signal,
-        }),
-      );
+      // An abort does not always reject Expo's fetch: on Android, it ends the body early instead.
+      return await Promise.race([
+        send(client),
+        rejectOnAbort(controller.signal),
+      ]);
     } catch (error) {
       throw new ApiError(
         controller.signal.aborted
@@ -91,4 +101,10 @@ export class Api {
       cancelTimer();
     }
   }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('aborted'))),
+  );
 }
