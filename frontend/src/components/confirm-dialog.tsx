@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { ScrollView, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
 
 import { AppText } from './app-text';
 import { Button } from './button';
 import { OverlayLayer } from './overlay-layer';
+import { Scrim } from './scrim';
 
 export type ConfirmOptions = {
   title: string;
@@ -40,15 +40,11 @@ export function ConfirmDialog({
 
   return (
     <OverlayLayer label={title} onClose={cancelDialog}>
-      <Dialog
-        visible
-        dismissableBackButton={false}
-        onDismiss={cancelDialog}
-        style={styles.dialog}
-      >
+      <View style={styles.container}>
+        <Scrim onPress={cancelDialog} />
         <ScrollView
           bounces={false}
-          style={styles.scroll}
+          style={styles.dialog}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="title">
@@ -70,14 +66,19 @@ export function ConfirmDialog({
             />
           )}
         </ScrollView>
-      </Dialog>
+      </View>
     </OverlayLayer>
   );
 }
 
-const useStyles = createStylesHook(({ spacing, radius }) => ({
-  dialog: { maxHeight: '90%', borderRadius: radius.sheet },
-  scroll: { marginTop: 0 },
+const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
+  container: { flex: 1, justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    flexGrow: 0,
+    maxHeight: '90%',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   content: { gap: spacing.sm, padding: spacing.xl },
   message: { marginBottom: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -18,6 +18,7 @@ import { useTheme } from '@/theme/use-theme';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { OverlayLayer } from './overlay-layer';
+import { Scrim } from './scrim';
 
 const DISMISS_OFFSET = 80;
 const SLIDE_TIMING = { duration: 200 };
@@ -73,13 +74,8 @@ function SheetPanel({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, !isVisible && styles.closing]}
     >
-      <Animated.View style={[styles.scrim, fadeStyle]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.fill}
-        />
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Scrim onPress={onClose} />
       </Animated.View>
       <Animated.View
         style={[
@@ -159,7 +155,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   closing: { pointerEvents: 'none' },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

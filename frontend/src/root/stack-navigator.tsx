@@ -11,7 +11,7 @@ import {
 import type { ScreenGroup } from '@/navigation/feature-routes';
 import type { StackParams } from '@/navigation/params';
 import { Stack } from '@/navigation/stack';
-import { createNavigationTheme } from '@/theme/library-themes';
+import { createNavigationTheme } from '@/theme/navigation-theme';
 import { useTheme } from '@/theme/use-theme';
 
 import { FEATURES } from './features';
