@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { systemClock } from '@/api/clock';
 import type { StateDependencies } from '@/state/dependencies';
 import { SessionManager } from '@/state/session/session-manager';
-import type { KeyValueStorage } from '@/state/storage/scoped-storage';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import type { FaultInjector } from './faults';
 import type { FaultyNetwork } from './faulty-network';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Services } from '@/services/services';
 
 import { createDevStore, type DevStore } from '../dev/dev-store';
@@ -18,6 +20,7 @@ export function createTestServices(
     ...createRecordingServices(store),
     apiUrl: 'http://api.invalid',
     legalUrls: EXAMPLE_LEGAL_URLS,
+    storage: AsyncStorage,
     generateId: randomUUID,
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' }) },
     photoFiles: {

@@ -11,6 +11,7 @@ import { createRecordingServices } from '../recording-services';
 import { preserveCoveredScreenLayout } from './covered-screen-layout';
 import { BrowserDateTimePicker } from './date-time-picker';
 import { simulateFontScale } from './font-scale';
+import { createBrowserStorage } from './key-value-storage';
 import { loadBrowserPhotoFiles } from './photo-files';
 
 async function pickDocument(): Promise<PickedDocument | null> {
@@ -39,6 +40,7 @@ export async function loadBrowserServices(
   simulateFontScale(store);
   return {
     ...createRecordingServices(store),
+    storage: createBrowserStorage(),
     generateId,
     photoPicker: {
       pickPhoto: async (source) =>

@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, lightFormat } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
 
 /** A calendar date with no time zone: `2027-03-27`. String order is date order. */
 export type PlainDate = string;

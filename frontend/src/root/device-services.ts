@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings, openURL } from 'expo-linking';
 
 import { createI18n } from '@/i18n/create-i18n';
@@ -30,6 +31,7 @@ export function createDeviceServices(
   return {
     ...settings,
     sessionStore: deviceSessionStore,
+    storage: AsyncStorage,
     generateId,
     connectivity: createDeviceConnectivity(settings.apiUrl),
     photoPicker: devicePhotoPicker,

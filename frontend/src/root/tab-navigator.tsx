@@ -14,6 +14,8 @@ import { moneyRoutes } from '@/features/money/routes';
 import { shoppingRoutes } from '@/features/shopping/routes';
 import type { TabParams } from '@/navigation/params';
 
+import { TabLayout } from './tab-layout';
+
 const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS = [
@@ -42,6 +44,11 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ route, options, children }) => (
+        <TabLayout routeKey={route.key} title={options.title}>
+          {children}
+        </TabLayout>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, title, icon, routes }) => (

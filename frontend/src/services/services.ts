@@ -5,6 +5,7 @@ import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { DocumentPicker, PhotoFiles, PhotoPicker } from './files';
+import type { KeyValueStorage } from './key-value-storage';
 import type { PushService, Reminders } from './notifications';
 
 /** Holds session tokens, and nothing else, in the keychain. */
@@ -53,6 +54,7 @@ export interface Settings {
 /** Every effect outside the app's process. An entry point supplies the implementations. */
 export interface Services extends Settings {
   sessionStore: SessionStore;
+  storage: KeyValueStorage;
   /** Returns a random UUID. */
   generateId: () => string;
   connectivity: Connectivity;

@@ -1,5 +1,6 @@
 import { createContext, use, type Context } from 'react';
 
+import type { ReadonlyObservable } from './observable';
 import type { SessionManager } from './session/session-manager';
 import type { UserSession } from './session/user-session';
 import type { HomeStore } from './sync/home-store';
@@ -7,6 +8,9 @@ import type { HomeStore } from './sync/home-store';
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const UserSessionContext = createContext<UserSession | null>(null);
 export const HomeStoreContext = createContext<HomeStore | null>(null);
+/** Null outside an `UpdateBoundary`. */
+export const IsPausedContext =
+  createContext<ReadonlyObservable<boolean> | null>(null);
 
 export function useSessionManager(): SessionManager {
   return useRequiredContext(SessionManagerContext, 'a StateProvider');

@@ -1,16 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { systemClock } from '@/api/clock';
 import type { Services } from '@/services/services';
 
 import type { Socket, SocketListener } from './dependencies';
 import { SessionManager } from './session/session-manager';
 
-/** Connects the state layer to the platform's storage, network and timers. */
+/** Connects the state layer to the platform's network and timers. */
 export function createSessionManager(services: Services): SessionManager {
   return new SessionManager({
     ...services,
-    storage: AsyncStorage,
     fetch: (request) => fetch(request),
     openSocket,
     clock: systemClock,

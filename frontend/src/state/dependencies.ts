@@ -3,8 +3,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Api, ApiOptions } from '@/api/api';
 import type { Services } from '@/services/services';
 
-import type { KeyValueStorage } from './storage/scoped-storage';
-
 export interface SocketListener {
   onOpen(): void;
   onMessage(text: string): void;
@@ -24,12 +22,12 @@ export interface StateDependencies
       Services,
       | 'apiUrl'
       | 'sessionStore'
+      | 'storage'
       | 'generateId'
       | 'connectivity'
       | 'photoFiles'
       | 'crashReporter'
     > {
-  storage: KeyValueStorage;
   openSocket(url: string, listener: SocketListener): Socket;
   /** Returns a number in [0, 1), for retry jitter. */
   getRandom(): number;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/state/storage/scoped-storage';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 
 /** Android's CursorWindow: a larger value can be written but not read. */
 export const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;

@@ -1,11 +1,12 @@
-import { useSyncExternalStore } from 'react';
+import { use, useCallback, useSyncExternalStore } from 'react';
 
+import { IsPausedContext } from '../contexts';
 import type { ReadonlyObservable } from '../observable';
 
 export function useObservable<Value>(
   observable: ReadonlyObservable<Value>,
 ): Value {
-  return useSyncExternalStore(observable.subscribe, observable.get);
+  return useSelector(observable, (value) => value);
 }
 
 /** Re-renders only when the selected part changes, so `select` must return a stable identity. */
@@ -13,7 +14,20 @@ export function useSelector<Value, Selected>(
   observable: ReadonlyObservable<Value>,
   select: (value: Value) => Selected,
 ): Selected {
-  return useSyncExternalStore(observable.subscribe, () =>
-    select(observable.get()),
+  const isPaused = use(IsPausedContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      function notifyUnlessPaused(): void {
+        if (!isPaused?.get()) listener();
+      }
+      const unsubscribeFromValue = observable.subscribe(notifyUnlessPaused);
+      const unsubscribeFromPause = isPaused?.subscribe(notifyUnlessPaused);
+      return () => {
+        unsubscribeFromValue();
+        unsubscribeFromPause?.();
+      };
+    },
+    [observable, isPaused],
   );
+  return useSyncExternalStore(subscribe, () => select(observable.get()));
 }

@@ -1,14 +1,6 @@
-import { StateError } from '../state-error';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 
-/** The part of AsyncStorage that the app uses. Operations take effect in call order. */
-export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(
-    keys: readonly string[],
-  ): Promise<readonly (readonly [string, string | null])[]>;
-  multiSet(pairs: [string, string][]): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
-}
+import { StateError } from '../state-error';
 
 /** Stores JSON values under a key prefix. Once closed, neither it nor its children can write. */
 export class ScopedStorage {

@@ -1,0 +1,9 @@
+/** The part of AsyncStorage that the app uses. Operations take effect in call order. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(
+    keys: readonly string[],
+  ): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
