@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and fails if either contains development code.
+// Exports the iOS and Android bundles, prints their sizes, and fails if either contains development code.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -41,7 +41,7 @@ async function checkBundle(
   const { size } = await stat(path.join(OUTPUT_DIRECTORY, bundlePath));
   const mebibytes = (size / 2 ** 20).toFixed(2);
   console.log(
-    `${platform}: ${mebibytes} MiB, ${sources.length} modules, none from dev/`,
+    `| ${platform} | ${mebibytes} MiB | ${sources.length} |`,
   );
 }
 
@@ -53,6 +53,8 @@ async function main(): Promise<void> {
   const { fileMetadata } = await readJson<{
     fileMetadata: Record<string, { bundle: string }>;
   }>('metadata.json');
+  console.log('| Release bundle | Hermes bytecode | Modules |');
+  console.log('| --- | --- | --- |');
   for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
     await checkBundle(platform, bundle);
   }
