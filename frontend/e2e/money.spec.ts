@@ -273,10 +273,10 @@ test('repeating bills follow the members who move out and in', async ({
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await expect(page.getByText('Add them to “Water”?')).toBeVisible();
-  await getButton(page, 'Review').first().click();
+  await expect(page.getByText('Add Theo to “Water”?')).toBeVisible();
 
   await getButton(page, 'Add').click();
+  await getButton(page, 'Review').click();
   await getButton(page, /Internet.*Needs review/).click();
   await selectOption(page, 'Paid by', 'Jonas');
   await page.getByRole('checkbox', { name: 'Theo' }).click();

@@ -11,9 +11,9 @@ import { usePreference } from '@/state/hooks/use-preference';
 import { useRowsWithDeleted } from '@/state/hooks/use-rows';
 
 const STEPS = [
-  { key: 'invite', icon: 'account-plus-outline', route: 'HomeSettings' },
-  { key: 'chore', icon: 'broom', route: 'ChoreEditor' },
-  { key: 'bill', icon: 'wallet-outline', route: 'ExpenseEditor' },
+  { key: 'invite', icon: 'account-plus-outline' },
+  { key: 'chore', icon: 'broom' },
+  { key: 'bill', icon: 'wallet-outline' },
 ] as const;
 
 /** The first steps in a new home. It disappears once all are done or the user hides it. */
@@ -31,6 +31,12 @@ export function GettingStarted(): ReactElement | null {
     chore: useRowsWithDeleted('chores').length > 0,
     bill: useRowsWithDeleted('expenses').length > 0,
   };
+  const openStep = {
+    invite: () => navigation.navigate('HomeSettings'),
+    chore: () =>
+      navigation.navigate('ChoreEditor', { prefill: { repeatRule: 'weekly' } }),
+    bill: () => navigation.navigate('ExpenseEditor'),
+  };
   const doneCount = STEPS.filter(({ key }) => isDone[key]).length;
 
   if (isHidden || isReadOnly || doneCount === STEPS.length) {
@@ -45,7 +51,7 @@ export function GettingStarted(): ReactElement | null {
       }}
     >
       <RowGroup>
-        {STEPS.map(({ key, icon, route }) => {
+        {STEPS.map(({ key, icon }) => {
           const title = t(`gettingStarted.${key}.title`);
           return isDone[key] ? (
             <ListRow
@@ -62,7 +68,7 @@ export function GettingStarted(): ReactElement | null {
               title={title}
               subtitle={t(`gettingStarted.${key}.hint`)}
               hasChevron
-              onPress={() => navigation.navigate(route)}
+              onPress={openStep[key]}
             />
           );
         })}

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Membership } from '@/api/types';
+import { Banner } from '@/components/banner';
 import { SummaryCard } from '@/components/summary-card';
-import { useAccess, useHome } from '@/state/hooks/use-home';
+import { useCoverageStatus } from '@/household/use-coverage-status';
+import { useMemberName } from '@/household/use-member-name';
+import { useAccess, useHome, useMembers } from '@/state/hooks/use-home';
 import { useHomes } from '@/state/hooks/use-homes';
 
 import { type AccessSummary, summarizeOwnAccess } from './entitlements';
@@ -55,18 +58,39 @@ function AccessSummaryCard({
   );
 }
 
+/** Tells a member whom someone else covers that there is nothing to buy for this home. */
+function OtherPayerBanner(): ReactElement | null {
+  const { t } = useTranslation('membership');
+  const { myId } = useMembers();
+  const coverage = useCoverageStatus();
+  const getMemberName = useMemberName();
+
+  if (coverage.kind !== 'covered' || coverage.payerId === myId) return null;
+  return (
+    <Banner
+      icon="shield-check-outline"
+      message={t('access.otherPayer', {
+        name: getMemberName(coverage.payerId),
+      })}
+    />
+  );
+}
+
 function HomeAccessCard(): ReactElement | null {
   const { name } = useHome();
   const { source, expiresAt, daysLeft } = useAccess();
 
   if (source === null || expiresAt === null || daysLeft === null) return null;
   return (
-    <AccessSummaryCard
-      source={source}
-      expiresAt={expiresAt}
-      daysLeft={daysLeft}
-      homeName={name}
-    />
+    <>
+      <AccessSummaryCard
+        source={source}
+        expiresAt={expiresAt}
+        daysLeft={daysLeft}
+        homeName={name}
+      />
+      <OtherPayerBanner />
+    </>
   );
 }
 

@@ -14,6 +14,8 @@ export const membership = {
     full: 'Full access',
     until: 'Until {{date}}',
     coveredUntil: 'Everyone in {{homeName}}, until {{date}}',
+    otherPayer:
+      '{{name}} covers this home. You need your own plan only for other homes.',
     ended: 'Ended {{date}}',
     endedHint: 'Everything is still here. Choose a plan to make changes again.',
   },

@@ -113,6 +113,8 @@ export const money = {
     tooManyCopies:
       'That would add more than {{limit}} past expenses. Choose a later date.',
     nextCopy: 'The next one is added on {{date}}.',
+    alone:
+      'Nobody else has joined yet. To split this, invite your housemates first.',
     onlyThis: 'Changes apply to this expense only. Future ones stay the same.',
     added: 'Added “{{title}}”',
   },
@@ -213,8 +215,7 @@ export const money = {
     permission:
       'Only the person who set up a bill, or an admin, can change it.',
     joined: '{{names}} moved in',
-    joinedQuestion_one: 'Add them to “{{title}}”?',
-    joinedQuestion_other: 'Add them to your {{count}} repeating bills?',
+    joinedQuestion: 'Add them to your {{count}} repeating bills?',
     offerTitle: 'Add {{names}} to “{{title}}”?',
     offerEqual: 'From {{date}}, {{count}} people would split it equally.',
     offerCustom: 'You choose everyone’s new amount next.',

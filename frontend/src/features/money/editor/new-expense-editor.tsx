@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/banner';
 import { useToast } from '@/components/use-toast';
 import { formatAmountInput } from '@/domain/amount';
 import type { ExpensePrefill } from '@/navigation/money-params';
@@ -59,6 +60,11 @@ export function NewExpenseEditor({
         split: createDefaultDraft(defaultSplit, memberIds),
         receipt: UNCHANGED_RECEIPT,
       }}
+      notice={
+        memberIds.length === 1 && (
+          <Banner icon="account-plus-outline" message={t('editor.alone')} />
+        )
+      }
       onSave={createExpense}
     />
   );

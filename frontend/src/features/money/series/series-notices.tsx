@@ -7,17 +7,18 @@ import { Banner } from '@/components/banner';
 import { useMemberName } from '@/household/use-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 
+import { SeriesOfferCard } from './series-offer-card';
 import { useSeriesOffers } from './use-series-offers';
 import { useSortedSeries } from './use-sorted-series';
 
-/** Banners for paused series, and for members who could be added to a series. */
+/** Notices for paused series, and for members who could be added to a series. */
 export function SeriesNotices(): ReactElement {
   const { t } = useTranslation('money');
   const navigation = useNavigation();
   const { formatNameList } = useFormatters();
   const getMemberName = useMemberName();
   const { paused } = useSortedSeries();
-  const { offers, joinedUserIds } = useSeriesOffers();
+  const { offers, joinedUserIds, dismissOffers } = useSeriesOffers();
 
   const reviewAction: Action = {
     label: t('series.review'),
@@ -34,16 +35,19 @@ export function SeriesNotices(): ReactElement {
           action={reviewAction}
         />
       )}
-      {offers[0] && (
+      {offers.length === 1 && offers[0] && (
+        <SeriesOfferCard
+          offer={offers[0]}
+          onDismiss={() => dismissOffers(offers)}
+        />
+      )}
+      {offers.length > 1 && (
         <Banner
           icon="account-plus-outline"
           title={t('series.joined', {
             names: formatNameList(joinedUserIds.map(getMemberName)),
           })}
-          message={t('series.joinedQuestion', {
-            count: offers.length,
-            title: offers[0].row.title,
-          })}
+          message={t('series.joinedQuestion', { count: offers.length })}
           action={reviewAction}
         />
       )}
