@@ -14,12 +14,17 @@ import { Stack } from '@/navigation/stack';
 import { createNavigationTheme } from '@/theme/navigation-theme';
 import { useTheme } from '@/theme/use-theme';
 
+import { DeferredScreen } from './deferred-screen';
 import { FEATURES } from './features';
 import { TabNavigator } from './tab-navigator';
 
 interface StackNavigatorProps extends PropsWithChildren {
   initialRouteName: keyof StackParams;
   screenGroups: readonly ScreenGroup[];
+}
+
+function renderDeferred({ children }: PropsWithChildren): ReactElement {
+  return <DeferredScreen>{children}</DeferredScreen>;
 }
 
 /**
@@ -49,11 +54,16 @@ export function StackNavigator({
         {screenGroups.includes('homeScreens') && (
           <Stack.Screen name="Tabs" component={TabNavigator} />
         )}
-        {screenGroups.flatMap((group) =>
-          FEATURES.map((feature, index) => (
-            <Fragment key={`${group}-${index}`}>{feature[group]}</Fragment>
-          )),
-        )}
+        {screenGroups.map((group) => (
+          <Stack.Group
+            key={group}
+            screenLayout={group === 'homeScreens' ? renderDeferred : undefined}
+          >
+            {FEATURES.map((feature, index) => (
+              <Fragment key={index}>{feature[group]}</Fragment>
+            ))}
+          </Stack.Group>
+        ))}
       </Stack.Navigator>
       {isReady && children}
     </NavigationContainer>

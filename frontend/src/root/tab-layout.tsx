@@ -5,17 +5,13 @@ import {
   useDeferredValue,
 } from 'react';
 
-import { Screen } from '@/components/screen';
-import { ScrollBody } from '@/components/scroll-body';
-import { SkeletonList } from '@/components/skeleton-list';
 import { UpdateBoundary } from '@/state/update-boundary';
+
+import { DeferredScreen } from './deferred-screen';
 
 type TabLayoutProps = PropsWithChildren<{ routeKey: string; title?: string }>;
 
-/**
- * Keeps a tab's work out of the frame that answers a tap. The tab mounts after its skeleton has
- * painted, ignores state changes while another tab is selected, and catches up after it is shown.
- */
+/** A tab ignores state changes while another is selected, and catches up once it has painted. */
 export function TabLayout({
   routeKey,
   title,
@@ -25,15 +21,10 @@ export function TabLayout({
     ({ routes, index }) => routes[index]?.key === routeKey,
   );
   const isPaused = useDeferredValue(!isSelected);
-  const isMounted = useDeferredValue(true, false);
 
-  return isMounted ? (
-    <UpdateBoundary isPaused={isPaused}>{children}</UpdateBoundary>
-  ) : (
-    <Screen title={title}>
-      <ScrollBody>
-        <SkeletonList />
-      </ScrollBody>
-    </Screen>
+  return (
+    <DeferredScreen title={title}>
+      <UpdateBoundary isPaused={isPaused}>{children}</UpdateBoundary>
+    </DeferredScreen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   useDeferredValue,
   useMemo,
@@ -8,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
-import type { ShoppingCategory, ShoppingItem } from '@/api/types';
+import type { ShoppingCategory } from '@/api/types';
 import { ChipRow } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { TextField } from '@/components/text-field';
@@ -25,7 +26,8 @@ import {
 } from './item-history';
 import { parseQuickAdd, type ParsedItem } from './parse-quick-add';
 import { SuggestionChip } from './suggestion-chip';
-import type { AddItem } from './use-add-item';
+import { useAddItem } from './use-add-item';
+import type { ShoppingItems } from './use-shopping-items';
 
 interface Draft {
   text: string;
@@ -36,11 +38,7 @@ interface Draft {
 
 const EMPTY_DRAFT: Draft = { text: '', isFlagged: false, category: null };
 
-type QuickAddBarProps = {
-  /** Every item of the home, newest first. */
-  items: readonly ShoppingItem[];
-  onAdd: AddItem;
-};
+type QuickAddBarProps = { items: ShoppingItems };
 
 function useLengthError({ name, quantity }: ParsedItem): string | undefined {
   const { t } = useTranslation('shopping');
@@ -54,19 +52,17 @@ function useLengthError({ name, quantity }: ParsedItem): string | undefined {
   return undefined;
 }
 
-export function QuickAddBar({ items, onAdd }: QuickAddBarProps): ReactElement {
+const QuickAddForm = memo(function QuickAddForm({
+  items,
+}: QuickAddBarProps): ReactElement {
   const { t } = useTranslation('shopping');
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const input = useRef<TextInput>(null);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const storeItem = useAddItem(items.pending);
 
-  // The history reads every item, so it is rebuilt after a tick has painted.
-  const deferredItems = useDeferredValue(items);
-  const history = useMemo(
-    () => createItemHistory(deferredItems),
-    [deferredItems],
-  );
+  const history = useMemo(() => createItemHistory(items.all), [items]);
   const parsedItem = parseQuickAdd(draft.text);
   const suggestions = useMemo(
     () => listSuggestions(history, parsedItem.name),
@@ -83,7 +79,7 @@ export function QuickAddBar({ items, onAdd }: QuickAddBarProps): ReactElement {
   async function addItem(name: string): Promise<void> {
     setDraft(EMPTY_DRAFT);
     const category = getCategory(name);
-    if (!(await onAdd({ ...parsedItem, name, urgent, category }))) {
+    if (!(await storeItem({ ...parsedItem, name, urgent, category }))) {
       setDraft(draft);
     }
   }
@@ -149,6 +145,11 @@ export function QuickAddBar({ items, onAdd }: QuickAddBarProps): ReactElement {
       />
     </>
   );
+});
+
+/** The suggestions read every item, so they follow a tick only after it has painted. */
+export function QuickAddBar({ items }: QuickAddBarProps): ReactElement {
+  return <QuickAddForm items={useDeferredValue(items)} />;
 }
 
 const useStyles = createStylesHook(() => ({

@@ -36,8 +36,7 @@ export function ShoppingScreen(): ReactElement {
     <Screen
       title={t('tabs.shopping')}
       footer={
-        status === 'ready' &&
-        !isReadOnly && <QuickAddBar items={items.all} onAdd={addItem} />
+        status === 'ready' && !isReadOnly && <QuickAddBar items={items} />
       }
     >
       <HomeContent>

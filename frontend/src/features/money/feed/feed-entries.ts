@@ -41,11 +41,10 @@ export function createFeedEntries(
 /** `entries` must be sorted by date. */
 export function groupByMonth(entries: readonly FeedEntry[]): FeedMonth[] {
   const months: FeedMonth[] = [];
+  let group: FeedMonth | undefined;
   for (const entry of entries) {
-    const month = getMonthPart(entry.date);
-    let group = months.at(-1);
-    if (group?.month !== month) {
-      group = { month, spentMinor: 0, entries: [] };
+    if (!group || !entry.date.startsWith(group.month)) {
+      group = { month: getMonthPart(entry.date), spentMinor: 0, entries: [] };
       months.push(group);
     }
     group.entries.push(entry);

@@ -1,54 +1,32 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
+import { usePaintedValue } from '@/components/use-painted-value';
 import { HomeContent } from '@/household/home-content';
-import { HomeStatus } from '@/household/home-status';
 import type { ScreenProps } from '@/navigation/params';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
-import { EmptyFeed } from './empty-feed';
 import { groupByMonth } from './feed-entries';
-import { EMPTY_FILTER, filterFeed } from './feed-filter';
-import { FeedList } from './feed-list';
+import { EMPTY_FILTER } from './feed-filter';
 import { FilterChips } from './filter-chips';
+import { SearchResults } from './search-results';
 import { useFeedEntries } from './use-feed-entries';
-import { useSearchIndex } from './use-search-index';
 
 export function SearchScreen({
   route: { params },
 }: ScreenProps<'ExpenseSearch'>): ReactElement {
-  const { t } = useTranslation(['money', 'common']);
+  const { t } = useTranslation('money');
   const styles = useStyles();
   const entries = useFeedEntries();
-  const searchIndex = useSearchIndex(entries);
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, ...params });
-  const matches = useMemo(
-    () => filterFeed(searchIndex, filter),
-    [searchIndex, filter],
-  );
+  const paintedFilter = usePaintedValue(filter);
+  const clearFilter = useCallback(() => setFilter(EMPTY_FILTER), []);
   const months = useMemo(
     () => groupByMonth(entries).map(({ month }) => month),
     [entries],
-  );
-
-  const query = filter.query.trim();
-  const noMatches = (
-    <EmptyState
-      isCompact
-      illustration="search"
-      title={t('common:noResults.title')}
-      message={
-        query ? t('common:noResults.message', { query }) : t('search.noMatches')
-      }
-      action={{
-        label: t('search.clear'),
-        onPress: () => setFilter(EMPTY_FILTER),
-      }}
-    />
   );
 
   return (
@@ -63,10 +41,10 @@ export function SearchScreen({
         <FilterChips filter={filter} months={months} onChange={setFilter} />
       </View>
       <HomeContent>
-        <FeedList
-          entries={matches}
-          header={<HomeStatus />}
-          emptyState={entries.length === 0 ? <EmptyFeed /> : noMatches}
+        <SearchResults
+          entries={entries}
+          filter={paintedFilter}
+          onClear={clearFilter}
         />
       </HomeContent>
     </Screen>
