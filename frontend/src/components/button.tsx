@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import type { Action } from './action';
@@ -61,6 +62,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = getButtonColors(variant, isDisabled);
 
   return (
@@ -83,7 +85,7 @@ export function Button({
         {isLoading && (
           <ActivityIndicator aria-hidden color={colors[foreground]} />
         )}
-        {icon && !isLoading && (
+        {icon && !isLoading && !isLargeText && (
           <Icon
             name={icon}
             size={isCompact ? 16 : 20}

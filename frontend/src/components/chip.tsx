@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useTheme } from '@/theme/use-theme';
 
@@ -37,6 +38,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const tint = tone && tones[tone];
   const foreground = tint?.foreground ?? colors.onSurface;
@@ -45,7 +47,7 @@ export function Chip({
     <View
       style={[
         styles.chip,
-        isNarrow && styles.narrowChip,
+        isLargeText ? styles.largeChip : isNarrow && styles.narrowChip,
         tint && {
           backgroundColor: tint.background,
           borderColor: tint.background,
@@ -143,6 +145,7 @@ const useStyles = createStylesHook(({ colors, spacing, radius, size }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  largeChip: { marginVertical: spacing.xs, paddingVertical: spacing.xs },
   narrowChip: { paddingHorizontal: spacing.sm - 1 },
   label: { flexShrink: 1 },
   staticTarget: { flexShrink: 1, paddingVertical: spacing.xs },

@@ -76,6 +76,7 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   dialog: {
     flexGrow: 0,
     maxHeight: '90%',
+    marginHorizontal: spacing.lg,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

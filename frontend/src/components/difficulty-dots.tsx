@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 const LEVELS = [1, 2, 3] as const;
 
@@ -13,6 +14,7 @@ export function DifficultyDots({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const currentLevel =
     LEVELS.find((level) => level === difficulty) ?? LEVELS[0];
 
@@ -26,7 +28,11 @@ export function DifficultyDots({
       {LEVELS.map((level) => (
         <View
           key={level}
-          style={[styles.dot, level <= currentLevel && styles.filled]}
+          style={[
+            styles.dot,
+            isLargeText && styles.largeDot,
+            level <= currentLevel && styles.filled,
+          ]}
         />
       ))}
     </View>
@@ -41,5 +47,6 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.outline,
   },
+  largeDot: { width: 10, height: 10, marginVertical: spacing.sm },
   filled: { backgroundColor: colors.primary },
 }));

@@ -6,6 +6,10 @@ import { useTheme } from '@/theme/use-theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 
+/** An icon up to this size sits in a line of text, and grows with it. */
+const MAX_INLINE_SIZE = 16;
+const MAX_INLINE_SCALE = 1.5;
+
 type IconProps = {
   name: IconName;
   size?: number;
@@ -27,6 +31,8 @@ export function Icon({
       aria-hidden
       name={name}
       size={size}
+      allowFontScaling={size <= MAX_INLINE_SIZE}
+      maxFontSizeMultiplier={MAX_INLINE_SCALE}
       color={color ?? colors.onSurfaceVariant}
     />
   );

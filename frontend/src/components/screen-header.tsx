@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
@@ -42,6 +43,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { colors, size } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // Both sides take the width of the wider one, which keeps the title centered.
   const sideStyle = [
     styles.side,
@@ -51,8 +53,9 @@ export function ScreenHeader({
     <AppText
       role="heading"
       variant="title"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.4}
+      align="center"
+      numberOfLines={isLargeText ? 2 : 1}
+      maxFontSizeMultiplier={1.3}
       style={styles.title}
     >
       {title}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import type { Action } from './action';
@@ -28,6 +29,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const titleText = (
     <AppText
       role="heading"
@@ -41,7 +43,7 @@ export function SectionHeader({
   );
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.largeHeader]}>
       {collapse ? (
         <Touchable
           aria-label={title}
@@ -107,6 +109,7 @@ const useStyles = createStylesHook(({ spacing, size }) => ({
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
   },
+  largeHeader: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
   title: { flexShrink: 1 },
   toggle: {
     flexShrink: 1,

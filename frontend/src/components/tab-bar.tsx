@@ -55,7 +55,7 @@ export function TabBar({
               variant="small"
               color={isFocused ? 'onSurface' : 'onSurfaceVariant'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={1.1}
             >
               {title}
             </AppText>

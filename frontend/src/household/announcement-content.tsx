@@ -8,11 +8,12 @@ import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { useFormatters } from '@/i18n/use-formatters';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import { MemberAvatar } from './member-avatar';
 import { RowStatus } from './row-status';
-import { useMemberName } from './use-member-name';
+import { useShortMemberName } from './use-short-member-name';
 
 type AnnouncementContentProps = {
   announcement: Announcement;
@@ -33,15 +34,16 @@ export function AnnouncementContent({
   const { t } = useTranslation('announcements');
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatTimeAgo } = useFormatters();
-  const getMemberName = useMemberName();
+  const getMemberName = useShortMemberName();
   const { id, authorId, body, pinned, createdAt, editedAt } = announcement;
   const time = formatTimeAgo(createdAt);
 
   return (
     <View style={styles.content}>
       <View style={styles.header}>
-        <MemberAvatar userId={authorId} size="small" />
+        {!isLargeText && <MemberAvatar userId={authorId} size="small" />}
         <View style={styles.byline}>
           <AppText variant="row" numberOfLines={1} style={styles.author}>
             {getMemberName(authorId)}

@@ -58,7 +58,7 @@ export function CalendarScreen(): ReactElement {
     <Screen
       title={t('common:tabs.calendar')}
       leading={{
-        icon: 'calendar-sync-outline',
+        icon: 'share-variant-outline',
         label: t('feed.title'),
         onPress: () => navigation.navigate('CalendarFeed'),
       }}

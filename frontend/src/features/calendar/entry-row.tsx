@@ -145,7 +145,7 @@ function AbsenceEntryRow({
   return (
     <ListRow
       title={isMe ? t('entry.awayYou') : t('entry.awayOther', { name })}
-      leading={<IconTile icon="beach" tone="warning" />}
+      leading={<IconTile icon="umbrella-beach-outline" tone="warning" />}
       subtitle={formatDateRange(absence.startDate, absence.endDate)}
       trailing={!isNarrow && <MemberAvatar userId={absence.userId} />}
       onPress={() => navigation.navigate('Absences')}

@@ -46,6 +46,7 @@ function AbsenceRow({ absence }: { absence: Absence }): ReactElement {
           <RowStatus collection="absences" id={id} />
         </>
       }
+      isControlInline
       trailingControl={
         canDelete && (
           <IconButton

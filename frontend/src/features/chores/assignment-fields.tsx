@@ -101,7 +101,7 @@ export function AssignmentFields({
       {firstId && isAbsent(firstId, dueDate, absences) ? (
         <Banner
           tone="warning"
-          icon="beach"
+          icon="umbrella-beach-outline"
           message={
             firstId === myId
               ? t('editor.awayYou')

@@ -59,7 +59,7 @@ export function ChoresScreen(): ReactElement {
     <Screen
       title={t('common:tabs.chores')}
       leading={{
-        icon: 'beach',
+        icon: 'umbrella-beach-outline',
         label: t('away.title'),
         onPress: () => navigation.navigate('Absences'),
       }}

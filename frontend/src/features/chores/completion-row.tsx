@@ -12,6 +12,7 @@ import { useShortMemberName } from '@/household/use-short-member-name';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRowPhoto } from '@/state/hooks/use-photo';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 type CompletionRowProps = {
   completion: ChoreCompletion;
@@ -35,6 +36,7 @@ export function CompletionRow({
 }: CompletionRowProps): ReactElement {
   const { t } = useTranslation('chores');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { status } = useRowPhoto(completion, 'thumbnail');
   const name = useShortMemberName()(completion.doneBy);
   const isMine = useMembers().myId === completion.doneBy;
@@ -52,7 +54,8 @@ export function CompletionRow({
     <View>
       <ListRow
         title={title}
-        leading={<MemberAvatar userId={completion.doneBy} />}
+        isControlInline
+        leading={!isLargeText && <MemberAvatar userId={completion.doneBy} />}
         subtitle={
           <>
             <AppText variant="caption">{caption}</AppText>
@@ -68,11 +71,16 @@ export function CompletionRow({
         }
         onPress={onPress}
       />
-      {isPhotoBelow && <View style={styles.failedPhoto}>{photo}</View>}
+      {isPhotoBelow && (
+        <View style={[styles.failedPhoto, isLargeText && styles.unindented]}>
+          {photo}
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
+  unindented: { paddingLeft: spacing.lg },
   failedPhoto: { paddingLeft: 2 * spacing.xxl, paddingBottom: spacing.md },
 }));

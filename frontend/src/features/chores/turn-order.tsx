@@ -19,6 +19,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { useRows } from '@/state/hooks/use-rows';
 import { useToday } from '@/state/hooks/use-today';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
 const MIN_TURN_COUNT = 4;
@@ -31,6 +32,7 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
   const getMemberName = useMemberName();
   const today = useToday();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const isDue = turns.some(({ dueAt }) => getDatePart(dueAt) <= today);
   const nextIndex = isDue ? 1 : 0;
@@ -46,7 +48,11 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.strip, isNarrow && styles.narrowStrip]}
+        contentContainerStyle={[
+          styles.strip,
+          isNarrow && styles.narrowStrip,
+          isLargeText && styles.largeStrip,
+        ]}
       >
         {turns.map(({ dueAt, assigneeId }, index) => {
           const name = getMemberName(assigneeId);
@@ -147,6 +153,7 @@ const useStyles = createStylesHook(({ spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
   strip: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.md },
   narrowStrip: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  largeStrip: { gap: spacing.xl, paddingHorizontal: spacing.lg },
   turn: { minWidth: AVATAR_SLOT_SIZE, alignItems: 'center' },
   avatar: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },
   chevron: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },

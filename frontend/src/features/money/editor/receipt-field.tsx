@@ -59,6 +59,7 @@ export function ReceiptField({
                 />
               </View>
             }
+            isControlInline
             trailingControl={
               <IconButton
                 icon="trash-can-outline"
