@@ -169,7 +169,7 @@ test('repeating bills', async ({
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await expect(page.getByText('Theo moved in')).toBeVisible();
+  await expect(page.getByText('Add Theo to “Rent”?')).toBeVisible();
   await captureScreen(page, 'money-notices');
 
   await chooseMenuAction(page, 'Repeating bills');
