@@ -58,5 +58,6 @@ test('shopping and calendar of a large home', async ({
   await captureScreen(page, 'large-home-agenda');
 
   await getButton(page, /House meeting/).click();
+  await expect(page.getByText(/^Added by/)).toBeVisible();
   await captureScreen(page, 'large-home-event');
 });

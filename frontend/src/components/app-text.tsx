@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
 
@@ -6,7 +6,8 @@ import type { ColorName } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { FONT_FAMILIES } from '@/theme/fonts';
 import type { FontWeight } from '@/theme/fonts';
-import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALES } from '@/theme/typography';
+import { MaxFontScaleContext } from '@/theme/max-font-scale';
+import { MAX_HEADING_FONT_SCALES } from '@/theme/typography';
 import type { TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
@@ -31,12 +32,17 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const maxFontScale = use(MaxFontScaleContext);
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_HEADING_FONT_SCALES[variant] ?? maxFontScale,
+        maxFontScale,
+      )}
       {...textProps}
       style={[
+        styles.text,
         styles[variant],
         { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
@@ -50,5 +56,7 @@ export function AppText({
 
 const useStyles = createStylesHook(({ typography }) => ({
   ...typography,
+  // A long word breaks rather than widening its row.
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 }));

@@ -77,6 +77,7 @@ export function Button({
         style={[
           styles.container,
           isCompact && styles.compact,
+          isCompact && isLargeText && styles.largeCompact,
           background
             ? { backgroundColor: colors[background] }
             : styles.borderless,
@@ -123,6 +124,8 @@ const useStyles = createStylesHook(({ spacing, radius, size }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.tile,
   },
+  // Large text fills the touch target, which otherwise separates wrapped buttons.
+  largeCompact: { marginVertical: spacing.xs },
   borderless: { minHeight: size.touchTarget },
   label: { flexShrink: 1 },
 }));

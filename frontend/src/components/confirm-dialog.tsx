@@ -42,17 +42,13 @@ export function ConfirmDialog({
     <OverlayLayer label={title} onClose={cancelDialog}>
       <View style={styles.container}>
         <Scrim onPress={cancelDialog} />
-        <ScrollView
-          bounces={false}
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant" style={styles.message}>
-            {message}
-          </AppText>
+        <View style={styles.dialog}>
+          <ScrollView bounces={false} contentContainerStyle={styles.text}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="onSurfaceVariant">{message}</AppText>
+          </ScrollView>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
@@ -65,7 +61,7 @@ export function ConfirmDialog({
               onPress={cancelDialog}
             />
           )}
-        </ScrollView>
+        </View>
       </View>
     </OverlayLayer>
   );
@@ -74,12 +70,11 @@ export function ConfirmDialog({
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   container: { flex: 1, justifyContent: 'center', padding: spacing.xl },
   dialog: {
-    flexGrow: 0,
     maxHeight: '90%',
-    marginHorizontal: spacing.lg,
+    gap: spacing.sm,
+    padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  message: { marginBottom: spacing.md },
+  text: { gap: spacing.sm, paddingBottom: spacing.md },
 }));

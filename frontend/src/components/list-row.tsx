@@ -192,7 +192,7 @@ const useStyles = createStylesHook(({ colors, spacing, size }) => ({
   },
   text: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1, minWidth: 0 },
+  title: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   subtitleLine: {
     flexDirection: 'row',

@@ -4,6 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { MaxFontScaleContext } from '@/theme/max-font-scale';
+import { MAX_FONT_SCALE } from '@/theme/typography';
+
 type OverlayLayerProps = PropsWithChildren<{
   label: string;
   onClose: () => void;
@@ -22,7 +25,10 @@ export function OverlayLayer({
 }: OverlayLayerProps): ReactElement {
   const content = (
     <GestureHandlerRootView style={styles.fill}>
-      {children}
+      {/* An overlay that opens from a footer does not inherit the footer's limit. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {children}
+      </MaxFontScaleContext>
     </GestureHandlerRootView>
   );
 

@@ -3,9 +3,13 @@ import { View } from 'react-native';
 import type { ViewProps } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { MaxFontScaleContext } from '@/theme/max-font-scale';
 import { useTheme } from '@/theme/use-theme';
 
 import { useBottomInset } from './use-bottom-inset';
+
+/** The footer does not scroll, so text at full scale would leave no room for the content. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
 
 export function ScreenFooter(
   viewProps: Pick<ViewProps, 'children' | 'onLayout'>,
@@ -15,10 +19,12 @@ export function ScreenFooter(
   const bottomInset = useBottomInset();
 
   return (
-    <View
-      {...viewProps}
-      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-    />
+    <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
+      <View
+        {...viewProps}
+        style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+      />
+    </MaxFontScaleContext>
   );
 }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import type { Balance } from '@/domain/balances';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { useHomeCurrency } from '../use-home-currency';
 import { NetRow } from './net-row';
@@ -17,6 +18,7 @@ export function BalanceBreakdown({
 }): ReactElement {
   const { t } = useTranslation('money');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatSignedAmount } = useHomeCurrency();
   const terms = [
     { label: t('balances.paid'), amountMinor: balance.paidMinor },
@@ -30,7 +32,7 @@ export function BalanceBreakdown({
       <NetRow userId={balance.userId} netMinor={balance.netMinor} />
       <View style={styles.terms}>
         {terms.map(({ label, amountMinor }) => (
-          <View key={label} accessible style={styles.term}>
+          <View key={label} accessible style={!isLargeText && styles.term}>
             <AppText variant="caption">{label}</AppText>
             <AppText
               variant="caption"
