@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import {
   getButton,
   getDialogButton,
+  openSettingsRow,
   verifyEmail,
 } from './support/account-steps';
 import { test } from './support/fixtures';
@@ -54,4 +55,24 @@ test('deleting an account removes it from its home', async ({
   expect((await api.fetchRows(maya, home)).members).toContainEqual(
     expect.objectContaining({ userId: jonas.id, displayName: '' }),
   );
+});
+
+test('a new avatar shows on a housemate’s phone', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const jonas = await api.createUser('Jonas');
+  const home = await api.createHome([jonas, maya]);
+  const { page: jonasPage } = await openDevice({ user: jonas, home });
+  await getButton(jonasPage, 'Home settings').click();
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await openSettingsRow(page, 'Account');
+
+  await getButton(page, 'Add a photo').click();
+  await device.pickFile(() => getButton(page, 'Choose from library').click());
+
+  const avatar = getButton(jonasPage, 'Maya').locator('img');
+  await expect(avatar).not.toHaveJSProperty('naturalWidth', 0);
 });

@@ -251,3 +251,25 @@ test('an admin ends coverage by changing the plan type, after a warning', async 
     .poll(() => api.listHomes(user))
     .toMatchObject([{ planType: 'housemate', coveredByUserId: null }]);
 });
+
+test('a payer moves the coverage to another home', async ({
+  api,
+  openDevice,
+}) => {
+  const user = await api.createUser('Maya');
+  const home = await api.createHome([user]);
+  await api.createHome([user], { name: 'Cabin' });
+  const { page } = await openDevice({ user, home });
+  await buyWholeHome(page);
+
+  await getButton(page, /^Covered home/).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Cabin' }).click();
+  await getDialogButton(page, 'Move coverage').click();
+
+  await expect
+    .poll(() => api.listHomes(user))
+    .toMatchObject([
+      { name: 'Flat 2', coveredByUserId: null },
+      { name: 'Cabin', coveredByUserId: user.id },
+    ]);
+});
