@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/confirm-provider';
 import { useToast } from '@/components/use-toast';
-import { useAccess, useMembers } from '@/state/hooks/use-home';
+import { useAccess } from '@/state/hooks/use-home';
 import { useWrites } from '@/state/hooks/use-writes';
 import type { RestorableCollection, Write } from '@/state/writes/write';
 
 export interface RowActions {
   /** Resolves to whether the write was stored. A failure shows as a toast. */
   tryEnqueue: (write: Write | Write[]) => Promise<boolean>;
-  /** A read-only member, also an admin, may delete only their own rows. */
-  canDelete: (creatorId: string) => boolean;
   /** Resolves to whether the row was deleted. `message` is the text of the toast. */
   deleteWithUndo: (
     collection: RestorableCollection,
@@ -24,7 +22,6 @@ export function useRowActions(): RowActions {
   const { t } = useTranslation(['sync', 'common']);
   const { enqueue } = useWrites();
   const { isReadOnly } = useAccess();
-  const { canEdit, myId } = useMembers();
   const toast = useToast();
   const confirm = useConfirm();
 
@@ -50,8 +47,6 @@ export function useRowActions(): RowActions {
 
     return {
       tryEnqueue,
-      canDelete: (creatorId) =>
-        isReadOnly ? creatorId === myId : canEdit(creatorId),
       async deleteWithUndo(collection, id, message) {
         // Restoring needs full access, so a read-only member confirms instead of getting Undo.
         if (isReadOnly && !(await confirmPermanentDelete())) return false;
@@ -68,5 +63,5 @@ export function useRowActions(): RowActions {
         return true;
       },
     };
-  }, [canEdit, confirm, enqueue, isReadOnly, myId, t, toast]);
+  }, [confirm, enqueue, isReadOnly, t, toast]);
 }

@@ -1,16 +1,30 @@
+import { useCallback } from 'react';
+
 import { useAccess, useMembers } from '@/state/hooks/use-home';
 
 interface RowPermissions {
   /** Editing and restoring need full access. */
   canChange: boolean;
-  /** A read-only member may still delete their own rows. */
   canDelete: boolean;
+}
+
+/** A read-only member, also an admin, may delete only their own rows. */
+export function useCanDelete(): (ownerId: string) => boolean {
+  const { myId, canEdit } = useMembers();
+  const { isReadOnly } = useAccess();
+  return useCallback(
+    (ownerId) => (isReadOnly ? ownerId === myId : canEdit(ownerId)),
+    [canEdit, isReadOnly, myId],
+  );
 }
 
 /** Returns what the user may do with a row that belongs to `ownerId`. */
 export function useRowPermissions(ownerId: string): RowPermissions {
-  const { myId, canEdit } = useMembers();
+  const { canEdit } = useMembers();
   const { isReadOnly } = useAccess();
-  const canChange = !isReadOnly && canEdit(ownerId);
-  return { canChange, canDelete: canChange || ownerId === myId };
+  const canDelete = useCanDelete();
+  return {
+    canChange: !isReadOnly && canEdit(ownerId),
+    canDelete: canDelete(ownerId),
+  };
 }

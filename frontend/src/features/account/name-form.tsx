@@ -10,7 +10,7 @@ import { useUser } from '@/state/hooks/use-session';
 import { createNameSchema, type NameValues } from './name-schema';
 
 export function useNameForm(): UseFormReturn<NameValues> {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation();
   const { displayName } = useUser();
   return useForm({
     resolver: zodResolver(createNameSchema(t)),

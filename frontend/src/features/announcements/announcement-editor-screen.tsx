@@ -6,18 +6,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { Announcement } from '@/api/types';
 import { AppText } from '@/components/app-text';
-import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import { IconTile } from '@/components/icon-tile';
 import { RowGroup } from '@/components/row-group';
-import { Screen } from '@/components/screen';
 import { SwitchRow } from '@/components/switch-row';
 import { getChangedFields } from '@/domain/changed-fields';
 import { LIMITS } from '@/domain/limits';
-import { EditorStatus } from '@/household/editor-status';
-import { MissingRow } from '@/household/missing-row';
+import { MissingRowScreen } from '@/household/missing-row-screen';
+import { RowEditorScreen } from '@/household/row-editor-screen';
 import type { ScreenProps } from '@/navigation/params';
-import { useAccess, useHome } from '@/state/hooks/use-home';
+import { useHome } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
 import { useWrites } from '@/state/hooks/use-writes';
 
@@ -35,7 +33,6 @@ function AnnouncementForm({
   const { t } = useTranslation('announcements');
   const navigation = useNavigation();
   const home = useHome();
-  const { isReadOnly } = useAccess();
   const { enqueue, generateId } = useWrites();
   const [original] = useState<AnnouncementFields>({
     body: announcement?.body ?? '',
@@ -65,11 +62,11 @@ function AnnouncementForm({
   }
 
   return (
-    <EditorScreen
+    <RowEditorScreen
       title={t(announcement ? 'editor.editTitle' : 'compose')}
       hasChanges={formState.isDirty}
       submitLabel={announcement ? undefined : t('editor.post')}
-      isSubmitDisabled={isReadOnly || isDeleted}
+      isDeleted={isDeleted}
       onSubmit={handleSubmit(saveAnnouncement)}
       footer={
         <AppText variant="caption" align="center">
@@ -79,7 +76,6 @@ function AnnouncementForm({
         </AppText>
       }
     >
-      <EditorStatus isDeleted={isDeleted} />
       <FormTextField
         control={control}
         name="body"
@@ -106,7 +102,7 @@ function AnnouncementForm({
           )}
         />
       </RowGroup>
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }
 
@@ -118,11 +114,7 @@ export function AnnouncementEditorScreen({
   const announcement = useRow('announcements', announcementId);
 
   if (announcementId !== undefined && !announcement) {
-    return (
-      <Screen title={t('editor.editTitle')} leading="close">
-        <MissingRow />
-      </Screen>
-    );
+    return <MissingRowScreen title={t('editor.editTitle')} leading="close" />;
   }
   return <AnnouncementForm announcement={announcement} />;
 }

@@ -6,6 +6,7 @@ import type { Announcement } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { useToast } from '@/components/use-toast';
 import { useRowActions } from '@/household/use-row-actions';
+import { useCanDelete } from '@/household/use-row-permissions';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useServices } from '@/services/services-context';
 import { useMembers } from '@/state/hooks/use-home';
@@ -26,7 +27,8 @@ export function AnnouncementMenu({
   const { clipboard } = useServices();
   const toast = useToast();
   const guardWrite = useWriteGuard();
-  const { tryEnqueue, canDelete, deleteWithUndo } = useRowActions();
+  const { tryEnqueue, deleteWithUndo } = useRowActions();
+  const canDelete = useCanDelete();
   const isEditable = useMembers().canEdit(authorId);
 
   const actions: (SheetAction | false)[] = [

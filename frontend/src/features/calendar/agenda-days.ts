@@ -1,4 +1,5 @@
 import type { PlainDate } from '@/domain/dates';
+import { compareStrings } from '@/domain/text';
 
 import type { CalendarEntry, EntriesByDate } from './calendar-entries';
 
@@ -23,5 +24,5 @@ export function listAgendaDays(
       ),
     }))
     .filter(({ entries }) => entries.length > 0)
-    .sort((left, right) => (left.date < right.date ? -1 : 1));
+    .sort((left, right) => compareStrings(left.date, right.date));
 }

@@ -11,6 +11,7 @@ import {
   type PlainDate,
 } from '@/domain/dates';
 import type { ChoreTurn } from '@/domain/rotation';
+import { compareStrings } from '@/domain/text';
 import { listChoreTurns } from '@/household/chore-turns';
 
 /** What one row shows on `date`. `key` is unique across all dates. */
@@ -88,7 +89,9 @@ function listEventEntries(
         event,
       })),
     )
-    .sort((left, right) => (left.event.startAt < right.event.startAt ? -1 : 1));
+    .sort((left, right) =>
+      compareStrings(left.event.startAt, right.event.startAt),
+    );
 }
 
 /** The projected turns of an overdue chore are omitted before `today`, since they were never due. */
@@ -110,7 +113,7 @@ function listChoreEntries(
           turn,
         })),
     )
-    .sort((left, right) => (left.turn.dueAt < right.turn.dueAt ? -1 : 1));
+    .sort((left, right) => compareStrings(left.turn.dueAt, right.turn.dueAt));
 }
 
 function listCompletionEntries(

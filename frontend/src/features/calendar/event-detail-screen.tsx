@@ -15,7 +15,7 @@ import { DeletedNotice } from '@/household/deleted-notice';
 import { DetailHeading } from '@/household/detail-heading';
 import { HomeStatus } from '@/household/home-status';
 import { MemberAvatar } from '@/household/member-avatar';
-import { MissingRow } from '@/household/missing-row';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { RowStatus } from '@/household/row-status';
 import { useMemberName } from '@/household/use-member-name';
 import { useRowActions } from '@/household/use-row-actions';
@@ -111,8 +111,6 @@ export function EventDetailScreen({
   return event ? (
     <EventDetail event={event} />
   ) : (
-    <Screen title={t('type.event')} leading="back">
-      <MissingRow />
-    </Screen>
+    <MissingRowScreen title={t('type.event')} />
   );
 }

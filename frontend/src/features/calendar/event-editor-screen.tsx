@@ -3,13 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { LIMITS } from '@/domain/limits';
-import { EditorStatus } from '@/household/editor-status';
+import { RowEditorScreen } from '@/household/row-editor-screen';
 import type { ScreenProps } from '@/navigation/params';
-import { useAccess } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
 import { useToday } from '@/state/hooks/use-today';
 import { useWrites } from '@/state/hooks/use-writes';
@@ -30,7 +28,6 @@ export function EventEditorScreen({
   route,
 }: ScreenProps<'EventEditor'>): ReactElement {
   const { t, i18n } = useTranslation('calendar');
-  const { isReadOnly } = useAccess();
   const { enqueue, generateId } = useWrites();
   const today = useToday();
   const { eventId, date = today } = route.params ?? {};
@@ -58,13 +55,12 @@ export function EventEditorScreen({
   }
 
   return (
-    <EditorScreen
+    <RowEditorScreen
       title={event ? t('editor.editTitle') : t('editor.createTitle')}
       hasChanges={form.formState.isDirty}
-      isSubmitDisabled={isReadOnly || isDeleted}
+      isDeleted={isDeleted}
       onSubmit={form.handleSubmit(saveEvent)}
     >
-      <EditorStatus isDeleted={isDeleted} />
       <FormTextField
         control={control}
         name="title"
@@ -106,6 +102,6 @@ export function EventEditorScreen({
         limit={LIMITS.notes}
         minLineCount={2}
       />
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }

@@ -5,18 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
 import { DateField } from '@/components/date-time-fields';
-import { EditorScreen } from '@/components/editor-screen';
 import { FieldGroup } from '@/components/picker-field';
 import { SelectField } from '@/components/select-field';
 import { addCalendarDays, type PlainDate } from '@/domain/dates';
-import { HomeStatus } from '@/household/home-status';
+import { RowEditorScreen } from '@/household/row-editor-screen';
+import { useMemberOptions } from '@/household/use-member-options';
 import type { ScreenProps } from '@/navigation/params';
-import { useAccess, useMembers } from '@/state/hooks/use-home';
+import { useMembers } from '@/state/hooks/use-home';
 import { useToday } from '@/state/hooks/use-today';
 import { useWrites } from '@/state/hooks/use-writes';
 
 import { type AbsenceValues, createAbsenceSchema } from './absence-form';
-import { useMemberOptions } from './use-member-options';
 
 const DEFAULT_DAY_COUNT = 7;
 
@@ -25,7 +24,6 @@ export function AbsenceEditorScreen({
 }: ScreenProps<'AbsenceEditor'>): ReactElement {
   const { t } = useTranslation('chores');
   const { myId, isAdmin } = useMembers();
-  const { isReadOnly } = useAccess();
   const { enqueue, generateId } = useWrites();
   const memberOptions = useMemberOptions();
   const today = useToday();
@@ -55,13 +53,11 @@ export function AbsenceEditorScreen({
   }
 
   return (
-    <EditorScreen
+    <RowEditorScreen
       title={t('away.editorTitle')}
       hasChanges={formState.isDirty}
-      isSubmitDisabled={isReadOnly}
       onSubmit={handleSubmit(saveAbsence)}
     >
-      <HomeStatus />
       {isAdmin && (
         <FieldGroup>
           <SelectField
@@ -86,6 +82,6 @@ export function AbsenceEditorScreen({
         />
       </FieldGroup>
       <Banner tone="neutral" message={t('away.editorHint')} />
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }

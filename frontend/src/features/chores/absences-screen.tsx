@@ -10,6 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { countDaysBetween } from '@/domain/dates';
+import { compareStrings } from '@/domain/text';
 import { HomeContent } from '@/household/home-content';
 import { HomeStatus } from '@/household/home-status';
 import { MemberAvatar } from '@/household/member-avatar';
@@ -72,7 +73,7 @@ export function AbsencesScreen({
   const today = useToday();
   const absences = useMemberAbsences()
     .filter(({ endDate }) => endDate >= today)
-    .sort((left, right) => (left.startDate < right.startDate ? -1 : 1));
+    .sort((left, right) => compareStrings(left.startDate, right.startDate));
   const hasAbsences = absences.length > 0;
 
   const sections = [

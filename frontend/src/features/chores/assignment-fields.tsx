@@ -10,12 +10,12 @@ import { SelectField } from '@/components/select-field';
 import { isAbsent } from '@/domain/rotation';
 import { MemberAvatar } from '@/household/member-avatar';
 import { useMemberName } from '@/household/use-member-name';
+import { useMemberOptions } from '@/household/use-member-options';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRows } from '@/state/hooks/use-rows';
 
 import { type ChoreValues, isRotating, startRotationAt } from './chore-form';
 import { RotationField } from './rotation-field';
-import { useMemberOptions } from './use-member-options';
 import { useAssigneeSuggestion } from './use-workload';
 
 const ASSIGNMENTS = ['single', 'rotating'] as const;

@@ -14,7 +14,7 @@ import { Section } from '@/components/section';
 import { DeletedNotice } from '@/household/deleted-notice';
 import { DetailHeading } from '@/household/detail-heading';
 import { HomeStatus } from '@/household/home-status';
-import { MissingRow } from '@/household/missing-row';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { createNewestFirstSorter } from '@/household/newest-first';
 import { RowStatus } from '@/household/row-status';
 import { useRowActions } from '@/household/use-row-actions';
@@ -182,8 +182,6 @@ export function ChoreDetailScreen({
   return chore ? (
     <ChoreDetail key={chore.id} chore={chore} />
   ) : (
-    <Screen title={t('detail.title')} leading="back">
-      <MissingRow />
-    </Screen>
+    <MissingRowScreen title={t('detail.title')} />
   );
 }

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import { IconTile } from '@/components/icon-tile';
 import { RowGroup } from '@/components/row-group';
@@ -11,9 +10,9 @@ import { Section } from '@/components/section';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { SwitchRow } from '@/components/switch-row';
 import { LIMITS } from '@/domain/limits';
-import { EditorStatus } from '@/household/editor-status';
+import { RowEditorScreen } from '@/household/row-editor-screen';
 import type { ScreenProps } from '@/navigation/params';
-import { useAccess, useMembers } from '@/state/hooks/use-home';
+import { useMembers } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
 import { useToday } from '@/state/hooks/use-today';
 import { useWrites } from '@/state/hooks/use-writes';
@@ -36,7 +35,6 @@ export function ChoreEditorScreen({
 }: ScreenProps<'ChoreEditor'>): ReactElement {
   const { t, i18n } = useTranslation(['chores', 'common']);
   const { myId, current } = useMembers();
-  const { isReadOnly } = useAccess();
   const { enqueue, generateId } = useWrites();
   const today = useToday();
   const { choreId, dueDate = today, prefill } = route.params ?? {};
@@ -66,13 +64,12 @@ export function ChoreEditorScreen({
   }
 
   return (
-    <EditorScreen
+    <RowEditorScreen
       title={chore ? t('editor.editTitle') : t('editor.createTitle')}
       hasChanges={formState.isDirty}
-      isSubmitDisabled={isReadOnly || isDeleted}
+      isDeleted={isDeleted}
       onSubmit={handleSubmit(saveChore)}
     >
-      <EditorStatus isDeleted={isDeleted} />
       <FormTextField
         control={control}
         name="title"
@@ -123,6 +120,6 @@ export function ChoreEditorScreen({
           )}
         />
       </RowGroup>
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }

@@ -5,6 +5,7 @@ import {
   type PlainDate,
   toLocalDate,
 } from '@/domain/dates';
+import { compareStrings } from '@/domain/text';
 
 const GROUP_KEYS = [
   'overdue',
@@ -23,8 +24,10 @@ export interface ChoreGroup {
 }
 
 function compareByDueAt(left: Chore, right: Chore): number {
-  if (left.dueAt !== right.dueAt) return left.dueAt < right.dueAt ? -1 : 1;
-  return left.title < right.title ? -1 : 1;
+  return (
+    compareStrings(left.dueAt, right.dueAt) ||
+    compareStrings(left.title, right.title)
+  );
 }
 
 /** Returns the groups that are not empty, each in due order. `firstWeekday` is 0 for Sunday. */

@@ -12,6 +12,7 @@ import {
   toWallClock,
   type WallClock,
 } from '@/domain/dates';
+import { compareStrings } from '@/domain/text';
 import { listChoreTurns } from '@/household/chore-turns';
 import type { Reminder } from '@/services/notifications';
 
@@ -52,7 +53,7 @@ function takeEarliest(
 ): PlannedReminder[] {
   return reminders
     .filter(({ fireAt }) => fireAt >= from)
-    .sort((left, right) => (left.fireAt < right.fireAt ? -1 : 1))
+    .sort((left, right) => compareStrings(left.fireAt, right.fireAt))
     .slice(0, MAX_REMINDER_COUNT);
 }
 

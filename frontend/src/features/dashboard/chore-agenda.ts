@@ -1,5 +1,6 @@
 import type { Chore } from '@/api/types';
 import { getDatePart, type PlainDate } from '@/domain/dates';
+import { compareStrings } from '@/domain/text';
 
 const MAX_LISTED_COUNT = 5;
 
@@ -12,8 +13,7 @@ export interface ChoreAgenda {
 }
 
 function compareDueDates(left: Chore, right: Chore): number {
-  if (left.dueAt === right.dueAt) return 0;
-  return left.dueAt < right.dueAt ? -1 : 1;
+  return compareStrings(left.dueAt, right.dueAt);
 }
 
 export function createChoreAgenda(

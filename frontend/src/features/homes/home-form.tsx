@@ -20,7 +20,7 @@ import { createHomeSchema, type HomeValues } from './home-schema';
 export function useHomeForm(
   defaultValues: HomeValues,
 ): UseFormReturn<HomeValues> {
-  const { t } = useTranslation(['homes', 'common']);
+  const { t } = useTranslation();
   return useForm({ resolver: zodResolver(createHomeSchema(t)), defaultValues });
 }
 

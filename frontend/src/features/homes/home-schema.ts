@@ -2,23 +2,19 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
-import { countCodePoints } from '@/domain/text';
+import { createTextSchema } from '@/household/text-schema';
 
 export type HomeValues = { name: string; currency: string; timeZone: string };
 
 export function createHomeSchema(
-  t: TFunction<['homes', 'common']>,
+  t: TFunction,
 ): z.ZodType<HomeValues, HomeValues> {
   return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, t('fields.nameRequired'))
-      .refine(
-        (name) => countCodePoints(name) <= LIMITS.homeName,
-        t('common:field.tooLong', { count: LIMITS.homeName }),
-      ),
-    currency: z.string().min(1, t('fields.currencyRequired')),
+    name: createTextSchema(t, LIMITS.homeName).min(
+      1,
+      t('fields.nameRequired', { ns: 'homes' }),
+    ),
+    currency: z.string().min(1, t('fields.currencyRequired', { ns: 'homes' })),
     timeZone: z.string(),
   });
 }

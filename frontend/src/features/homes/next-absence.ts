@@ -1,4 +1,5 @@
 import type { Absence } from '@/api/types';
+import { compareStrings } from '@/domain/text';
 
 type DatedAbsence = Pick<Absence, 'userId' | 'startDate' | 'endDate'>;
 
@@ -10,5 +11,5 @@ export function findNextAbsence<Row extends DatedAbsence>(
 ): Row | undefined {
   return absences
     .filter((absence) => absence.userId === userId && absence.endDate >= today)
-    .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))[0];
+    .sort((left, right) => compareStrings(left.startDate, right.startDate))[0];
 }

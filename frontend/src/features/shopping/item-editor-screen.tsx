@@ -5,20 +5,17 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
-import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import { IconTile } from '@/components/icon-tile';
 import { FieldGroup } from '@/components/picker-field';
 import { RowGroup } from '@/components/row-group';
-import { Screen } from '@/components/screen';
 import { SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/switch-row';
 import { getChangedFields } from '@/domain/changed-fields';
 import { LIMITS } from '@/domain/limits';
-import { EditorStatus } from '@/household/editor-status';
-import { MissingRow } from '@/household/missing-row';
+import { MissingRowScreen } from '@/household/missing-row-screen';
+import { RowEditorScreen } from '@/household/row-editor-screen';
 import type { ScreenProps } from '@/navigation/params';
-import { useAccess } from '@/state/hooks/use-home';
 import { useRow, useRows } from '@/state/hooks/use-rows';
 import { useWrites } from '@/state/hooks/use-writes';
 
@@ -27,10 +24,9 @@ import { createItemSchema, type ItemFields } from './item-schema';
 import { useCategoryOptions } from './use-category-options';
 
 function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
-  const { t } = useTranslation(['shopping', 'common']);
+  const { t, i18n } = useTranslation('shopping');
   const navigation = useNavigation();
   const { enqueue } = useWrites();
-  const { isReadOnly } = useAccess();
   const items = useRows('shoppingItems');
   const categoryOptions = useCategoryOptions();
   const [original] = useState<ItemFields>(() => {
@@ -39,7 +35,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
   });
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: original,
-    resolver: zodResolver(createItemSchema(t, isNameInUse)),
+    resolver: zodResolver(createItemSchema(i18n.t, isNameInUse)),
   });
   const isDeleted = item.deletedAt !== null;
 
@@ -59,13 +55,12 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
   }
 
   return (
-    <EditorScreen
+    <RowEditorScreen
       title={t('editor.title')}
       hasChanges={formState.isDirty}
-      isSubmitDisabled={isReadOnly || isDeleted}
+      isDeleted={isDeleted}
       onSubmit={handleSubmit(saveItem)}
     >
-      <EditorStatus isDeleted={isDeleted} />
       <FormTextField
         control={control}
         name="name"
@@ -114,7 +109,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
           )}
         />
       </RowGroup>
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }
 
@@ -127,8 +122,6 @@ export function ItemEditorScreen({
   return item ? (
     <ItemForm item={item} />
   ) : (
-    <Screen title={t('editor.title')} leading="close">
-      <MissingRow />
-    </Screen>
+    <MissingRowScreen title={t('editor.title')} leading="close" />
   );
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { ShoppingItem } from '@/api/types';
 import { LIMITS } from '@/domain/limits';
-import { countCodePoints } from '@/domain/text';
+import { createTextSchema } from '@/household/text-schema';
 
 import { CATEGORIES } from './categories';
 
@@ -13,24 +13,17 @@ export type ItemFields = Pick<
 >;
 
 export function createItemSchema(
-  t: TFunction<['shopping', 'common']>,
+  t: TFunction,
   isNameInUse: (name: string) => boolean,
 ): z.ZodType<ItemFields, ItemFields> {
-  function createTextSchema(maxLength: number): z.ZodString {
-    return z
-      .string()
-      .trim()
-      .refine(
-        (text) => countCodePoints(text) <= maxLength,
-        t('common:field.tooLong', { count: maxLength }),
-      );
-  }
-
   return z.object({
-    name: createTextSchema(LIMITS.itemName)
-      .min(1, t('editor.nameRequired'))
-      .refine((name) => !isNameInUse(name), t('editor.nameInUse')),
-    quantity: createTextSchema(LIMITS.itemQuantity),
+    name: createTextSchema(t, LIMITS.itemName)
+      .min(1, t('editor.nameRequired', { ns: 'shopping' }))
+      .refine(
+        (name) => !isNameInUse(name),
+        t('editor.nameInUse', { ns: 'shopping' }),
+      ),
+    quantity: createTextSchema(t, LIMITS.itemQuantity),
     category: z.enum(CATEGORIES),
     urgent: z.boolean(),
   });

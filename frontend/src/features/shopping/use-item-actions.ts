@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShoppingItem } from '@/api/types';
 import { useToast } from '@/components/use-toast';
 import { useRowActions } from '@/household/use-row-actions';
+import { useCanDelete } from '@/household/use-row-permissions';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useServices } from '@/services/services-context';
 import { useWrites } from '@/state/hooks/use-writes';
@@ -29,7 +30,8 @@ export function useItemActions(
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { generateId } = useWrites();
-  const { tryEnqueue, canDelete, deleteWithUndo } = useRowActions();
+  const { tryEnqueue, deleteWithUndo } = useRowActions();
+  const canDelete = useCanDelete();
   const guardWrite = useWriteGuard();
   const toast = useToast();
   const latestPendingItems = useRef(pendingItems);

@@ -12,6 +12,7 @@ import { RowValue } from '@/components/row-value';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { MemberAvatar } from '@/household/member-avatar';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { RowPhoto } from '@/household/row-photo';
 import { useMemberName } from '@/household/use-member-name';
 import { useWriteGuard } from '@/household/use-write-guard';
@@ -23,7 +24,6 @@ import { useRow } from '@/state/hooks/use-rows';
 
 import { CATEGORY_TILES } from '../categories';
 import { orderShares } from '../editor/cost';
-import { MissingScreen } from '../missing-screen';
 import { EditScopeSheet } from '../series/edit-scope-sheet';
 import { useOngoingSeries } from '../series/use-ongoing-series';
 import { useHomeCurrency } from '../use-home-currency';
@@ -185,6 +185,6 @@ export function ExpenseDetailScreen({
   return expense ? (
     <ExpenseDetail expense={expense} />
   ) : (
-    <MissingScreen title={t('detail.title')} />
+    <MissingRowScreen title={t('detail.title')} />
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow } from '@/state/hooks/use-rows';
 
 import { getSettlementDate } from '../feed/feed-entries';
-import { MissingScreen } from '../missing-screen';
 import { PartyAvatars } from '../settlement/party-avatars';
 import { useMemberPhrases } from '../use-member-phrases';
 import { DetailBody } from './detail-body';
@@ -21,7 +21,7 @@ export function SettlementDetailScreen({
   const { describePayment } = useMemberPhrases();
   const settlement = useRow('settlements', route.params.settlementId);
 
-  if (!settlement) return <MissingScreen title={t('settlement.title')} />;
+  if (!settlement) return <MissingRowScreen title={t('settlement.title')} />;
   const { createdBy, createdAt, deletedBy, deletedAt } = settlement;
   return (
     <Screen title={t('settlement.title')} leading="back">

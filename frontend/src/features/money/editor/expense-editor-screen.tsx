@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow } from '@/state/hooks/use-rows';
 import { useHomeLoadState } from '@/state/hooks/use-sync-status';
 
-import { MissingScreen } from '../missing-screen';
 import { NewExpenseEditor } from './new-expense-editor';
 import { SavedExpenseEditor } from './saved-expense-editor';
 
@@ -17,10 +17,10 @@ export function ExpenseEditorScreen({
   const { status } = useHomeLoadState();
 
   if (expense) return <SavedExpenseEditor expense={expense} />;
-  if (expenseId) return <MissingScreen title={t('editor.editTitle')} />;
+  if (expenseId) return <MissingRowScreen title={t('editor.editTitle')} />;
   return status === 'ready' ? (
     <NewExpenseEditor {...prefill} />
   ) : (
-    <MissingScreen title={t('editor.newTitle')} />
+    <MissingRowScreen title={t('editor.newTitle')} />
   );
 }

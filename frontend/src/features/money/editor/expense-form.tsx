@@ -5,12 +5,10 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Expense } from '@/api/types';
-import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-text-field';
 import type { IconButtonProps } from '@/components/icon-button';
 import { LIMITS } from '@/domain/limits';
-import { EditorStatus } from '@/household/editor-status';
-import { useAccess } from '@/state/hooks/use-home';
+import { RowEditorScreen } from '@/household/row-editor-screen';
 import { useToday } from '@/state/hooks/use-today';
 
 import { parseAmountOrZero } from '../amount-schema';
@@ -27,7 +25,7 @@ import { SplitFields } from './split-fields';
 import { SplitStatus } from './split-status';
 
 type ExpenseFormProps = Pick<
-  ComponentProps<typeof EditorScreen>,
+  ComponentProps<typeof RowEditorScreen>,
   'title' | 'destructiveAction'
 > & {
   /** Read on the first render only. */
@@ -56,7 +54,6 @@ export function ExpenseForm({
 }: ExpenseFormProps): ReactElement {
   const { t, i18n } = useTranslation('money');
   const { amountFormat: format } = useHomeCurrency();
-  const { isReadOnly } = useAccess();
   const today = useToday();
   const [isReceiptSheetOpen, setIsReceiptSheetOpen] = useState(false);
   const { control, formState, handleSubmit, setFocus } = useForm({
@@ -80,11 +77,12 @@ export function ExpenseForm({
   };
 
   return (
-    <EditorScreen
+    <RowEditorScreen
       {...screenProps}
       actions={scheduleKind === 'series' ? [] : [receiptAction]}
       hasChanges={formState.isDirty}
-      isSubmitDisabled={isReadOnly || isDeleted || isSplitBlocking}
+      isDeleted={isDeleted}
+      isSubmitDisabled={isSplitBlocking}
       onSubmit={handleSubmit(onSave)}
       footer={
         <SplitStatus
@@ -94,7 +92,6 @@ export function ExpenseForm({
         />
       }
     >
-      <EditorStatus isDeleted={isDeleted} />
       {!isDeleted && notice}
       <FormAmountField
         control={control}
@@ -131,6 +128,6 @@ export function ExpenseForm({
         split={split}
         onChange={splitField.onChange}
       />
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }

@@ -7,10 +7,10 @@ import { DateField } from '@/components/date-time-fields';
 import { FieldGroup } from '@/components/picker-field';
 import { SelectField } from '@/components/select-field';
 import { getNextOccurrence } from '@/domain/recurrence';
+import { useMemberOptions } from '@/household/use-member-options';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useToday } from '@/state/hooks/use-today';
 
-import { useMemberOptions } from '../use-member-options';
 import type { ExpenseFormValues } from './expense-form-values';
 import type { ExpenseFormControl } from './expense-schema';
 import {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '@/components/chip';
+import { useMemberOptions } from '@/household/use-member-options';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { CATEGORIES, CATEGORY_TILES } from '../categories';
-import { useMemberOptions } from '../use-member-options';
 import { ANY, type FeedFilter } from './feed-filter';
 import { FilterChip } from './filter-chip';
 

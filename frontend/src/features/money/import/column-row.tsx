@@ -7,11 +7,11 @@ import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { MemberAvatar } from '@/household/member-avatar';
+import { useMemberOptions } from '@/household/use-member-options';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { NetValue } from '../balances/net-value';
 import { useNetBalance } from '../balances/use-net-balance';
-import { useMemberOptions } from '../use-member-options';
 import { useMemberPhrases } from '../use-member-phrases';
 
 const UNMAPPED = 'unmapped';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ExpenseSeries } from '@/api/types';
 import { Banner } from '@/components/banner';
 import { getChangedFields } from '@/domain/changed-fields';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { useMemberName } from '@/household/use-member-name';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { ScreenProps } from '@/navigation/params';
@@ -16,7 +17,6 @@ import { listInvolvedUserIds, orderShares, SPLIT_FIELDS } from '../editor/cost';
 import { ExpenseForm } from '../editor/expense-form';
 import { toFormValues } from '../editor/expense-form-values';
 import type { ExpenseFormResult } from '../editor/expense-schema';
-import { MissingScreen } from '../missing-screen';
 import { useHomeCurrency } from '../use-home-currency';
 import { useStopSeries } from './use-stop-series';
 
@@ -122,6 +122,6 @@ export function SeriesEditorScreen({
   return series ? (
     <SeriesEditor series={series} addedUserIds={params.addedUserIds} />
   ) : (
-    <MissingScreen title={t('series.editorTitle')} />
+    <MissingRowScreen title={t('series.editorTitle')} />
   );
 }

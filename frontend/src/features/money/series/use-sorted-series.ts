@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 
 import type { ExpenseSeries } from '@/api/types';
+import { compareStrings } from '@/domain/text';
 import { useRows } from '@/state/hooks/use-rows';
 
 function compareByNextRun(left: ExpenseSeries, right: ExpenseSeries): number {
-  return left.nextRunOn + left.id < right.nextRunOn + right.id ? -1 : 1;
+  return (
+    compareStrings(left.nextRunOn, right.nextRunOn) ||
+    compareStrings(left.id, right.id)
+  );
 }
 
 /** Returns the series that were not stopped, by status and then by next date. */

@@ -13,6 +13,7 @@ import { SelectField } from '@/components/select-field';
 import { formatAmountInput } from '@/domain/amount';
 import type { Debt } from '@/domain/debts';
 import { HomeStatus } from '@/household/home-status';
+import { useMemberOptions } from '@/household/use-member-options';
 import { useAccess, useBalances, useMembers } from '@/state/hooks/use-home';
 
 import { parseAmountOrZero } from '../amount-schema';
@@ -20,7 +21,6 @@ import { NetRow } from '../balances/net-row';
 import { useNetBalance } from '../balances/use-net-balance';
 import { FormAmountField } from '../form-amount-field';
 import { useHomeCurrency } from '../use-home-currency';
-import { useMemberOptions } from '../use-member-options';
 import { isParty, selectParty, suggestAmount, type Parties } from './parties';
 import { PartyAvatars } from './party-avatars';
 import { createSettlementSchema } from './settlement-schema';
