@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Text } from 'react-native';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -12,7 +13,10 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-apple-authentication', () => ({
-  isAvailableAsync: async () => false,
+  AppleAuthenticationButton: () => mockAppleButton,
+  AppleAuthenticationButtonStyle: {},
+  AppleAuthenticationButtonType: {},
+  isAvailableAsync: async () => true,
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -21,6 +25,8 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
+
+const mockAppleButton = <Text>Sign in with Apple</Text>;
 
 it('starts on Welcome with the device services and no test logins', async () => {
   Object.assign(process.env, {
@@ -41,5 +47,6 @@ it('starts on Welcome with the device services and no test logins', async () => 
       { timeout: 30_000 },
     ),
   ).toBeOnTheScreen();
+  expect(await screen.findByText('Sign in with Apple')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Test login/ })).toBeNull();
 });

@@ -25,6 +25,7 @@ function createNativeProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
       '<rootDir>/test/remove-unsupported-intl.ts',
+      '<rootDir>/test/disable-animations.ts',
       'react-native-gesture-handler/jestSetup',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/mock-native-modules.ts'],

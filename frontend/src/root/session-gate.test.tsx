@@ -66,6 +66,11 @@ function createScreens(
   );
 }
 
+function openLink(url: string): void {
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener({ url })));
+}
+
 const mockHomeScreen = HomeScreen;
 const mockRoutes: FeatureRoutes = {
   signedOutScreens: createScreens(WelcomeScreen, ['Welcome']),
@@ -73,6 +78,8 @@ const mockRoutes: FeatureRoutes = {
   userScreens: createScreens(RouteScreen, ['HomePicker', 'JoinHome']),
   homeScreens: createScreens(HomeScreen, ['Announcements', 'ChoreDetail']),
 };
+
+afterEach(() => jest.mocked(Linking.addEventListener).mockClear());
 
 it('asks a user without a display name for one', async () => {
   await renderApp({ user: await api.signIn(api.createEmail()) });
@@ -102,9 +109,8 @@ it('opens the home of an invite link for one of its members', async () => {
   const otherHome = await api.createHome([user], { name: 'Cabin' });
   await renderApp({ user, home: await api.createHome([user]) });
   await screen.findByText('Flat 2: Tabs');
-  const openLink = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
 
-  act(() => openLink?.({ url: `hallway://join/${otherHome.inviteCode}` }));
+  openLink(`hallway://join/${otherHome.inviteCode}`);
 
   expect(await screen.findByText('Cabin: Tabs')).toBeOnTheScreen();
 });
