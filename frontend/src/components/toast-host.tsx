@@ -76,6 +76,8 @@ export function ToastHost(): ReactElement {
     >
       <Toast
         config={TOAST_CONFIG}
+        // The default type is an invisible button until the first toast shows.
+        type="app"
         position="bottom"
         avoidKeyboard={false}
         bottomOffset={tabBarHeight + size.fab + spacing.lg + spacing.sm}
