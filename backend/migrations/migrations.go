@@ -19,8 +19,8 @@ const (
 	lockRetryCount   = 600
 )
 
-// Apply runs the pending migrations. An advisory lock on the schema makes replicas that start
-// together take turns.
+// Apply runs the pending migrations. An advisory lock on the schema serializes replicas that start
+// together.
 func Apply(ctx context.Context, db *sql.DB) error {
 	var lockID int64
 	err := db.QueryRowContext(ctx, "SELECT hashtext('migrations ' || current_schema())").Scan(&lockID)

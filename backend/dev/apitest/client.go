@@ -104,3 +104,10 @@ func (c *Client) SendBytes(method, path, contentType string, content []byte) *Re
 	require.NoError(t, checkContract(request, response), "%s %s", method, path)
 	return response
 }
+
+// Merge returns a copy of base with fields added or replaced.
+func Merge(base, fields Object) Object {
+	merged := maps.Clone(base)
+	maps.Copy(merged, fields)
+	return merged
+}

@@ -69,3 +69,10 @@ func NewHousehold(t *testing.T, configure ...func(*app.Options)) *Household {
 	ana, ben, cleo := server.SignIn("Ana"), server.SignIn("Ben"), server.SignIn("Cleo")
 	return &Household{Server: server, Home: ana.CreateHome(ben, cleo), Ana: ana, Ben: ben, Cleo: cleo}
 }
+
+// CreateRow posts input to a collection of a home and returns the route of the new row.
+func (c *Client) CreateRow(home *Home, collection string, input Object) string {
+	c.server.t.Helper()
+	c.Post(home.Path(collection), input).RequireSuccess()
+	return home.Path(collection, input["id"])
+}

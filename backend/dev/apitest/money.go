@@ -25,29 +25,6 @@ func NewSettlement(sender, recipient *User, amountMinor int64) Object {
 	return Object{"id": uuid.New(), "fromUserId": sender.ID, "toUserId": recipient.ID, "amountMinor": amountMinor}
 }
 
-// Merge returns a copy of base with fields added or replaced.
-func Merge(base, fields Object) Object {
-	merged := maps.Clone(base)
-	maps.Copy(merged, fields)
-	return merged
-}
-
-// GetIDs returns the ids of users.
-func GetIDs(users ...*User) []uuid.UUID {
-	userIDs := make([]uuid.UUID, len(users))
-	for index, user := range users {
-		userIDs[index] = user.ID
-	}
-	return userIDs
-}
-
-// CreateRow posts input to a collection of a home and returns the route of the new row.
-func (c *Client) CreateRow(home *Home, collection string, input Object) string {
-	c.server.t.Helper()
-	c.Post(home.Path(collection), input).RequireSuccess()
-	return home.Path(collection, input["id"])
-}
-
 // GetNetBalances returns the nets that a phone computes from the synced rows of a home, without those that are zero.
 func (c *Client) GetNetBalances(home *Home) map[uuid.UUID]int64 {
 	c.server.t.Helper()

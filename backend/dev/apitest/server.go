@@ -19,7 +19,7 @@ import (
 // StartTime is where the clock of a new server is frozen.
 const StartTime = "2027-01-12T09:00:00Z"
 
-var silenceGin = sync.OnceFunc(func() { gin.SetMode(gin.ReleaseMode) })
+var setGinReleaseMode = sync.OnceFunc(func() { gin.SetMode(gin.ReleaseMode) })
 
 // Server is one replica of the API, on a schema of its own.
 type Server struct {
@@ -34,7 +34,7 @@ type Server struct {
 // NewServer starts a server that stops with the test. Each configure function may change its options.
 func NewServer(t *testing.T, configure ...func(*app.Options)) *Server {
 	t.Helper()
-	silenceGin()
+	setGinReleaseMode()
 	database, err := devserver.PrepareDatabase(t.Context())
 	require.NoError(t, err)
 	database, dropSchema, err := devserver.CreateThrowawaySchema(t.Context(), database)

@@ -61,3 +61,12 @@ func (s *Server) GrantAccess(users ...*User) {
 		}).Error)
 	}
 }
+
+// GetIDs returns the ids of users.
+func GetIDs(users ...*User) []uuid.UUID {
+	userIDs := make([]uuid.UUID, len(users))
+	for index, user := range users {
+		userIDs[index] = user.ID
+	}
+	return userIDs
+}

@@ -76,7 +76,7 @@ func (s *script) addCompletion(choreID uuid.UUID, author member, dueDay, doneDay
 	s.addWrite(doneDay, 19, author, func(ctx context.Context, actor changefeed.Actor) (_ *database.ChangeSet, err error) {
 		input := api.ChoreCompletionInput{ID: uuid.New(), DueAt: s.getWallClock(dueDay, "")}
 		if hasPhoto {
-			if input.PhotoRef, err = s.uploadPicture(ctx, actor, drawBathroom()); err != nil {
+			if input.PhotoRef, err = s.uploadImage(ctx, actor, drawBathroom()); err != nil {
 				return nil, err
 			}
 		}

@@ -89,7 +89,7 @@ func (s *script) addCost(cost cost) {
 			Date: s.today.AddDays(cost.day), RepeatRule: cost.repeatRule,
 		}
 		if cost.hasReceipt {
-			if input.ReceiptRef, err = s.uploadPicture(ctx, actor, drawReceipt()); err != nil {
+			if input.ReceiptRef, err = s.uploadImage(ctx, actor, drawReceipt()); err != nil {
 				return nil, err
 			}
 		}

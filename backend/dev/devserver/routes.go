@@ -36,7 +36,7 @@ func addDevRoutes(server *app.App, standIns *StandIns) {
 	})
 
 	routes.POST("/jobs/run", func(c *gin.Context) {
-		respondWithOutcome(c, server.RunJobs(c.Request.Context()))
+		respondWithResult(c, server.RunJobs(c.Request.Context()))
 	})
 
 	routes.POST("/history", func(c *gin.Context) {
@@ -48,11 +48,11 @@ func addDevRoutes(server *app.App, standIns *StandIns) {
 			c.String(http.StatusUnprocessableEntity, "homeId must be a UUID and scale from 1 to 10: %v", err)
 			return
 		}
-		respondWithOutcome(c, history.Seed(c.Request.Context(), server.Services.Feed, body.HomeID, body.Scale))
+		respondWithResult(c, history.Seed(c.Request.Context(), server.Services.Feed, body.HomeID, body.Scale))
 	})
 }
 
-func respondWithOutcome(c *gin.Context, err error) {
+func respondWithResult(c *gin.Context, err error) {
 	if err != nil {
 		c.String(http.StatusInternalServerError, "%v", err)
 		return

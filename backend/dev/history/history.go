@@ -15,9 +15,9 @@ import (
 	"hallway/backend/internal/domain"
 )
 
-// RowsInThreeYears is the number of expenses, and of completions, of a busy three-year-old home.
+// rowsInThreeYears is the number of expenses, and of completions, of a busy three-year-old home.
 // It has twice as many shopping items, and a tenth as many settlements, events and announcements.
-const RowsInThreeYears = 1000
+const rowsInThreeYears = 1000
 
 const (
 	period           = 3 * 365 * 24 * time.Hour
@@ -47,7 +47,7 @@ func Seed(ctx context.Context, feed *changefeed.Feed, homeID uuid.UUID, scale in
 		for _, member := range members {
 			g.memberIDs = append(g.memberIDs, member.UserID)
 		}
-		rowCount := scale * RowsInThreeYears
+		rowCount := scale * rowsInThreeYears
 		chores := generateRows(g, choreCount, g.newChore)
 		newCompletion := func(index int, at time.Time) *database.ChoreCompletion {
 			return g.newCompletion(chores[index%choreCount], at)
@@ -109,7 +109,7 @@ func (g generator) newCompletion(chore *database.Chore, at time.Time) *database.
 func (g generator) newExpense(index int, at time.Time) *database.Expense {
 	amountMinor, payerID := 100+g.random.Int64N(15_000), g.pickMember()
 	return &database.Expense{
-		LedgerRecord: database.LedgerRecord{Record: newRecord()}, Creation: database.Creation{CreatedBy: payerID, CreatedAt: at},
+		LedgerRecord: database.NewLedgerRecord(uuid.New()), Creation: database.Creation{CreatedBy: payerID, CreatedAt: at},
 		Date: domain.NewDate(at),
 		Cost: database.Cost{
 			Title:       fmt.Sprint(g.pickText("Weekly shop", "Pizza night", "Café", "Electricity", "Hardware store"), " ", index),
@@ -130,7 +130,7 @@ func (g generator) newPurchasedItem(index int, at time.Time) *database.ShoppingI
 func (g generator) newSettlement(index int, at time.Time) *database.Settlement {
 	senderID, recipientID := g.memberIDs[index%len(g.memberIDs)], g.memberIDs[(index+1)%len(g.memberIDs)]
 	return &database.Settlement{
-		LedgerRecord: database.LedgerRecord{Record: newRecord()}, Creation: database.Creation{CreatedBy: senderID, CreatedAt: at},
+		LedgerRecord: database.NewLedgerRecord(uuid.New()), Creation: database.Creation{CreatedBy: senderID, CreatedAt: at},
 		FromUserID: senderID, ToUserID: recipientID, AmountMinor: 500 + g.random.Int64N(5000), At: at,
 	}
 }

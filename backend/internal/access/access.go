@@ -4,7 +4,10 @@ package access
 import (
 	"time"
 
+	"github.com/google/uuid"
+
 	"hallway/backend/internal/database"
+	"hallway/backend/internal/domain"
 )
 
 // TrialDuration is the length of the free trial.
@@ -28,4 +31,14 @@ func extendAccess(access *database.Access, source string, expiresAt *time.Time) 
 	if expiresAt != nil && expiresAt.After(access.ExpiresAt) {
 		access.Source, access.ExpiresAt = source, *expiresAt
 	}
+}
+
+// NewReadOnlyError refuses a write of a member whose access has ended.
+func NewReadOnlyError(homeID, userID uuid.UUID) error {
+	return domain.NewError(domain.CodeReadOnly, "the access of user %s to home %s has ended", userID, homeID)
+}
+
+// NewNotAdminError refuses an action that only an admin may take.
+func NewNotAdminError(homeID, userID uuid.UUID) error {
+	return domain.NewError(domain.CodeForbidden, "user %s is not an admin of home %s", userID, homeID)
 }

@@ -14,11 +14,7 @@ import (
 
 // GetProfile returns a user.
 func (s *Service) GetProfile(ctx context.Context, userID uuid.UUID) (*database.User, error) {
-	var user database.User
-	if err := s.DB.WithContext(ctx).Take(&user, "id = ?", userID).Error; err != nil {
-		return nil, fmt.Errorf("load user %s: %w", userID, err)
-	}
-	return &user, nil
+	return database.LoadUser(s.DB.WithContext(ctx), userID)
 }
 
 // UpdateProfile changes the name or avatar, here and in every home that shows the user.

@@ -40,12 +40,12 @@ type Outbox struct {
 	clock             domain.Clock
 	logger            *slog.Logger
 	sendersByPlatform map[string]PushSender
-	wakeUps           chan struct{}
+	enqueued          chan struct{}
 }
 
 // NewOutbox returns an outbox that notifies only the platforms in sendersByPlatform.
 func NewOutbox(db *gorm.DB, clock domain.Clock, logger *slog.Logger, sendersByPlatform map[string]PushSender) *Outbox {
-	return &Outbox{db: db, clock: clock, logger: logger, sendersByPlatform: sendersByPlatform, wakeUps: make(chan struct{}, 1)}
+	return &Outbox{db: db, clock: clock, logger: logger, sendersByPlatform: sendersByPlatform, enqueued: make(chan struct{}, 1)}
 }
 
 // Run sends the notifications of new posts until ctx ends. Retries need a periodic SendDue.
@@ -54,7 +54,7 @@ func (o *Outbox) Run(ctx context.Context) {
 		select {
 		case <-ctx.Done():
 			return
-		case <-o.wakeUps:
+		case <-o.enqueued:
 			if err := o.SendDue(ctx); err != nil && ctx.Err() == nil {
 				o.logger.Error("send push notifications", "error", err)
 			}
@@ -62,9 +62,9 @@ func (o *Outbox) Run(ctx context.Context) {
 	}
 }
 
-func (o *Outbox) wakeWorker() {
+func (o *Outbox) notifyWorker() {
 	select {
-	case o.wakeUps <- struct{}{}:
+	case o.enqueued <- struct{}{}:
 	default:
 	}
 }

@@ -36,7 +36,7 @@ func (s *Service) Create(ctx context.Context, actor changefeed.Actor, input api.
 	if err != nil {
 		return nil, err
 	}
-	s.Outbox.wakeWorker()
+	s.Outbox.notifyWorker()
 	return changes, nil
 }
 

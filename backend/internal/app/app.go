@@ -4,6 +4,7 @@ package app
 import (
 	"context"
 	"log/slog"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5"
@@ -113,6 +114,19 @@ func New(ctx context.Context, options Options) (_ *App, err error) {
 		return nil, err
 	}
 	return app, nil
+}
+
+// Start runs the background workers until Close.
+func (a *App) Start() {
+	ctx, cancel := context.WithCancel(context.Background())
+	var group sync.WaitGroup
+	for _, worker := range a.workers {
+		group.Go(func() { worker(ctx) })
+	}
+	a.stopWorkers = func() {
+		cancel()
+		group.Wait()
+	}
 }
 
 // Close stops the workers, closes the sockets and disconnects from the database.

@@ -34,19 +34,6 @@ func (a *App) ScheduleJobs() {
 	a.workers = append(a.workers, a.runScheduler)
 }
 
-// Start runs the background workers until Close.
-func (a *App) Start() {
-	ctx, cancel := context.WithCancel(context.Background())
-	var group sync.WaitGroup
-	for _, worker := range a.workers {
-		group.Go(func() { worker(ctx) })
-	}
-	a.stopWorkers = func() {
-		cancel()
-		group.Wait()
-	}
-}
-
 func (a *App) runScheduler(ctx context.Context) {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(a.logger.Handler(), slog.LevelError))
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))

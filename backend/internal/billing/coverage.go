@@ -24,13 +24,13 @@ func (s *Service) SetCoverage(ctx context.Context, userID, homeID uuid.UUID) err
 			return database.NewNotMemberError(homeID)
 		}
 		target := homes[targetIndex]
-		if err := checkCoverage(target, userID); err != nil || isCoveredBy(target.Home, userID) {
+		if err := checkCoverage(target, userID); err != nil || target.Home.IsCoveredBy(userID) {
 			return err
 		}
 
 		// The previous home goes first, since covered_by_user_id is unique.
 		for _, tx := range homes {
-			if isCoveredBy(tx.Home, userID) {
+			if tx.Home.IsCoveredBy(userID) {
 				tx.Home.EndCoverage()
 				if err := savePlan(tx); err != nil {
 					return err
@@ -59,14 +59,10 @@ func checkCoverage(tx *changefeed.Tx, userID uuid.UUID) error {
 		return domain.NewError(domain.CodeNoEntitlement, "user %s has no active Whole Home entitlement", userID)
 	}
 	isCovered := membership.CoverageExpiresAt != nil && membership.CoverageExpiresAt.After(tx.Now)
-	if isCovered && !isCoveredBy(tx.Home, userID) {
+	if isCovered && !tx.Home.IsCoveredBy(userID) {
 		return domain.NewError(domain.CodeAlreadyCovered, "user %s already covers home %s", tx.Home.CoveredByUserID, tx.Home.ID)
 	}
 	return nil
-}
-
-func isCoveredBy(home *database.Home, userID uuid.UUID) bool {
-	return home.CoveredByUserID != nil && *home.CoveredByUserID == userID
 }
 
 func savePlan(tx *changefeed.Tx) error {

@@ -47,13 +47,21 @@ func recordToken(user *apitest.User, purchaseToken string) *apitest.Response {
 	return user.Post("/billing/purchases", apitest.Object{"store": "play", "receipt": purchaseToken})
 }
 
-func TestPlayPurchaseIsGrantedAndAcknowledged(t *testing.T) {
+func TestPlayPurchaseGrantsAccess(t *testing.T) {
 	t.Parallel()
 	h := newPlayHousehold(t)
 
 	h.subscribeBen()
 
 	addItem(h.Ben, h.Home).RequireSuccess()
+}
+
+func TestPlayPurchaseIsAcknowledged(t *testing.T) {
+	t.Parallel()
+	h := newPlayHousehold(t)
+
+	h.subscribeBen()
+
 	assert.True(t, h.play.IsAcknowledged("token"))
 }
 

@@ -44,9 +44,9 @@ type Service struct {
 // GetMembership returns the entitlements of a user, the latest expiry first, and then the trial.
 func (s *Service) GetMembership(ctx context.Context, userID uuid.UUID) (api.Membership, error) {
 	db := s.DB.WithContext(ctx)
-	var user database.User
-	if err := db.Take(&user, "id = ?", userID).Error; err != nil {
-		return api.Membership{}, fmt.Errorf("load user %s: %w", userID, err)
+	user, err := database.LoadUser(db, userID)
+	if err != nil {
+		return api.Membership{}, err
 	}
 	var entitlements []database.Entitlement
 	if err := db.Order("expires_at DESC").Find(&entitlements, "user_id = ?", userID).Error; err != nil {

@@ -29,9 +29,9 @@ type document struct {
 }
 
 func renderDocument(db *gorm.DB, feed database.CalendarFeed, now time.Time) (string, error) {
-	var home database.Home
-	if err := db.Take(&home, "id = ?", feed.HomeID).Error; err != nil {
-		return "", fmt.Errorf("load home %s: %w", feed.HomeID, err)
+	home, err := database.LoadHome(db, feed.HomeID)
+	if err != nil {
+		return "", err
 	}
 	location, err := time.LoadLocation(home.TimeZone)
 	if err != nil {

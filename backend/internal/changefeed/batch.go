@@ -55,6 +55,16 @@ func (b *Batch) LockHomesOfUser(userID uuid.UUID) ([]*Tx, error) {
 	return txs, nil
 }
 
+// RequireSyncForUser locks the homes of a user whose entitlements changed, and makes their phones
+// sync. The batch must not have locked any home before.
+func (b *Batch) RequireSyncForUser(userID uuid.UUID) error {
+	homes, err := b.LockHomesOfUser(userID)
+	for _, tx := range homes {
+		tx.RequireSync()
+	}
+	return err
+}
+
 // InsertHome stores a new home as its own first change.
 func (b *Batch) InsertHome(home *database.Home) (*Tx, error) {
 	home.Epoch = uuid.New()

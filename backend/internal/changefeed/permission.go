@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"hallway/backend/internal/access"
 	"hallway/backend/internal/domain"
 )
 
@@ -33,14 +34,14 @@ func (tx *Tx) RequireAdmin() error {
 	if tx.isAdmin {
 		return nil
 	}
-	return domain.NewError(domain.CodeForbidden, "user %s is not an admin of home %s", tx.UserID, tx.Home.ID)
+	return access.NewNotAdminError(tx.Home.ID, tx.UserID)
 }
 
 func (tx *Tx) requireFullAccess() error {
 	if tx.hasFullAccess {
 		return nil
 	}
-	return domain.NewError(domain.CodeReadOnly, "the access of user %s to home %s has ended", tx.UserID, tx.Home.ID)
+	return access.NewReadOnlyError(tx.Home.ID, tx.UserID)
 }
 
 func (tx *Tx) checkPolicy(policy Policy) error {

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,6 +17,15 @@ type User struct {
 	CreatedAt      time.Time  `json:"createdAt"`
 	TrialStartedAt time.Time  `json:"trialStartedAt"`
 	DeletedAt      *time.Time `json:"-"`
+}
+
+// LoadUser returns an account, deleted or not.
+func LoadUser(db *gorm.DB, userID uuid.UUID) (*User, error) {
+	var user User
+	if err := db.Take(&user, "id = ?", userID).Error; err != nil {
+		return nil, fmt.Errorf("load user %s: %w", userID, err)
+	}
+	return &user, nil
 }
 
 // Session is one signed-in device.

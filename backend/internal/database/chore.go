@@ -105,7 +105,7 @@ func (a *Absence) AppendTo(changes *ChangeSet) { changes.Absences = append(chang
 // ListAbsences returns the absences of a home that are not deleted.
 func ListAbsences(db *gorm.DB, homeID uuid.UUID) ([]domain.Absence, error) {
 	var absences []domain.Absence
-	err := db.Model(&Absence{}).Select("user_id, start_date AS start_on, end_date AS end_on").
+	err := db.Model(&Absence{}).Select("user_id, start_date, end_date").
 		Where("home_id = ? AND deleted_at IS NULL", homeID).Scan(&absences).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the absences of home %s: %w", homeID, err)

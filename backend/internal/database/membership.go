@@ -81,9 +81,24 @@ func queryMembership(db *gorm.DB, query string, actor Actor, destination any) er
 		return fmt.Errorf("load the membership in home %s: %w", actor.HomeID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return NewNotMemberError(actor.HomeID)
+		return refuseNonMember(db, actor)
 	}
 	return nil
+}
+
+// refuseNonMember tells a revoked session so first, since the phone must then sign out.
+func refuseNonMember(db *gorm.DB, actor Actor) error {
+	if actor.SessionID == nil {
+		return NewNotMemberError(actor.HomeID)
+	}
+	var sessionCount int64
+	if err := db.Model(&Session{}).Where("id = ?", actor.SessionID).Count(&sessionCount).Error; err != nil {
+		return fmt.Errorf("find session %s: %w", actor.SessionID, err)
+	}
+	if sessionCount == 0 {
+		return NewSessionEndedError()
+	}
+	return NewNotMemberError(actor.HomeID)
 }
 
 // RequireSession refuses if the session of actor has expired or was revoked.
@@ -114,13 +129,4 @@ func NewSessionEndedError() error {
 // NewNotMemberError is also the answer for a home that does not exist, so that ids cannot be probed.
 func NewNotMemberError(homeID uuid.UUID) error {
 	return domain.NewError(domain.CodeNotMember, "the caller is not a current member of home %s", homeID)
-}
-
-// ListMembers returns the current and former members of a home.
-func ListMembers(db *gorm.DB, homeID uuid.UUID) (Members, error) {
-	var members Members
-	if err := db.Where("home_id = ?", homeID).Order("joined_at, user_id").Find(&members).Error; err != nil {
-		return nil, fmt.Errorf("list the members of home %s: %w", homeID, err)
-	}
-	return members, nil
 }

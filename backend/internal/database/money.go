@@ -30,6 +30,11 @@ type LedgerRecord struct {
 	DeletedBy *uuid.UUID `json:"deletedBy"`
 }
 
+// NewLedgerRecord returns the record of a row that is not deleted.
+func NewLedgerRecord(id uuid.UUID) LedgerRecord {
+	return LedgerRecord{Record: Record{ID: id}}
+}
+
 // MarkDeleted implements OwnedRow.
 func (r *LedgerRecord) MarkDeleted(deletedAt time.Time, deletedBy uuid.UUID) {
 	r.DeletedAt, r.DeletedBy = &deletedAt, &deletedBy

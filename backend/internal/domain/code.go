@@ -6,8 +6,8 @@ import (
 	"unicode"
 )
 
-// InviteCodeLength is the number of characters in an invite code.
-const InviteCodeLength = 6
+// inviteCodeLength is the number of characters in an invite code.
+const inviteCodeLength = 6
 
 // inviteCodeAlphabet omits 0, O, 1 and I. Its length divides 256, so a random byte modulo the
 // length is unbiased.
@@ -15,7 +15,7 @@ const inviteCodeAlphabet = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
 
 // GenerateInviteCode returns a cryptographically random invite code.
 func GenerateInviteCode() string {
-	code := make([]byte, InviteCodeLength)
+	code := make([]byte, inviteCodeLength)
 	_, _ = rand.Read(code) // Read never returns an error.
 	for index, randomByte := range code {
 		code[index] = inviteCodeAlphabet[int(randomByte)%len(inviteCodeAlphabet)]
@@ -36,5 +36,5 @@ func NormalizeCode(input string) string {
 
 // IsInviteCode reports whether a normalized code has the length and the alphabet of an invite code.
 func IsInviteCode(code string) bool {
-	return len(code) == InviteCodeLength && strings.Trim(code, inviteCodeAlphabet) == ""
+	return len(code) == inviteCodeLength && strings.Trim(code, inviteCodeAlphabet) == ""
 }

@@ -72,6 +72,11 @@ func NewFieldError(field, format string, args ...any) *Error {
 	return &Error{Code: CodeInvalidInput, Message: fmt.Sprintf(format, args...), Field: field}
 }
 
+// WrapUnavailable returns a CodeUnavailable refusal with message. The log gets cause; the caller does not.
+func WrapUnavailable(message string, cause error) error {
+	return fmt.Errorf("%w: %w", &Error{Code: CodeUnavailable, Message: message}, cause)
+}
+
 // HasCode reports whether err is, or wraps, a refusal with the code.
 func HasCode(err error, code ErrorCode) bool {
 	refusal, ok := errors.AsType[*Error](err)

@@ -6,15 +6,15 @@ import (
 	"github.com/google/uuid"
 )
 
-// Absence is a range of dates, both inclusive, on which a member is away.
+// Absence is a range of dates, both inclusive, on which a member is absent.
 type Absence struct {
-	UserID  uuid.UUID
-	StartOn Date
-	EndOn   Date
+	UserID    uuid.UUID
+	StartDate Date
+	EndDate   Date
 }
 
-// FindAvailableIndex returns the index of the first member of rotation who is not away on date,
-// searching from startIndex and wrapping around. If everyone is away, it returns startIndex
+// FindAvailableIndex returns the index of the first member of rotation who is not absent on date,
+// searching from startIndex and wrapping around. If everyone is absent, it returns startIndex
 // modulo the length. It returns 0 for an empty rotation.
 func FindAvailableIndex(rotation []uuid.UUID, startIndex int, date Date, absences []Absence) int {
 	if len(rotation) == 0 {
@@ -22,17 +22,17 @@ func FindAvailableIndex(rotation []uuid.UUID, startIndex int, date Date, absence
 	}
 	for offset := range rotation {
 		index := (startIndex + offset) % len(rotation)
-		if !IsAway(rotation[index], date, absences) {
+		if !isAbsent(rotation[index], date, absences) {
 			return index
 		}
 	}
 	return startIndex % len(rotation)
 }
 
-// IsAway reports whether one of absences covers userID on date.
-func IsAway(userID uuid.UUID, date Date, absences []Absence) bool {
+// isAbsent reports whether one of absences covers userID on date.
+func isAbsent(userID uuid.UUID, date Date, absences []Absence) bool {
 	return slices.ContainsFunc(absences, func(absence Absence) bool {
-		return absence.UserID == userID && absence.StartOn <= date && date <= absence.EndOn
+		return absence.UserID == userID && absence.StartDate <= date && date <= absence.EndDate
 	})
 }
 

@@ -34,7 +34,7 @@ func TestFindAvailableIndexMatchesVectors(t *testing.T) {
 		t.Run(vector.Name, func(t *testing.T) {
 			var absences []domain.Absence
 			for _, absence := range vector.Absences {
-				absences = append(absences, domain.Absence{UserID: absence.UserID.toID(), StartOn: absence.StartOn, EndOn: absence.EndOn})
+				absences = append(absences, domain.Absence{UserID: absence.UserID.toID(), StartDate: absence.StartOn, EndDate: absence.EndOn})
 			}
 
 			index := domain.FindAvailableIndex(toUserIDs(vector.Rotation), vector.StartIndex, vector.Date, absences)

@@ -123,7 +123,7 @@ func advanceSeries(tx *changefeed.Tx, series *database.ExpenseSeries, today doma
 
 func newCopy(tx *changefeed.Tx, series *database.ExpenseSeries) *database.Expense {
 	return &database.Expense{
-		LedgerRecord: newLedgerRecord(uuid.New()),
+		LedgerRecord: database.NewLedgerRecord(uuid.New()),
 		Creation:     database.Creation{CreatedBy: series.CreatedBy, CreatedAt: tx.Now},
 		Cost:         series.Cost,
 		Date:         series.NextRunOn,

@@ -91,8 +91,8 @@ func TestFailingHomesDoNotStopTheOthers(t *testing.T) {
 	h := apitest.NewHousehold(t)
 	addSeries(h, "2027-01-12", nil)
 	for range 5 {
-		broken := h.Ben.CreateHome()
-		h.Ben.CreateRow(broken, "expenses", apitest.Merge(apitest.NewExpense(h.Ben, 100, h.Ben), apitest.Object{"repeatRule": "monthly"}))
+		failingHome := h.Ben.CreateHome()
+		h.Ben.CreateRow(failingHome, "expenses", apitest.Merge(apitest.NewExpense(h.Ben, 100, h.Ben), apitest.Object{"repeatRule": "monthly"}))
 	}
 	require.NoError(t, h.App.DB.Exec("UPDATE homes SET time_zone = 'Invalid/Zone' WHERE id <> ?", h.Home.ID).Error)
 	h.SetTime("2027-02-12T09:00:00Z")

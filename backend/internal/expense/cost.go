@@ -9,9 +9,9 @@ import (
 	"hallway/backend/internal/domain"
 )
 
-// ValidateCost checks that the payer and participants are current or former members, that the
+// validateCost checks that the payer and participants are current or former members, that the
 // shares sum to the amount, and that an equal split gives the remainder in join order.
-func ValidateCost(members database.Members, cost database.Cost) error {
+func validateCost(members database.Members, cost database.Cost) error {
 	if _, err := members.Require("payerId", cost.PayerID); err != nil {
 		return err
 	}
@@ -75,5 +75,5 @@ func applyCostPatch(members database.Members, cost *database.Cost, patch costPat
 	if !hasShares && patch.payerID == nil {
 		return nil
 	}
-	return ValidateCost(members, *cost)
+	return validateCost(members, *cost)
 }

@@ -2,8 +2,6 @@ package expense
 
 import (
 	"context"
-	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -13,7 +11,7 @@ import (
 	"hallway/backend/internal/domain"
 )
 
-// maxCopiesPerSave keeps a mistyped year from flooding the feed. The job has no such limit.
+// maxCopiesPerSave bounds the copies that a mistyped year creates. The job has no such limit.
 const maxCopiesPerSave = 120
 
 // UpdateSeries changes the future copies of a repeating expense.
@@ -62,24 +60,6 @@ func (s *Service) RestoreSeries(ctx context.Context, actor changefeed.Actor, id 
 	})
 }
 
-// RemoveFormerMembers re-splits or pauses each series that involves one of members who has left.
-func RemoveFormerMembers(tx *changefeed.Tx, members database.Members) error {
-	var liveSeries []*database.ExpenseSeries
-	if err := tx.Scope().Find(&liveSeries, "deleted_at IS NULL").Error; err != nil {
-		return fmt.Errorf("list the series of home %s: %w", tx.Home.ID, err)
-	}
-	for _, series := range liveSeries {
-		if !involvesFormerMember(members, series.Cost) {
-			continue
-		}
-		dropFormerMembers(members, series)
-		if err := tx.Update(series); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
 // startSeries stores a series with its due copies, unless repeatRule is empty or none. It links
 // expense as the copy for its own date; the caller stores expense afterwards.
 func startSeries(tx *changefeed.Tx, members database.Members, expense *database.Expense, repeatRule string) error {
@@ -126,23 +106,4 @@ func scheduleSavedSeries(tx *changefeed.Tx, members database.Members, series *da
 			len(copies), maxCopiesPerSave)
 	}
 	return copies, err
-}
-
-// dropFormerMembers divides an equal series among the participants who remain, and pauses a
-// series that still involves a former member.
-func dropFormerMembers(members database.Members, series *database.ExpenseSeries) {
-	if series.SplitMode == database.SplitEqual {
-		if shares := computeEqualShares(members.FilterCurrent(), series.Cost); len(shares) > 0 {
-			series.Shares = shares
-		}
-	}
-	if involvesFormerMember(members, series.Cost) {
-		series.Status = database.SeriesPaused
-	}
-}
-
-func involvesFormerMember(members database.Members, cost database.Cost) bool {
-	current := members.FilterCurrent()
-	return current.Find(cost.PayerID) == nil ||
-		slices.ContainsFunc(cost.Shares, func(share domain.Share) bool { return current.Find(share.UserID) == nil })
 }

@@ -25,7 +25,7 @@ type Service struct {
 func (s *Service) Create(ctx context.Context, actor changefeed.Actor, input api.ExpenseInput) (*database.ChangeSet, error) {
 	return s.Feed.Write(ctx, actor, changefeed.FullAccess, func(tx *changefeed.Tx) error {
 		expense := &database.Expense{
-			LedgerRecord: newLedgerRecord(input.ID),
+			LedgerRecord: database.NewLedgerRecord(input.ID),
 			Creation:     tx.NewCreation(),
 			Cost: database.Cost{
 				Title:       input.Title,
@@ -43,7 +43,7 @@ func (s *Service) Create(ctx context.Context, actor changefeed.Actor, input api.
 		if err != nil {
 			return err
 		}
-		if err := ValidateCost(members, expense.Cost); err != nil {
+		if err := validateCost(members, expense.Cost); err != nil {
 			return err
 		}
 		if err := database.RequireHomePhoto(tx.DB, tx.Home.ID, expense.ReceiptRef); err != nil {
@@ -127,8 +127,4 @@ func applyReceipt(tx *changefeed.Tx, expense *database.Expense, patch api.Expens
 	}
 	domain.ApplyField(&expense.ReceiptPending, patch.ReceiptPending)
 	return nil
-}
-
-func newLedgerRecord(id uuid.UUID) database.LedgerRecord {
-	return database.LedgerRecord{Record: database.Record{ID: id}}
 }

@@ -47,7 +47,7 @@ func InsertSettlement(tx *changefeed.Tx, members database.Members, input api.Set
 		return domain.NewFieldError("toUserId", "toUserId must differ from fromUserId %s", input.FromUserID)
 	}
 	return changefeed.Insert(tx, &database.Settlement{
-		LedgerRecord: newLedgerRecord(input.ID),
+		LedgerRecord: database.NewLedgerRecord(input.ID),
 		Creation:     tx.NewCreation(),
 		FromUserID:   input.FromUserID,
 		ToUserID:     input.ToUserID,

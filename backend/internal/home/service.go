@@ -38,7 +38,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, input api.HomeIn
 	if err := domain.ValidateTimeZone("timeZone", input.TimeZone); err != nil {
 		return nil, err
 	}
-	return s.enterHome(ctx, userID, input.ID, func(batch *changefeed.Batch, user *database.User) (*database.Home, error) {
+	return s.addUserToHome(ctx, userID, input.ID, func(batch *changefeed.Batch, user *database.User) (*database.Home, error) {
 		inviteCode, err := generateUnusedInviteCode(batch.DB)
 		if err != nil {
 			return nil, err
@@ -60,12 +60,12 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, input api.HomeIn
 	})
 }
 
-// enterHome returns the home if the user is already in it. Otherwise it checks the user's limit
-// and runs enter.
-func (s *Service) enterHome(
-	ctx context.Context, userID, homeID uuid.UUID, enter func(*changefeed.Batch, *database.User) (*database.Home, error),
+// addUserToHome returns the home if the user is already in it. Otherwise it checks the user's limit
+// and runs addUser.
+func (s *Service) addUserToHome(
+	ctx context.Context, userID, homeID uuid.UUID, addUser func(*changefeed.Batch, *database.User) (*database.Home, error),
 ) (*database.Home, error) {
-	var entered *database.Home
+	var result *database.Home
 	err := s.Feed.WriteAsUser(ctx, userID, func(batch *changefeed.Batch, user *database.User) error {
 		homes, err := listHomes(batch.DB, userID)
 		if err != nil {
@@ -73,17 +73,17 @@ func (s *Service) enterHome(
 		}
 		for _, home := range homes {
 			if home.ID == homeID {
-				entered = &home
+				result = &home
 				return nil
 			}
 		}
 		if len(homes) >= maxHomesPerUser {
 			return domain.NewError(domain.CodeTooManyHomes, "a user may have at most %d homes", maxHomesPerUser)
 		}
-		entered, err = enter(batch, user)
+		result, err = addUser(batch, user)
 		return err
 	})
-	return entered, err
+	return result, err
 }
 
 func listHomes(db *gorm.DB, userID uuid.UUID) ([]database.Home, error) {

@@ -55,8 +55,10 @@ func (s *Service) SetRole(ctx context.Context, actor changefeed.Actor, userID uu
 		if member == nil {
 			return domain.NewError(domain.CodeNotFound, "user %s is not a current member of home %s", userID, tx.Home.ID)
 		}
-		if role != database.RoleAdmin && !members.HasOtherAdmin(userID) {
-			return domain.NewError(domain.CodeLastAdmin, "user %s is the only admin of home %s", userID, tx.Home.ID)
+		if role != database.RoleAdmin {
+			if err := members.RequireOtherAdmin(userID); err != nil {
+				return err
+			}
 		}
 		member.Role = role
 		return tx.Update(member)

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 
 	"hallway/backend/api"
 	"hallway/backend/internal/domain"
@@ -16,7 +15,7 @@ func (h *Handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.G
 // GetReadiness handles GET /readyz.
 func (h *Handlers) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
 	if err := h.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
-		return nil, fmt.Errorf("%w: %w", domain.NewError(domain.CodeUnavailable, "the database did not answer"), err)
+		return nil, domain.WrapUnavailable("the database did not answer", err)
 	}
 	return api.GetReadiness204Response{}, nil
 }

@@ -29,7 +29,7 @@ func TestOnlyTheExpectedRoutesArePublic(t *testing.T) {
 func TestSignedOutCallerReadsAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	before := f.Ana.Sync(f.Home)
+	expected := f.Ana.Sync(f.Home)
 
 	for _, r := range listRoutes(t) {
 		response := f.sendValidRequest(f.NewClient(), r, f.fillPath(r, f.Home.ID))
@@ -39,13 +39,13 @@ func TestSignedOutCallerReadsAndChangesNothing(t *testing.T) {
 			response.RequireError(http.StatusUnauthorized, domain.CodeUnauthenticated)
 		}
 	}
-	assert.Equal(t, before, f.Ana.Sync(f.Home))
+	assert.Equal(t, expected, f.Ana.Sync(f.Home))
 }
 
 func TestRevokedSessionReadsAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	before := f.Ben.Sync(f.Home)
+	expected := f.Ben.Sync(f.Home)
 	f.Ana.Post("/auth/sign-out", nil).RequireSuccess()
 
 	for _, r := range listRoutes(t) {
@@ -53,20 +53,20 @@ func TestRevokedSessionReadsAndChangesNothing(t *testing.T) {
 			f.sendValidRequest(f.Ana.Client, r, f.fillPath(r, f.Home.ID)).RequireError(http.StatusUnauthorized, domain.CodeUnauthenticated)
 		}
 	}
-	assert.Equal(t, before, f.Ben.Sync(f.Home))
+	assert.Equal(t, expected, f.Ben.Sync(f.Home))
 }
 
 func TestMemberOfAnotherHomeReadsAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	before := f.Ana.Sync(f.Home)
+	expected := f.Ana.Sync(f.Home)
 
 	for _, r := range listRoutes(t) {
 		// A new account each time, since two of the routes end the session.
-		outsider := f.SignIn(r.OperationID)
-		outsider.Post("/homes", map[string]any{"id": outsider.ID, "name": "Elsewhere", "currency": "EUR", "timeZone": "UTC"}).RequireSuccess()
+		nonMember := f.SignIn(r.OperationID)
+		nonMember.Post("/homes", map[string]any{"id": nonMember.ID, "name": "Elsewhere", "currency": "EUR", "timeZone": "UTC"}).RequireSuccess()
 
-		response := f.sendValidRequest(outsider.Client, r, f.fillPath(r, f.Home.ID))
+		response := f.sendValidRequest(nonMember.Client, r, f.fillPath(r, f.Home.ID))
 
 		assert.NotContains(t, string(response.Body), f.Home.Name, r.OperationID)
 		if strings.Contains(r.path, "{homeId}") && !r.isPublic() {
@@ -76,22 +76,22 @@ func TestMemberOfAnotherHomeReadsAndChangesNothing(t *testing.T) {
 			assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound}, response.Status, r.OperationID)
 		}
 	}
-	assert.Equal(t, before, f.Ana.Sync(f.Home))
+	assert.Equal(t, expected, f.Ana.Sync(f.Home))
 }
 
 func TestRowsCannotBeReachedThroughAnotherHome(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	outsider := f.SignIn("Dara")
-	otherHome := outsider.CreateHome()
-	before := f.Ana.Sync(f.Home)
+	nonMember := f.SignIn("Dara")
+	otherHome := nonMember.CreateHome()
+	expected := f.Ana.Sync(f.Home)
 
 	for _, r := range listRoutes(t) {
 		if strings.Contains(r.path, "{id}") || strings.Contains(r.path, "{userId}") {
-			f.sendValidRequest(outsider.Client, r, f.fillPath(r, otherHome.ID)).RequireError(http.StatusNotFound, domain.CodeNotFound)
+			f.sendValidRequest(nonMember.Client, r, f.fillPath(r, otherHome.ID)).RequireError(http.StatusNotFound, domain.CodeNotFound)
 		}
 	}
-	assert.Equal(t, before, f.Ana.Sync(f.Home))
+	assert.Equal(t, expected, f.Ana.Sync(f.Home))
 }
 
 func TestRemovedMemberReadsAndChangesNothing(t *testing.T) {

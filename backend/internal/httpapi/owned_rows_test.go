@@ -37,6 +37,8 @@ func runForOwnedRows(t *testing.T, collections []string, check func(*testing.T, 
 				"expense-series": apitest.Merge(expense, apitest.Object{"repeatRule": "monthly"}),
 				"settlements":    apitest.NewSettlement(h.Ben, h.Cleo, 100),
 				"events":         {"title": "Party", "type": "event", "startAt": "2027-02-06", "endAt": "2027-02-06", "allDay": true},
+				"shopping-items": {"name": "Milk"},
+				"announcements":  {"body": "Plumber at 9"},
 			}[collection]
 			createPath := h.Home.Path(collection)
 			if collection == "expense-series" {
@@ -61,7 +63,7 @@ func listEditableCollections() []string {
 }
 
 func listDeletableCollections() []string {
-	return append(listEditableCollections(), "absences", "settlements")
+	return append(listEditableCollections(), "absences", "settlements", "shopping-items", "announcements")
 }
 
 func assertRowChanged(t *testing.T, response *apitest.Response) {
@@ -105,11 +107,18 @@ func TestCreatorAndAdminDeleteAndRestoreARow(t *testing.T) {
 	})
 }
 
-func TestAnotherMemberCannotDeleteOrRestoreARow(t *testing.T) {
+func TestAnotherMemberCannotDeleteARow(t *testing.T) {
 	t.Parallel()
 	runForOwnedRows(t, listDeletableCollections(), func(_ *testing.T, row ownedRow) {
 		row.Cleo.Delete(row.path).RequireError(http.StatusForbidden, domain.CodeForbidden)
+	})
+}
+
+func TestAnotherMemberCannotRestoreARow(t *testing.T) {
+	t.Parallel()
+	runForOwnedRows(t, listDeletableCollections(), func(_ *testing.T, row ownedRow) {
 		row.Ben.Delete(row.path).RequireSuccess()
+
 		row.Cleo.Post(row.path+"/restore", nil).RequireError(http.StatusForbidden, domain.CodeForbidden)
 	})
 }

@@ -76,7 +76,7 @@ func eraseFromHome(tx *changefeed.Tx, userID uuid.UUID) error {
 	if member.LeftAt != nil {
 		return tx.Update(member)
 	}
-	return EndMembership(tx, members, member)
+	return endMembership(tx, members, member)
 }
 
 func eraseAnnouncements(tx *changefeed.Tx, userID uuid.UUID) error {

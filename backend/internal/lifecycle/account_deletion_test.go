@@ -218,3 +218,14 @@ func TestDeletionSucceedsWhileAppleIsDown(t *testing.T) {
 
 	user.Get("/me").RequireError(http.StatusUnauthorized, domain.CodeUnauthenticated)
 }
+
+func TestOtherPhoneOfADeletedSoleMemberIsSignedOut(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	phone, tablet := server.SignIn("Ana"), server.SignIn("Ana")
+	home := phone.CreateHome()
+
+	deleteAccount(phone)
+
+	tablet.Get(home.Path("sync")).RequireError(http.StatusUnauthorized, domain.CodeUnauthenticated)
+}

@@ -28,11 +28,11 @@ func (s *Service) Leave(ctx context.Context, actor changefeed.Actor, settlements
 			if err := closeBalance(tx, members, settlements); err != nil {
 				return err
 			}
-			if !members.HasOtherAdmin(tx.UserID) {
-				return domain.NewError(domain.CodeLastAdmin, "user %s is the only admin of home %s", tx.UserID, tx.Home.ID)
+			if err := members.RequireOtherAdmin(tx.UserID); err != nil {
+				return err
 			}
 		}
-		return EndMembership(tx, members, members.Find(tx.UserID))
+		return endMembership(tx, members, members.Find(tx.UserID))
 	})
 	if domain.HasCode(err, domain.CodeBalanceNotZero) {
 		// The refusal rolled back any due copies that it counted, and the phone needs them to settle.
@@ -56,7 +56,7 @@ func (s *Service) RemoveMember(ctx context.Context, actor changefeed.Actor, user
 			return domain.NewError(domain.CodeNotFound, "user %s is not a member of home %s", userID, tx.Home.ID)
 		}
 		if member.LeftAt == nil {
-			if err := EndMembership(tx, members, member); err != nil {
+			if err := endMembership(tx, members, member); err != nil {
 				return err
 			}
 		}
@@ -64,11 +64,11 @@ func (s *Service) RemoveMember(ctx context.Context, actor changefeed.Actor, user
 	})
 }
 
-// EndMembership ends the membership of member, a current one of members, whatever their balance,
+// endMembership ends the membership of member, a current one of members, whatever their balance,
 // and stores member with any changes that the caller made to it. If member is the only admin, the
 // longest-standing member becomes one. If nobody else remains, it deletes the home, after which
 // the caller must not write to tx.
-func EndMembership(tx *changefeed.Tx, members database.Members, member *database.Member) error {
+func endMembership(tx *changefeed.Tx, members database.Members, member *database.Member) error {
 	member.LeftAt = &tx.Now
 	remaining := members.FilterCurrent()
 	if len(remaining) == 0 {
@@ -128,7 +128,7 @@ func removeFromSettings(tx *changefeed.Tx, userID uuid.UUID) error {
 	tx.Home.DefaultSplit = slices.DeleteFunc(tx.Home.DefaultSplit, func(weight database.SplitWeight) bool {
 		return weight.UserID == userID
 	})
-	isPayer := tx.Home.CoveredByUserID != nil && *tx.Home.CoveredByUserID == userID
+	isPayer := tx.Home.IsCoveredBy(userID)
 	if isPayer {
 		tx.Home.EndCoverage()
 		tx.RequireSync()

@@ -164,16 +164,24 @@ func TestSoleMemberLeavingDeletesTheHomeWhateverTheBalance(t *testing.T) {
 	h.Ben.Post("/homes/join", apitest.Object{"code": inviteCode}).RequireError(http.StatusNotFound, domain.CodeInviteCodeNotFound)
 }
 
-func TestAdminRemovesAMemberWithABalanceWhenReadOnly(t *testing.T) {
+func TestRemovedMemberKeepsTheirBalance(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 	addDebt(h, h.Cleo, h.Ben)
+
+	removeCleo(h)
+
+	assert.EqualValues(t, -1000, h.Ana.GetNetBalances(h.Home)[h.Cleo.ID])
+}
+
+func TestAdminRemovesAMemberWhenReadOnly(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
 	h.AdvanceTime(access.TrialDuration)
 
-	h.Ana.Delete(h.Home.Path("members", h.Cleo.ID)).RequireSuccess()
+	removeCleo(h)
 
 	assert.Nil(t, listCurrentMembers(h.Ana, h.Home).Find(h.Cleo.ID))
-	assert.EqualValues(t, -1000, h.Ana.GetNetBalances(h.Home)[h.Cleo.ID])
 }
 
 func TestRemovedMemberCannotRejoinWithTheOldCode(t *testing.T) {

@@ -1,4 +1,4 @@
-// Package mailcode mails 6-digit codes and checks them, for sign-in and student verification.
+// Package mailcode mails 6-digit codes and checks them, for sign-in, added addresses and student verification.
 package mailcode
 
 import (
@@ -71,7 +71,7 @@ func (s *Service) SendCode(ctx context.Context, request Request) error {
 	text := fmt.Sprintf("Enter this code in Hallway to %s:\n\n%s\n\n"+
 		"It works for 10 minutes. If you didn't ask for it, you can ignore this email.\n", request.Action, code)
 	if err := s.Mailer.Send(ctx, request.Email, code+" is your Hallway code", text); err != nil {
-		return errors.Join(domain.NewError(domain.CodeUnavailable, "the mail server did not accept the mail"), err, s.Limiter.Refund(ctx, subjectCounters...))
+		return errors.Join(domain.WrapUnavailable("the mail server did not accept the mail", err), s.Limiter.Refund(ctx, subjectCounters...))
 	}
 	return s.storeCode(ctx, request, code)
 }

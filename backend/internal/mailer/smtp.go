@@ -3,13 +3,13 @@ package mailer
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	netmail "net/mail"
+	"strings"
 	"time"
 
 	"github.com/wneessen/go-mail"
-
-	"hallway/backend/internal/redact"
 )
 
 // sendTimeout is below the app's 15 s request timeout, so that the user sees the failure.
@@ -73,7 +73,7 @@ func (s *SMTP) Send(ctx context.Context, to, subject, text string) error {
 	message := mail.NewMsg()
 	message.FromMailAddress(&s.from)
 	if err := message.To(to); err != nil {
-		return fmt.Errorf("set recipient: %w", redact.RemoveText(err, to))
+		return fmt.Errorf("set recipient: %w", redactAddress(err, to))
 	}
 	message.Subject(subject)
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
@@ -82,7 +82,12 @@ func (s *SMTP) Send(ctx context.Context, to, subject, text string) error {
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send mail: %w", redact.RemoveText(err, to))
+		return fmt.Errorf("send mail: %w", redactAddress(err, to))
 	}
 	return nil
+}
+
+// redactAddress keeps address out of the log. The result wraps nothing, since err quotes it.
+func redactAddress(err error, address string) error {
+	return errors.New(strings.ReplaceAll(err.Error(), address, "[redacted]"))
 }

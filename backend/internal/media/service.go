@@ -126,7 +126,7 @@ func (s *Service) requireFullAccess(ctx context.Context, homeID, userID uuid.UUI
 		return err
 	}
 	if !access.Compute(membership, s.Clock.Now()).IsActive() {
-		return domain.NewError(domain.CodeReadOnly, "the access of user %s to home %s has ended", userID, homeID)
+		return access.NewReadOnlyError(homeID, userID)
 	}
 	return nil
 }

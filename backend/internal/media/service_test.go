@@ -23,12 +23,20 @@ func setAvatar(user *apitest.User) uuid.UUID {
 	return ref
 }
 
-func TestHousemateReadsAPhotoWithPrivateImmutableCaching(t *testing.T) {
+func TestHousemateReadsAPhoto(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 	ref := h.Ben.UploadPhoto(h.Home)
 
-	response := getPhoto(h.Cleo, ref).RequireSuccess()
+	getPhoto(h.Cleo, ref).RequireSuccess()
+}
+
+func TestOnlyTheViewersDeviceMayCacheAPhoto(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	ref := h.Ben.UploadPhoto(h.Home)
+
+	response := getPhoto(h.Ben, ref).RequireSuccess()
 
 	assert.Equal(t, "private, max-age=31536000, immutable", response.Header.Get("Cache-Control"))
 }

@@ -12,14 +12,11 @@ import (
 	"time"
 
 	"hallway/backend/internal/domain"
-	"hallway/backend/internal/redact"
+	"hallway/backend/internal/outbound"
 	"hallway/backend/internal/serviceaccount"
 )
 
-const (
-	publisherScope   = "https://www.googleapis.com/auth/androidpublisher"
-	maxResponseBytes = 64 << 10
-)
+const publisherScope = "https://www.googleapis.com/auth/androidpublisher"
 
 // Config describes the API endpoint and the app.
 type Config struct {
@@ -74,27 +71,20 @@ func (c *Client) sendRequest(ctx context.Context, method, path string, requestBo
 		return nil, fmt.Errorf("create Play request: %w", err)
 	}
 	request.Header.Set("Content-Type", "application/json")
-	response, err := c.httpClient.Do(request)
-	if err != nil {
-		return nil, newUnavailableError(redact.RemoveURL(err))
-	}
-	defer func() { _ = response.Body.Close() }()
-	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
+	response, err := outbound.SendRequest(c.httpClient, request)
 	if err != nil {
 		return nil, newUnavailableError(err)
 	}
-
 	switch response.StatusCode {
 	case http.StatusOK, http.StatusNoContent:
-		return body, nil
+		return response.Body, nil
 	case http.StatusBadRequest, http.StatusNotFound, http.StatusGone:
 		return nil, domain.NewError(domain.CodeInvalidPurchase, "Google Play refused the purchase token with status %d", response.StatusCode)
 	default:
-		return nil, newUnavailableError(fmt.Errorf("status %d: %s", response.StatusCode, body))
+		return nil, newUnavailableError(fmt.Errorf("status %d: %s", response.StatusCode, response.Body))
 	}
 }
 
-// newUnavailableError keeps cause out of the client's message and in the error chain for the log.
 func newUnavailableError(cause error) error {
-	return fmt.Errorf("%w: %w", domain.NewError(domain.CodeUnavailable, "Google Play cannot be reached"), cause)
+	return domain.WrapUnavailable("Google Play cannot be reached", cause)
 }

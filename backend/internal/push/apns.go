@@ -75,13 +75,13 @@ func (a *APNs) Send(ctx context.Context, notification Notification) error {
 	}
 
 	// 400 BadDeviceToken can mean a wrong gateway environment, so only 410 invalidates a token.
-	switch response.statusCode {
+	switch response.StatusCode {
 	case http.StatusOK:
 		return nil
 	case http.StatusGone:
 		return ErrTokenUnregistered
 	default:
-		return fmt.Errorf("APNs answered status %d: %s", response.statusCode, response.body)
+		return fmt.Errorf("APNs answered status %d: %s", response.StatusCode, response.Body)
 	}
 }
 

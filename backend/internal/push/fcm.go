@@ -36,12 +36,12 @@ func (f *FCM) Send(ctx context.Context, notification Notification) error {
 	switch {
 	case err != nil:
 		return err
-	case response.statusCode == http.StatusOK:
+	case response.StatusCode == http.StatusOK:
 		return nil
-	case isUnregisteredError(response.body):
+	case isUnregisteredError(response.Body):
 		return ErrTokenUnregistered
 	default:
-		return fmt.Errorf("FCM answered status %d: %s", response.statusCode, response.body)
+		return fmt.Errorf("FCM answered status %d: %s", response.StatusCode, response.Body)
 	}
 }
 

@@ -7,20 +7,16 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"io"
 	"net/http"
 	"sort"
 
 	"github.com/google/uuid"
 
-	"hallway/backend/internal/redact"
+	"hallway/backend/internal/outbound"
 )
 
-const (
-	// maxPayloadBytes is the limit of both gateways.
-	maxPayloadBytes  = 4096
-	maxResponseBytes = 8192
-)
+// maxPayloadBytes is the limit of both gateways.
+const maxPayloadBytes = 4096
 
 // ErrTokenUnregistered reports that the device token will never be valid again.
 var ErrTokenUnregistered = errors.New("the device token is unregistered")
@@ -56,26 +52,12 @@ func encodeWithinLimit(text string, buildPayload func(text string) any) ([]byte,
 	return encodeWithout(removedCount)
 }
 
-type gatewayResponse struct {
-	statusCode int
-	body       []byte
-}
-
-func postJSON(ctx context.Context, client *http.Client, url string, header http.Header, payload []byte) (gatewayResponse, error) {
+func postJSON(ctx context.Context, client *http.Client, url string, header http.Header, payload []byte) (outbound.Response, error) {
 	request, err := http.NewRequestWithContext(ctx, http.MethodPost, url, bytes.NewReader(payload))
 	if err != nil {
-		return gatewayResponse{}, fmt.Errorf("create push request: %w", err)
+		return outbound.Response{}, fmt.Errorf("create push request: %w", err)
 	}
 	request.Header = header
 	request.Header.Set("Content-Type", "application/json")
-	response, err := client.Do(request)
-	if err != nil {
-		return gatewayResponse{}, fmt.Errorf("send push request: %w", redact.RemoveURL(err))
-	}
-	defer func() { _ = response.Body.Close() }()
-	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
-	if err != nil {
-		return gatewayResponse{}, fmt.Errorf("read push response: %w", err)
-	}
-	return gatewayResponse{statusCode: response.StatusCode, body: body}, nil
+	return outbound.SendRequest(client, request)
 }

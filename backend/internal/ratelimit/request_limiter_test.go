@@ -31,7 +31,7 @@ func TestRequestLimitHoldsAcrossReplicas(t *testing.T) {
 	h.Ben.WithServer(h.StartReplica()).Get("/me").RequireError(http.StatusTooManyRequests, domain.CodeRateLimited)
 }
 
-func TestRequestLimitSparesOtherUsers(t *testing.T) {
+func TestRequestLimitDoesNotAffectOtherUsers(t *testing.T) {
 	t.Parallel()
 	h := exhaustLimit(t)
 

@@ -61,10 +61,10 @@ func (h *Hub) serveSocket(accepted *socket, rawHomeID string, authenticate Authe
 // identifySocket reads the first message and sets the socket's ids, or closes it with a reason.
 func identifySocket(accepted *socket, rawHomeID string, authenticate Authenticator) bool {
 	deadline := time.Now().Add(authenticationTimeout)
-	var greeting struct {
+	var credentials struct {
 		Token string `json:"token"`
 	}
-	if accepted.conn.SetReadDeadline(deadline) != nil || accepted.conn.ReadJSON(&greeting) != nil {
+	if accepted.conn.SetReadDeadline(deadline) != nil || accepted.conn.ReadJSON(&credentials) != nil {
 		accepted.close(CloseMalformed, `the first message must be {"token": "..."}`)
 		return false
 	}
@@ -76,7 +76,7 @@ func identifySocket(accepted *socket, rawHomeID string, authenticate Authenticat
 
 	ctx, cancel := context.WithDeadline(context.Background(), deadline)
 	defer cancel()
-	session, err := authenticate(ctx, greeting.Token)
+	session, err := authenticate(ctx, credentials.Token)
 	if domain.HasCode(err, domain.CodeUnauthenticated) {
 		accepted.closeAsUnauthenticated()
 		return false

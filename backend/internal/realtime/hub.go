@@ -155,8 +155,8 @@ func (h *Hub) listAllSockets() []*socket {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	var sockets []*socket
-	for topic, members := range h.socketsByTopic {
-		for socket := range members {
+	for topic, topicSockets := range h.socketsByTopic {
+		for socket := range topicSockets {
 			if topic == socket.sessionID {
 				sockets = append(sockets, socket)
 			}

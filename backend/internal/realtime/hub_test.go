@@ -49,18 +49,18 @@ func TestWriteReachesASocketOnAnotherReplica(t *testing.T) {
 func TestInvalidHandshakeIsClosedWithAReason(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
-	greeting := apitest.Object{"token": h.Ben.Token}
+	credentials := apitest.Object{"token": h.Ben.Token}
 
 	for name, test := range map[string]struct {
 		path         string
 		message      any
 		expectedCode int
 	}{
-		"malformed home id": {"/homes/42/socket", greeting, realtime.CloseMalformed},
+		"malformed home id": {"/homes/42/socket", credentials, realtime.CloseMalformed},
 		"malformed message": {h.Home.Path("socket"), "hello", realtime.CloseMalformed},
 		"invalid token":     {h.Home.Path("socket"), apitest.Object{"token": "abc"}, realtime.CloseUnauthenticated},
-		"unknown home":      {"/homes/" + uuid.NewString() + "/socket", greeting, realtime.CloseNotMember},
-		"another home":      {h.Cleo.CreateHome().Path("socket"), greeting, realtime.CloseNotMember},
+		"unknown home":      {"/homes/" + uuid.NewString() + "/socket", credentials, realtime.CloseNotMember},
+		"another home":      {h.Cleo.CreateHome().Path("socket"), credentials, realtime.CloseNotMember},
 	} {
 		assert.Equal(t, test.expectedCode, h.DialSocket(test.path, test.message).ReadCloseCode(), name)
 	}

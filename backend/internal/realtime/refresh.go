@@ -35,12 +35,12 @@ type socketState struct {
 
 // refreshSockets checks each socket's session and membership against the database, and sends it
 // the version of its home. Greetings, heartbeats and changes on other replicas all take this path,
-// so a lost publication heals itself.
+// so the next heartbeat replaces a lost publication.
 func (h *Hub) refreshSockets(ctx context.Context, sockets []*socket) {
 	for batch := range slices.Chunk(sockets, refreshBatchSize) {
 		states, err := h.loadSocketStates(ctx, batch)
 		if err != nil && ctx.Err() == nil {
-			h.logger.Error("load socket states", "socket_count", len(batch), "error", err)
+			h.logger.Error("load socket states", "socketCount", len(batch), "error", err)
 		}
 		for index, socket := range batch {
 			switch {

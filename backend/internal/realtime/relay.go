@@ -36,7 +36,7 @@ type relay struct {
 	config    *pgx.ConnConfig
 	logger    *slog.Logger
 	replicaID uuid.UUID
-	wakeup    chan struct{}
+	enqueued  chan struct{}
 
 	mutex         sync.Mutex
 	pendingTopics map[uuid.UUID]struct{}
@@ -48,7 +48,7 @@ func newRelay(db *gorm.DB, config *pgx.ConnConfig, logger *slog.Logger) *relay {
 		config:        config,
 		logger:        logger,
 		replicaID:     uuid.New(),
-		wakeup:        make(chan struct{}, 1),
+		enqueued:      make(chan struct{}, 1),
 		pendingTopics: map[uuid.UUID]struct{}{},
 	}
 }
@@ -58,7 +58,7 @@ func (r *relay) enqueueTopic(topic uuid.UUID) {
 	r.pendingTopics[topic] = struct{}{}
 	r.mutex.Unlock()
 	select {
-	case r.wakeup <- struct{}{}:
+	case r.enqueued <- struct{}{}:
 	default:
 	}
 }
@@ -76,12 +76,12 @@ func (r *relay) sendTopics(ctx context.Context) {
 		select {
 		case <-ctx.Done():
 			return
-		case <-r.wakeup:
+		case <-r.enqueued:
 		}
 		sleepUnlessDone(ctx, notifyInterval)
 		for topics := range slices.Chunk(r.takeTopics(), maxTopicsPerNotification) {
 			if err := r.notifyReplicas(ctx, topics); err != nil && ctx.Err() == nil {
-				r.logger.Error("notify replicas", "topic_count", len(topics), "error", err)
+				r.logger.Error("notify replicas", "topicCount", len(topics), "error", err)
 			}
 		}
 	}

@@ -38,31 +38,31 @@ func (r Row) GetExpenseCategory() string {
 // themselves divides between them, so it is divided equally; that moves no balance.
 func (r Row) ListContributions() []Contribution {
 	var payerIndexes []int
-	ownTotal := r.CostMinor
+	payersShareMinor := r.CostMinor
 	debts := make([]int64, len(r.Nets))
 	for index, net := range r.Nets {
 		if net > 0 {
 			payerIndexes = append(payerIndexes, index)
-			ownTotal -= net
+			payersShareMinor -= net
 		} else {
 			debts[index] = -net
 		}
 	}
-	ownTotal = max(ownTotal, 0)
+	payersShareMinor = max(payersShareMinor, 0)
 
 	contributions := make([]Contribution, len(payerIndexes))
-	for position, payerIndex := range payerIndexes {
+	for contributionIndex, payerIndex := range payerIndexes {
 		shares := make([]int64, len(r.Nets))
-		shares[payerIndex] = ownTotal / int64(len(payerIndexes)-position)
-		ownTotal -= shares[payerIndex]
-		credit := r.Nets[payerIndex]
+		shares[payerIndex] = payersShareMinor / int64(len(payerIndexes)-contributionIndex)
+		payersShareMinor -= shares[payerIndex]
+		creditMinor := r.Nets[payerIndex]
 		for index := range debts {
-			covered := min(credit, debts[index])
-			shares[index] += covered
-			debts[index] -= covered
-			credit -= covered
+			offsetMinor := min(creditMinor, debts[index])
+			shares[index] += offsetMinor
+			debts[index] -= offsetMinor
+			creditMinor -= offsetMinor
 		}
-		contributions[position] = Contribution{PayerIndex: payerIndex, Shares: shares}
+		contributions[contributionIndex] = Contribution{PayerIndex: payerIndex, Shares: shares}
 	}
 	return contributions
 }

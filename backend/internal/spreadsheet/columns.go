@@ -24,28 +24,28 @@ type column struct {
 // one whose name matches. Any other name gets an id derived from it, so that a later import finds
 // the same former member.
 func mapColumns(homeID uuid.UUID, names []string, members database.Members, memberIDs *string) ([]*column, error) {
-	chosenIDs := matchNames(names, members)
+	selectedIDs := matchNames(names, members)
 	if memberIDs != nil {
 		var err error
-		if chosenIDs, err = parseMemberIDs(*memberIDs, len(names), members); err != nil {
+		if selectedIDs, err = parseMemberIDs(*memberIDs, len(names), members); err != nil {
 			return nil, err
 		}
 	}
 
 	columns := make([]*column, len(names))
 	countByName := map[string]int{}
-	isTaken := map[uuid.UUID]bool{}
+	isMapped := map[uuid.UUID]bool{}
 	for index, name := range names {
 		key := strings.ToLower(name)
 		countByName[key]++
-		userID := chosenIDs[index]
+		userID := selectedIDs[index]
 		if userID == uuid.Nil {
 			userID = uuid.NewSHA1(homeID, fmt.Appendf(nil, "%s %d", key, countByName[key]))
 		}
-		if isTaken[userID] {
-			return nil, domain.NewFieldError("memberIds", "user %s is chosen for two columns", userID)
+		if isMapped[userID] {
+			return nil, domain.NewFieldError("memberIds", "user %s is mapped to two columns", userID)
 		}
-		isTaken[userID] = true
+		isMapped[userID] = true
 		columns[index] = &column{name: domain.TruncateText(name, maxNameLength), userID: userID}
 	}
 	return columns, nil
@@ -78,7 +78,7 @@ func matchNames(names []string, members database.Members) []uuid.UUID {
 	for index, name := range names {
 		var matches database.Members
 		for _, member := range members.FilterCurrent() {
-			if isSamePerson(name, member.DisplayName) {
+			if isNameMatch(name, member.DisplayName) {
 				matches = append(matches, member)
 				matchCountByUser[member.UserID]++
 			}
@@ -95,7 +95,7 @@ func matchNames(names []string, members database.Members) []uuid.UUID {
 	return ids
 }
 
-func isSamePerson(first, second string) bool {
+func isNameMatch(first, second string) bool {
 	first, second = strings.ToLower(first)+" ", strings.ToLower(second)+" "
 	return strings.HasPrefix(first, second) || strings.HasPrefix(second, first)
 }

@@ -33,7 +33,7 @@ type ledger struct {
 func (s *Service) Export(ctx context.Context, homeID, userID uuid.UUID) ([]byte, error) {
 	var content ledger
 	err := s.DB.WithContext(ctx).Transaction(func(snapshot *gorm.DB) error {
-		return content.load(snapshot, homeID, userID)
+		return content.loadRows(snapshot, homeID, userID)
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	if err != nil {
 		return nil, err
@@ -56,7 +56,7 @@ func (s *Service) Export(ctx context.Context, homeID, userID uuid.UUID) ([]byte,
 	return file.Bytes(), nil
 }
 
-func (l *ledger) load(db *gorm.DB, homeID, userID uuid.UUID) (err error) {
+func (l *ledger) loadRows(db *gorm.DB, homeID, userID uuid.UUID) (err error) {
 	if l.home, _, err = loadHomeAsMember(db, homeID, userID); err != nil {
 		return err
 	}

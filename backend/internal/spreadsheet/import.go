@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"hallway/backend/api"
+	"hallway/backend/internal/access"
 	"hallway/backend/internal/changefeed"
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/domain"
@@ -73,7 +74,7 @@ func parseAsAdmin(db *gorm.DB, actor changefeed.Actor, request ImportRequest) (*
 		return nil, nil, err
 	}
 	if membership.Role != database.RoleAdmin {
-		return nil, nil, domain.NewError(domain.CodeForbidden, "user %s is not an admin of home %s", actor.UserID, home.ID)
+		return nil, nil, access.NewNotAdminError(home.ID, actor.UserID)
 	}
 	export, err := splitwise.Parse(request.Content, home.Currency, request.DateOrder)
 	return home, export, err

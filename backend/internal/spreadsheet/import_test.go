@@ -72,11 +72,11 @@ func TestPreviewMatchesNamesAndReportsBalances(t *testing.T) {
 func TestPreviewChangesNothing(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
-	before := h.Ana.Sync(h.Home)
+	expected := h.Ana.Sync(h.Home)
 
 	h.Ana.Upload(h.Home.Path("imports/preview"), nil, []byte(teaFile)).RequireSuccess()
 
-	assert.Equal(t, before, h.Ana.Sync(h.Home))
+	assert.Equal(t, expected, h.Ana.Sync(h.Home))
 }
 
 func TestUnmappedNameBecomesOneFormerMember(t *testing.T) {

@@ -2,9 +2,6 @@ package spreadsheet
 
 import (
 	"cmp"
-	"fmt"
-	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -115,7 +112,7 @@ func (p *importPlan) addRow(row splitwise.Row) {
 // addExpense uses a custom split, since the file's remainder cents follow no order.
 func (p *importPlan) addExpense(row splitwise.Row, payerID uuid.UUID, shares []domain.Share) {
 	p.expenses = append(p.expenses, &database.Expense{
-		LedgerRecord: newLedgerRecord(),
+		LedgerRecord: database.NewLedgerRecord(uuid.New()),
 		Creation:     p.creation,
 		Date:         row.Date,
 		Cost: database.Cost{
@@ -136,7 +133,7 @@ func (p *importPlan) addSettlements(row splitwise.Row, senderID uuid.UUID, share
 			continue
 		}
 		p.settlements = append(p.settlements, &database.Settlement{
-			LedgerRecord: newLedgerRecord(),
+			LedgerRecord: database.NewLedgerRecord(uuid.New()),
 			Creation:     p.creation,
 			FromUserID:   senderID,
 			ToUserID:     share.UserID,
@@ -144,40 +141,4 @@ func (p *importPlan) addSettlements(row splitwise.Row, senderID uuid.UUID, share
 			At:           time.Date(year, month, day, paymentHour, 0, 0, 0, p.location).UTC(),
 		})
 	}
-}
-
-func newLedgerRecord() database.LedgerRecord {
-	return database.LedgerRecord{Record: database.Record{ID: uuid.New()}}
-}
-
-// computeFingerprints identifies each row by its content, since rows have no ids. Equal rows are
-// told apart by their count, so two equal coffees on one day are both imported, once.
-func computeFingerprints(export *splitwise.Export) []uuid.UUID {
-	fingerprints := make([]uuid.UUID, len(export.Rows))
-	countByContent := map[string]int{}
-	for rowIndex, row := range export.Rows {
-		var nets []string
-		for index, net := range row.Nets {
-			if net != 0 {
-				nets = append(nets, fmt.Sprintf("%q=%d", export.MemberNames[index], net))
-			}
-		}
-		slices.Sort(nets)
-		content := strings.ToLower(fmt.Sprintf("%s %q %d %v", row.Date, row.Description, row.CostMinor, nets))
-		countByContent[content]++
-		fingerprints[rowIndex] = uuid.NewSHA1(uuid.Nil, fmt.Appendf(nil, "%s %d", content, countByContent[content]))
-	}
-	return fingerprints
-}
-
-func loadFingerprints(db *gorm.DB, homeID uuid.UUID) (map[uuid.UUID]bool, error) {
-	var rows []database.ImportedRow
-	if err := db.Find(&rows, "home_id = ?", homeID).Error; err != nil {
-		return nil, fmt.Errorf("load the imported rows of home %s: %w", homeID, err)
-	}
-	isImported := make(map[uuid.UUID]bool, len(rows))
-	for _, row := range rows {
-		isImported[row.Fingerprint] = true
-	}
-	return isImported, nil
 }

@@ -2,8 +2,6 @@
 package spreadsheet
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -22,9 +20,6 @@ func loadHomeAsMember(db *gorm.DB, homeID, userID uuid.UUID) (*database.Home, *d
 	if err != nil {
 		return nil, nil, err
 	}
-	var home database.Home
-	if err := db.Take(&home, "id = ?", homeID).Error; err != nil {
-		return nil, nil, fmt.Errorf("load home %s: %w", homeID, err)
-	}
-	return &home, membership, nil
+	home, err := database.LoadHome(db, homeID)
+	return home, membership, err
 }

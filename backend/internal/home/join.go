@@ -24,7 +24,7 @@ func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode, clientI
 	if err != nil {
 		return nil, err
 	}
-	return s.enterHome(ctx, userID, homeID, func(batch *changefeed.Batch, user *database.User) (*database.Home, error) {
+	return s.addUserToHome(ctx, userID, homeID, func(batch *changefeed.Batch, user *database.User) (*database.Home, error) {
 		tx, err := batch.LockHome(homeID)
 		if err != nil && !domain.HasCode(err, domain.CodeNotMember) {
 			return nil, err
@@ -35,34 +35,6 @@ func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode, clientI
 		}
 		return tx.Home, addMember(tx, user)
 	})
-}
-
-// RegenerateInviteCode replaces the code, so that the old one stops working.
-func (s *Service) RegenerateInviteCode(ctx context.Context, actor changefeed.Actor) (*database.ChangeSet, error) {
-	return s.Feed.Write(ctx, actor, changefeed.AnyAdmin, ReplaceInviteCode)
-}
-
-// ReplaceInviteCode gives a locked home a new code.
-func ReplaceInviteCode(tx *changefeed.Tx) error {
-	code, err := generateUnusedInviteCode(tx.DB)
-	if err != nil {
-		return err
-	}
-	tx.Home.InviteCode = code
-	return tx.Update(tx.Home)
-}
-
-func generateUnusedInviteCode(db *gorm.DB) (string, error) {
-	for {
-		code := domain.GenerateInviteCode()
-		var homeCount int64
-		if err := db.Model(&database.Home{}).Where("invite_code = ?", code).Count(&homeCount).Error; err != nil {
-			return "", fmt.Errorf("check a new invite code: %w", err)
-		}
-		if homeCount == 0 {
-			return code, nil
-		}
-	}
 }
 
 // findHomeID looks up an invite code, and counts a wrong one against the user and the IP address.

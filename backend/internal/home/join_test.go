@@ -40,23 +40,23 @@ func TestUnknownInviteCodeIsNotFound(t *testing.T) {
 func TestJoiningTwiceChangesNothing(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
-	before := h.Ana.Sync(h.Home)
+	expected := h.Ana.Sync(h.Home)
 
 	h.Ana.Join(h.Home)
 
-	assert.Equal(t, before, h.Ana.Sync(h.Home))
+	assert.Equal(t, expected, h.Ana.Sync(h.Home))
 }
 
 func TestRejoiningReactivatesTheMembership(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
-	before := database.Members(h.Ana.Sync(h.Home).Members).Find(h.Ben.ID)
+	expected := database.Members(h.Ana.Sync(h.Home).Members).Find(h.Ben.ID)
 	h.Ben.Post(h.Home.Path("leave"), nil).RequireSuccess()
 	h.AdvanceTime(time.Hour)
 
 	h.Ben.Join(h.Home)
 
-	assert.Equal(t, before, database.Members(h.Ana.Sync(h.Home).Members).Find(h.Ben.ID))
+	assert.Equal(t, expected, database.Members(h.Ana.Sync(h.Home).Members).Find(h.Ben.ID))
 }
 
 func TestRegeneratingStopsTheOldCode(t *testing.T) {

@@ -5,19 +5,17 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"io"
 	"net/http"
 	"net/url"
 	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+
+	"hallway/backend/internal/outbound"
 )
 
-const (
-	clientSecretLifetime = 5 * time.Minute
-	maxResponseBytes     = 64 << 10
-)
+const clientSecretLifetime = 5 * time.Minute
 
 // ExchangeCode returns the refresh token for a single-use authorizationCode. The token serves
 // only to revoke the authorization when the account is deleted.
@@ -57,19 +55,14 @@ func (c *Client) postForm(ctx context.Context, path string, form url.Values) ([]
 	}
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
 
-	response, err := c.httpClient.Do(request)
+	response, err := outbound.SendRequest(c.httpClient, request)
 	if err != nil {
-		return nil, fmt.Errorf("call Apple: %w", err)
-	}
-	defer func() { _ = response.Body.Close() }()
-	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
-	if err != nil {
-		return nil, fmt.Errorf("read response of %s: %w", path, err)
+		return nil, err
 	}
 	if response.StatusCode != http.StatusOK {
-		return nil, fmt.Errorf("%s answered status %d: %s", path, response.StatusCode, body)
+		return nil, fmt.Errorf("%s answered status %d: %s", path, response.StatusCode, response.Body)
 	}
-	return body, nil
+	return response.Body, nil
 }
 
 func (c *Client) signClientSecret() (string, error) {
