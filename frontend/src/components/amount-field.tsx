@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCurrencyExponent } from '@/domain/currency';
 import { useFormatters } from '@/i18n/use-formatters';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
@@ -99,6 +100,7 @@ export function CompactAmountField({
   ...inputProps
 }: AmountInputProps & { isInvalid?: boolean }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const amountProps = useAmountInputProps(currency);
   const { isFocused, focusHandlers } = useFocusState(inputProps);
 
@@ -106,6 +108,7 @@ export function CompactAmountField({
     <View
       style={[
         styles.compactBox,
+        isLargeText && styles.wideBox,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}
@@ -157,6 +160,7 @@ const useStyles = createStylesHook(
       borderColor: colors.outlineVariant,
       backgroundColor: colors.background,
     },
+    wideBox: { maxWidth: 256 },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.error },
     compactSizer: {

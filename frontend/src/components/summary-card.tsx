@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { MAX_SCALED_AMOUNT_LENGTH } from '@/theme/typography';
 
 import type { Action } from './action';
 import { AppText } from './app-text';
@@ -38,6 +39,7 @@ export function SummaryCard({
         variant="amount"
         color="onSummary"
 
+        allowFontScaling={value.length <= MAX_SCALED_AMOUNT_LENGTH}
         style={value.length > 13 && styles.longValue}
       >
         {value}

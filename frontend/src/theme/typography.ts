@@ -42,6 +42,9 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
 
+/** A longer text in the `amount` variant fits one line of a small phone only if it is not enlarged. */
+export const MAX_SCALED_AMOUNT_LENGTH = 10;
+
 /** Headings grow less than body text, as the system's do, so that a word still fits one line. */
 export const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/touchable';
 import { MemberAvatar } from '@/household/member-avatar';
 import { RowStatus } from '@/household/row-status';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useTheme } from '@/theme/use-theme';
 
@@ -33,7 +34,10 @@ export const ItemRow = memo(function ItemRow({
   const { colors } = useTheme();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const isPurchased = item.status === 'purchased';
+  // Large text leaves no room for the marker, and the section's title already says "Urgent".
+  const hasUrgentMarker = item.urgent && !isPurchased && !isLargeText;
   const count = COUNT_PATTERN.exec(item.quantity)?.[1];
 
   return (
@@ -55,8 +59,7 @@ export const ItemRow = memo(function ItemRow({
           trailing={
             <>
               <RowStatus collection="shoppingItems" id={item.id} isIconOnly />
-              {item.urgent &&
-                !isPurchased &&
+              {hasUrgentMarker &&
                 (isNarrow ? (
                   <Icon
                     name="flag"

@@ -10,6 +10,7 @@ import { HomeStatus } from '@/household/home-status';
 import { RowStatus } from '@/household/row-status';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { MAX_SCALED_AMOUNT_LENGTH } from '@/theme/typography';
 
 import { useHomeCurrency } from '../use-home-currency';
 import { DeletionButton } from './deletion-button';
@@ -36,6 +37,7 @@ export function DetailBody({
   const styles = useStyles();
   const { formatAmount } = useHomeCurrency();
   const { refresh } = useRefresh();
+  const amountText = formatAmount(row.amountMinor);
   const isDeleted = row.deletedAt !== null;
   const deletionButton = <DeletionButton collection={collection} row={row} />;
 
@@ -67,11 +69,12 @@ export function DetailBody({
           align="center"
           color={isDeleted ? 'onSurfaceVariant' : 'onSurface'}
 
+          allowFontScaling={amountText.length <= MAX_SCALED_AMOUNT_LENGTH}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={isDeleted && styles.struckThrough}
         >
-          {formatAmount(row.amountMinor)}
+          {amountText}
         </AppText>
         <AppText color="onSurfaceVariant" align="center">
           {caption}
