@@ -9,7 +9,7 @@ export const BACKEND_DIRECTORY = path.resolve(__dirname, '../backend');
 const START_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 50;
 
-export interface DevServerBinary {
+interface DevServerBinary {
   path: string;
   remove(): Promise<void>;
 }

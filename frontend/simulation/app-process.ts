@@ -13,7 +13,7 @@ import type { FaultyNetwork } from './faulty-network';
 const TIMER_SPEED = { withFaults: 50, withoutFaults: 5 };
 
 /** What outlives a process. */
-export type DeviceResources = Pick<
+type DeviceResources = Pick<
   StateDependencies,
   | 'apiUrl'
   | 'storage'

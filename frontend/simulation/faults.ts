@@ -11,7 +11,7 @@ const PROBABILITIES = {
   cutSocket: 0.03,
 };
 
-export type NetworkFault = keyof typeof PROBABILITIES;
+type NetworkFault = keyof typeof PROBABILITIES;
 
 /** Counts named events for the report. */
 export class EventCounts {

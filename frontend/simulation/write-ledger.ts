@@ -1,14 +1,14 @@
 import type { ChangeSet, ErrorBody } from '@/api/types';
 import type { Write } from '@/state/writes/write';
 
-export interface ServerOutcome {
+interface ServerOutcome {
   isAccepted: boolean;
   /** The version of each response that changed the home. */
   appliedVersions: number[];
   refusalCodes: string[];
 }
 
-export interface SavedWrite {
+interface SavedWrite {
   deviceName: string;
   idempotencyKey: string;
   write: Write;

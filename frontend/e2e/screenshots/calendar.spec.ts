@@ -4,7 +4,7 @@ import type { TestApi, TestHome, TestUser } from '../../test/test-api';
 import { createCompletion } from '../support/chore-rows';
 import { test } from '../support/fixtures';
 
-async function createBusyHome(
+async function createHomeWithCalendarEntries(
   api: TestApi,
 ): Promise<{ user: TestUser; home: TestHome }> {
   const maya = await api.createUser('Maya');
@@ -47,7 +47,7 @@ async function createBusyHome(
 test.beforeEach(({ setClock }) => setClock('2027-01-12T09:00:00Z'));
 
 test('calendar views', async ({ api, openDevice, captureScreen }) => {
-  const device = await openDevice(await createBusyHome(api));
+  const device = await openDevice(await createHomeWithCalendarEntries(api));
   const { page } = device;
   await device.openTab('Calendar');
   await page.getByRole('radio', { name: /14 January/ }).click();

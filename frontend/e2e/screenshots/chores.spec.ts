@@ -26,7 +26,7 @@ async function uploadPhoto(
   return ((await response.json()) as { ref: string }).ref;
 }
 
-async function createBusyHome(
+async function createHomeWithChores(
   api: TestApi,
 ): Promise<{ user: TestUser; home: TestHome }> {
   const maya = await api.createUser('Maya');
@@ -95,7 +95,7 @@ async function pressButton(page: Page, name: string | RegExp): Promise<void> {
 test.beforeEach(({ setClock }) => setClock(NOW));
 
 test('chore lists', async ({ api, openDevice, captureScreen }) => {
-  const device = await openDevice(await createBusyHome(api));
+  const device = await openDevice(await createHomeWithChores(api));
   const { page } = device;
   await device.openTab('Chores');
   await expect(page.getByText('This week')).toBeVisible();
@@ -119,7 +119,7 @@ test('chore lists', async ({ api, openDevice, captureScreen }) => {
 });
 
 test('chore detail', async ({ api, openDevice, captureScreen }) => {
-  const device = await openDevice(await createBusyHome(api));
+  const device = await openDevice(await createHomeWithChores(api));
   const { page } = device;
   await device.openTab('Chores');
   await pressButton(page, /^Clean the bathroom/);
@@ -151,7 +151,7 @@ test('chore detail', async ({ api, openDevice, captureScreen }) => {
 });
 
 test('chore editor', async ({ api, openDevice, captureScreen }) => {
-  const device = await openDevice(await createBusyHome(api));
+  const device = await openDevice(await createHomeWithChores(api));
   const { page } = device;
   await device.openTab('Chores');
   await pressButton(page, /^Water the plants/);
@@ -189,7 +189,7 @@ test('chores offline and read-only', async ({
   setClock,
   captureScreen,
 }) => {
-  const { user, home } = await createBusyHome(api);
+  const { user, home } = await createHomeWithChores(api);
   await api.joinHome(
     await api.createUser('Maximiliane Featherstonehaugh-Cholmondel'),
     home,

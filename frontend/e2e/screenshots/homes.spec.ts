@@ -11,7 +11,7 @@ import { test } from '../support/fixtures';
 const NOW = '2027-01-12T09:00:00Z';
 
 /** Maya is the only admin and is owed money. Priya covers the home, and Theo will be away. */
-async function createSharedFlat(
+async function createHomeWithFourMembers(
   api: TestApi,
 ): Promise<{ user: TestUser; home: TestHome }> {
   const maya = await api.createUser('Maya');
@@ -80,7 +80,7 @@ test('picker, create and join', async ({ api, openDevice, captureScreen }) => {
 
 test('settings', async ({ api, openDevice, setClock, captureScreen }) => {
   await setClock(NOW);
-  const { page } = await openDevice(await createSharedFlat(api));
+  const { page } = await openDevice(await createHomeWithFourMembers(api));
   await getButton(page, 'Home settings').click();
   await expect(page.getByText('Priya covers everyone')).toBeVisible();
   await captureScreen(page, 'home-settings');
@@ -110,7 +110,7 @@ test('details and leaving', async ({
   captureScreen,
 }) => {
   await setClock(NOW);
-  const device = await openDevice(await createSharedFlat(api));
+  const device = await openDevice(await createHomeWithFourMembers(api));
   const { page } = device;
   await openSettingsRow(page, 'Leave home');
   await captureScreen(page, 'home-leave');

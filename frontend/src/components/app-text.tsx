@@ -11,7 +11,7 @@ import { MAX_HEADING_FONT_SCALES } from '@/theme/typography';
 import type { TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
-export type AppTextProps = TextProps & {
+type AppTextProps = TextProps & {
   variant?: TextVariant;
   /** Defaults to `onSurfaceVariant` for captions and `onSurface` for the other variants. */
   color?: ColorName;

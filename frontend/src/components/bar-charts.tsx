@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 
 const COLUMN_HEIGHT = 120;
 
-export type ChartBar = {
+type ChartBar = {
   key: string;
   label: string;
   value: number;

@@ -10,25 +10,15 @@ type CardProps = {
   children: ReactNode;
   /** Makes the whole card one button, so `children` must hold no other control. */
   onPress?: () => void;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Card({
-  children,
-  onPress,
-  accessibilityLabel,
-  style,
-}: CardProps): ReactElement {
+export function Card({ children, onPress, style }: CardProps): ReactElement {
   const styles = useStyles();
 
   if (onPress) {
     return (
-      <Touchable
-        aria-label={accessibilityLabel}
-        onPress={onPress}
-        style={[styles.card, style]}
-      >
+      <Touchable onPress={onPress} style={[styles.card, style]}>
         {children}
       </Touchable>
     );

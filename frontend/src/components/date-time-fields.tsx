@@ -51,14 +51,12 @@ type DateFieldProps = SharedFieldProps & {
   value: PlainDate;
   onChange: (value: PlainDate) => void;
   minimumDate?: PlainDate;
-  maximumDate?: PlainDate;
 };
 
 export function DateField({
   value,
   onChange,
   minimumDate = LIMITS.firstDate,
-  maximumDate = LIMITS.lastDate,
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { formatNamedDate } = useFormatters();
@@ -71,7 +69,7 @@ export function DateField({
         mode: 'date',
         value: toLocalDate(value),
         minimumDate: toLocalDate(minimumDate),
-        maximumDate: toLocalDate(maximumDate),
+        maximumDate: toLocalDate(LIMITS.lastDate),
         onConfirm: (date) => onChange(toPlainDate(date)),
       }}
     />

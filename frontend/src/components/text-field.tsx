@@ -26,7 +26,6 @@ export type TextFieldProps = Omit<AppTextInputProps, 'style'> & {
   /** Controls at the end of the field. */
   trailing?: ReactNode;
   error?: string;
-  hint?: string;
   /** Shows a counter near this number of code points. The text is never truncated. */
   limit?: number;
   isCounterAlwaysVisible?: boolean;
@@ -71,7 +70,6 @@ export function TextField({
   icon,
   trailing,
   error,
-  hint,
   limit,
   isCounterAlwaysVisible = false,
   minLineCount = 3,
@@ -114,7 +112,7 @@ export function TextField({
           )}
           <AppTextInput
             placeholder={isLabelHidden ? label : undefined}
-            accessibilityHint={error ?? hint}
+            accessibilityHint={error}
             {...inputProps}
             {...focusHandlers}
             style={[
@@ -135,11 +133,6 @@ export function TextField({
       </View>
       <View style={styles.notes}>
         <FieldError message={error} />
-        {hint && !error ? (
-          <AppText variant="caption" style={[styles.note, styles.fill]}>
-            {hint}
-          </AppText>
-        ) : null}
         {limit !== undefined && (
           <CharacterCounter
             value={value}

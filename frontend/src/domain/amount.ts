@@ -9,7 +9,7 @@ export type AmountError =
   | 'tooManyDecimals'
   | 'tooLarge';
 
-export type ParsedAmount =
+type ParsedAmount =
   { ok: true; amountMinor: number } | { ok: false; error: AmountError };
 
 export interface AmountFormat {

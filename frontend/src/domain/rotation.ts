@@ -1,7 +1,7 @@
 import { getDatePart, type PlainDate, type WallClock } from './dates';
 import { getNextOccurrence, type Recurrence } from './recurrence';
 
-export interface AbsencePeriod {
+interface AbsencePeriod {
   userId: string;
   /** Both dates are inclusive. */
   startDate: PlainDate;

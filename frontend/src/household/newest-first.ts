@@ -1,7 +1,7 @@
 /** Above this number of differing indexes, one full sort is cheaper than moving rows one by one. */
 const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 
-export type RowSorter<Row> = (rows: readonly Row[]) => readonly Row[];
+type RowSorter<Row> = (rows: readonly Row[]) => readonly Row[];
 
 function listChangedIndexes<Row>(
   left: readonly Row[],

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { PermissionStatus } from '@/services/notifications';
 import { useServices } from '@/services/services-context';
 
-export interface PushPermission {
+interface PushPermission {
   /** Undefined until the system has answered. */
   status: PermissionStatus | undefined;
   /** Shows the system prompt. */

@@ -7,7 +7,7 @@ import { useAccess } from '@/state/hooks/use-home';
 import { useWrites } from '@/state/hooks/use-writes';
 import type { RestorableCollection, Write } from '@/state/writes/write';
 
-export interface RowActions {
+interface RowActions {
   /** Resolves to whether the write was stored. A failure shows as a toast. */
   tryEnqueue: (write: Write | Write[]) => Promise<boolean>;
   /** Resolves to whether the row was deleted. `message` is the text of the toast. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/confirm-provider';
 import { useAccess } from '@/state/hooks/use-home';
 
-export type WriteGuard = (action: () => unknown) => void;
+type WriteGuard = (action: () => unknown) => void;
 
 /** Returns a function that runs `action` with full access, and otherwise offers Membership. */
 export function useWriteGuard(): WriteGuard {

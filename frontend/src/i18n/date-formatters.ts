@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 
 import {
@@ -25,7 +26,6 @@ const DAY_NAME_KEYS = [
   'date.today',
   'date.tomorrow',
 ] as const;
-const DAYS_PER_WEEK = 7;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 const MILLISECONDS_PER_MINUTE = 60_000;
@@ -129,7 +129,7 @@ export function createDateFormatters({
 
   function formatRelativeDate(value: WallClock): string {
     const dayOffset = getDayOffset(value);
-    return dayOffset > 1 && dayOffset < DAYS_PER_WEEK
+    return dayOffset > 1 && dayOffset < daysInWeek
       ? formatWeekday(value)
       : formatNamedDate(value);
   }
@@ -205,7 +205,7 @@ export function createDateFormatters({
     }
     const date = toPlainDate(new Date(instant));
     const dayCount = Math.max(countDaysBetween(date, toPlainDate(now)), 1);
-    return dayCount < DAYS_PER_WEEK
+    return dayCount < daysInWeek
       ? t('date.daysAgo', { count: dayCount })
       : formatDate(date, 'short');
   }

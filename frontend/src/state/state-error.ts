@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/api-error';
 import type { CrashReporter } from '@/services/services';
 
-export type StateErrorCode =
+type StateErrorCode =
   /** The device refused a storage write. Nothing was saved. */
   | 'storage_full'
   /** The home was left or its user signed out while the operation ran. */

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 /** Android's CursorWindow: a larger value can be written but not read. */
-export const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
 
 /** AsyncStorage in memory, with Android's limits. */
 export class MemoryStorage implements KeyValueStorage {

@@ -105,14 +105,14 @@ export class StubServer {
     if (!this.isReachable) throw new TypeError('server is unreachable');
     const recorded = await recordRequest(request);
     this.requests.push(recorded);
-    const abortion = new Promise<never>((_, reject) =>
+    const abortRejection = new Promise<never>((_, reject) =>
       request.signal.addEventListener('abort', () =>
         reject(new Error('request was aborted')),
       ),
     );
     const response = await Promise.race([
       this.handleRequest(recorded),
-      abortion,
+      abortRejection,
     ]);
     return response ?? this.handleRead(recorded);
   };

@@ -17,7 +17,7 @@ export function NameStepScreen(): ReactElement {
   const { signOut } = useSessionActions();
   const { control, formState, handleSubmit } = useNameForm();
 
-  function submit(): void {
+  function submitName(): void {
     handleSubmit(updateProfile)().catch(toast.showError);
   }
 
@@ -35,10 +35,10 @@ export function NameStepScreen(): ReactElement {
       submitAction={{
         label: t('common:continue'),
         isLoading: formState.isSubmitting,
-        onPress: submit,
+        onPress: submitName,
       }}
     >
-      <NameField control={control} onSubmitEditing={submit} />
+      <NameField control={control} onSubmitEditing={submitName} />
     </StepScreen>
   );
 }

@@ -3,7 +3,7 @@ import { compareStrings } from '@/domain/text';
 
 import type { CalendarEntry, EntriesByDate } from './calendar-entries';
 
-export interface AgendaDay {
+interface AgendaDay {
   date: PlainDate;
   entries: CalendarEntry[];
 }

@@ -26,11 +26,11 @@ import { useMembers } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 
-function EventFacts({ event }: { event: CalendarEvent }): ReactElement {
+function EventFieldRows({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation('calendar');
   const { formatDate, formatDateRange, formatTimeRange } = useFormatters();
   const { startAt, endAt, allDay, location, createdBy } = event;
-  const isMine = useMembers().myId === createdBy;
+  const isOwnEvent = useMembers().myId === createdBy;
   const name = useMemberName()(createdBy);
 
   return (
@@ -52,7 +52,9 @@ function EventFacts({ event }: { event: CalendarEvent }): ReactElement {
       )}
       <ListRow
         leading={<MemberAvatar userId={createdBy} />}
-        title={isMine ? t('detail.addedByYou') : t('detail.addedBy', { name })}
+        title={
+          isOwnEvent ? t('detail.addedByYou') : t('detail.addedBy', { name })
+        }
       />
     </RowGroup>
   );
@@ -89,7 +91,7 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
         <DeletedNotice collection="events" row={event} />
         <DetailHeading title={event.title} notes={event.notes} />
         <RowStatus collection="events" id={event.id} />
-        <EventFacts event={event} />
+        <EventFieldRows event={event} />
         {isLive && canDelete && (
           <Button
             variant="dangerText"

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
@@ -16,7 +17,6 @@ import { createTextSchema } from '@/household/text-schema';
 import { EVENT_TYPES } from './event-types';
 
 const DEFAULT_HOUR = 19;
-const HOUR_MS = 3_600_000;
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 /** `startAt` and `endAt` always have a time, which an all-day event keeps until it is saved. */
@@ -34,7 +34,7 @@ function addMilliseconds(value: WallClock, durationMs: number): WallClock {
 }
 
 function getHourStart(date: PlainDate, hour: number): WallClock {
-  return addMilliseconds(toWallClock(date, '00:00'), hour * HOUR_MS);
+  return addMilliseconds(toWallClock(date, '00:00'), hour * millisecondsInHour);
 }
 
 export function toEventFields(values: EventValues): EventValues {

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
 import { endOfMonth } from 'date-fns/endOfMonth';
 
 import {
@@ -11,8 +12,6 @@ import {
 } from '@/domain/dates';
 
 import type { DateRange } from './calendar-entries';
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns the first and the last date of the month that contains `date`. */
 export function getMonthRange(date: PlainDate): DateRange {
@@ -40,13 +39,12 @@ export function listMonthWeeks(
   const { firstDate, lastDate } = getMonthRange(date);
   const dayCount = getDayOfMonth(lastDate);
   const leadingCount =
-    (toLocalDate(firstDate).getDay() - firstWeekday + DAYS_PER_WEEK) %
-    DAYS_PER_WEEK;
-  const weekCount = Math.ceil((leadingCount + dayCount) / DAYS_PER_WEEK);
+    (toLocalDate(firstDate).getDay() - firstWeekday + daysInWeek) % daysInWeek;
+  const weekCount = Math.ceil((leadingCount + dayCount) / daysInWeek);
 
   return Array.from({ length: weekCount }, (_, weekIndex) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_, columnIndex) => {
-      const dayIndex = weekIndex * DAYS_PER_WEEK + columnIndex - leadingCount;
+    Array.from({ length: daysInWeek }, (_, columnIndex) => {
+      const dayIndex = weekIndex * daysInWeek + columnIndex - leadingCount;
       return dayIndex >= 0 && dayIndex < dayCount
         ? addCalendarDays(firstDate, dayIndex)
         : null;

@@ -55,7 +55,7 @@ export function AssignmentFields({
     dueDate,
   );
 
-  function startWith(userId: string): void {
+  function setFirstAssignee(userId: string): void {
     assignee.onChange(userId);
     rotation.onChange(startRotationAt(rotation.value, userId));
   }
@@ -117,7 +117,7 @@ export function AssignmentFields({
             label: hasRotation
               ? t('editor.startWithSuggested')
               : t('editor.assignSuggested'),
-            onPress: () => startWith(suggestion.userId),
+            onPress: () => setFirstAssignee(suggestion.userId),
           }}
         />
       )}

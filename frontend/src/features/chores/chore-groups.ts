@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { Chore } from '@/api/types';
 import {
   addCalendarDays,
@@ -14,11 +16,10 @@ const GROUP_KEYS = [
   'nextWeek',
   'later',
 ] as const;
-const DAYS_PER_WEEK = 7;
 
 type GroupKey = (typeof GROUP_KEYS)[number];
 
-export interface ChoreGroup {
+interface ChoreGroup {
   key: GroupKey;
   chores: Chore[];
 }
@@ -37,10 +38,9 @@ export function groupChoresByDueDate(
   firstWeekday: number,
 ): ChoreGroup[] {
   const weekdayIndex =
-    (toLocalDate(today).getDay() - firstWeekday + DAYS_PER_WEEK) %
-    DAYS_PER_WEEK;
-  const nextWeekStart = addCalendarDays(today, DAYS_PER_WEEK - weekdayIndex);
-  const laterStart = addCalendarDays(nextWeekStart, DAYS_PER_WEEK);
+    (toLocalDate(today).getDay() - firstWeekday + daysInWeek) % daysInWeek;
+  const nextWeekStart = addCalendarDays(today, daysInWeek - weekdayIndex);
+  const laterStart = addCalendarDays(nextWeekStart, daysInWeek);
 
   function getGroupKey(chore: Chore): GroupKey {
     const date = getDatePart(chore.dueAt);

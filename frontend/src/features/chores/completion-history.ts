@@ -7,7 +7,7 @@ import {
   toPlainDate,
 } from '@/domain/dates';
 
-export interface CompletionMonth {
+interface CompletionMonth {
   /** `YYYY-MM` on the device's calendar. */
   month: string;
   completions: ChoreCompletion[];

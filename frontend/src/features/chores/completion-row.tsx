@@ -39,14 +39,16 @@ export function CompletionRow({
   const isLargeText = useIsLargeText();
   const { status } = useRowPhoto(completion, 'thumbnail');
   const name = useShortMemberName()(completion.doneBy);
-  const isMine = useMembers().myId === completion.doneBy;
+  const isOwnCompletion = useMembers().myId === completion.doneBy;
 
   // With its "Retry photo" button, a failed photo is too wide to share the row.
   const isPhotoBelow = status === 'failed';
   const photo = (
     <RowPhoto
       row={completion}
-      label={isMine ? t('history.myPhoto') : t('history.photo', { name })}
+      label={
+        isOwnCompletion ? t('history.myPhoto') : t('history.photo', { name })
+      }
     />
   );
 

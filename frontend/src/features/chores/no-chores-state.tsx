@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/empty-state';
 import { useWriteGuard } from '@/household/use-write-guard';
 import type { ChorePrefill } from '@/navigation/chores-params';
 
-const STARTERS = [
+const CHORE_TEMPLATES = [
   { key: 'bins', difficulty: 1, repeatRule: 'weekly' },
   { key: 'bathroom', difficulty: 3, repeatRule: 'weekly' },
   { key: 'vacuum', difficulty: 2, repeatRule: 'weekly' },
@@ -36,7 +36,7 @@ export function NoChoresState(): ReactElement {
         {t('list.starterHint')}
       </AppText>
       <ChipRow layout="center">
-        {STARTERS.map(({ key, ...fields }) => (
+        {CHORE_TEMPLATES.map(({ key, ...fields }) => (
           <Chip
             key={key}
             icon="plus"

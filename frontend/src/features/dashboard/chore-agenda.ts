@@ -4,7 +4,7 @@ import { compareStrings } from '@/domain/text';
 
 const MAX_LISTED_COUNT = 5;
 
-export interface ChoreAgenda {
+interface ChoreAgenda {
   /** Overdue and today's chores, earliest first. The user's own are the last to be omitted. */
   listedChores: Chore[];
   omittedCount: number;

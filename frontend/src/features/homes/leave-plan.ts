@@ -3,7 +3,7 @@ import type { Debt } from '@/domain/debts';
 
 type RankedMember = Pick<Member, 'userId' | 'role'>;
 
-export interface LeavePlan {
+interface LeavePlan {
   kind: 'leave' | 'settle' | 'delete';
   /** The payments that bring the leaving member's balance to zero. */
   closingDebts: readonly Debt[];

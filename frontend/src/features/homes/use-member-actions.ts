@@ -10,7 +10,7 @@ import type { HomeMember } from '@/state/rows/home-members';
 import { hasOtherAdmin } from './leave-plan';
 import { useAdminRequests } from './use-admin-requests';
 
-export type MemberAction = Omit<SheetAction, 'onPress'> & { command: Command };
+type MemberAction = Omit<SheetAction, 'onPress'> & { command: Command };
 
 function useRemovalMessage({ userId, displayName }: HomeMember): string {
   const { t } = useTranslation('homes');

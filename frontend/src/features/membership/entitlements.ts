@@ -1,6 +1,6 @@
-import type { Entitlement, EntitlementKind, Membership } from '@/api/types';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import type { Entitlement, EntitlementKind, Membership } from '@/api/types';
 
 export const SUBSCRIPTION_KINDS = ['housemate', 'wholeHome'] as const;
 
@@ -33,7 +33,7 @@ export function countDaysLeft(
   { expiresAt }: Entitlement,
 ): number {
   const remainingMs = Date.parse(expiresAt) - Date.parse(checkedAt);
-  return Math.max(Math.ceil(remainingMs / DAY_MS), 0);
+  return Math.max(Math.ceil(remainingMs / millisecondsInDay), 0);
 }
 
 export function findActiveEntitlement(

@@ -38,7 +38,7 @@ function MembershipContent({
       plan === selection.plan && period === selection.period,
   );
 
-  async function reload(): Promise<void> {
+  async function reloadMembership(): Promise<void> {
     await Promise.all([refetch(), productsQuery.refetch()]);
   }
 
@@ -51,7 +51,7 @@ function MembershipContent({
         product && <CheckoutFooter product={product} selection={selection} />
       }
     >
-      <ScrollBody onRefresh={reload}>
+      <ScrollBody onRefresh={reloadMembership}>
         <ConnectionNotice message={t('needsConnection')} />
         <AccessCard membership={membership} />
         {membership && (
@@ -66,7 +66,7 @@ function MembershipContent({
           (isFetching ? (
             <SkeletonList rowCount={3} />
           ) : (
-            <ErrorState error={error} onRetry={() => void reload()} />
+            <ErrorState error={error} onRetry={() => void reloadMembership()} />
           ))}
       </ScrollBody>
     </Screen>

@@ -22,7 +22,7 @@ export type CheckoutIssue = { order: Order } & (
   | { status: 'unrecorded'; purchase: Purchase; error: unknown }
 );
 
-export interface Checkout {
+interface Checkout {
   isBusy: boolean;
   issue: CheckoutIssue | null;
   placeOrder: (order: Order) => void;

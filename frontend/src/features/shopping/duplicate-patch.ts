@@ -3,7 +3,7 @@ import { getChangedFields } from '@/domain/changed-fields';
 
 import type { ParsedItem } from './parse-quick-add';
 
-export type DuplicatePatch = Partial<Pick<ShoppingItem, 'quantity' | 'urgent'>>;
+type DuplicatePatch = Partial<Pick<ShoppingItem, 'quantity' | 'urgent'>>;
 
 /**
  * Returns what `addedItem` says beyond the pending item of the same name, or null if nothing. An

@@ -9,7 +9,7 @@ import { guessCategory } from './categories';
 import { SuggestionChip } from './suggestion-chip';
 import type { NewItem } from './use-add-item';
 
-const STARTERS = ['milk', 'bread', 'toiletPaper'] as const;
+const SUGGESTED_ITEMS = ['milk', 'bread', 'toiletPaper'] as const;
 
 export function EmptyList({
   onAdd,
@@ -17,7 +17,9 @@ export function EmptyList({
   onAdd: (item: NewItem) => void;
 }): ReactElement {
   const { t } = useTranslation('shopping');
-  const names = STARTERS.map((starter) => t(`empty.starters.${starter}`));
+  const names = SUGGESTED_ITEMS.map((starter) =>
+    t(`empty.starters.${starter}`),
+  );
 
   return (
     <EmptyState

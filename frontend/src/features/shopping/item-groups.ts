@@ -2,7 +2,7 @@ import type { ShoppingCategory, ShoppingItem } from '@/api/types';
 
 import { CATEGORIES } from './categories';
 
-export interface PendingGroup {
+interface PendingGroup {
   key: 'urgent' | ShoppingCategory;
   items: ShoppingItem[];
 }

@@ -6,7 +6,7 @@ import { getItemKey } from './item-key';
 const MAX_SUGGESTION_COUNT = 8;
 const FREQUENT_PURCHASE_COUNT = 2;
 
-export interface Product {
+interface Product {
   /** `name` and `category` are those of the product's newest item. */
   name: string;
   category: ShoppingCategory;
@@ -15,7 +15,7 @@ export interface Product {
 }
 
 /** Keyed by `getItemKey`, most recently used first. */
-export type ItemHistory = ReadonlyMap<string, Product>;
+type ItemHistory = ReadonlyMap<string, Product>;
 
 /** `items` must be ordered newest first. */
 export function createItemHistory(items: readonly ShoppingItem[]): ItemHistory {

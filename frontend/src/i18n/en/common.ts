@@ -57,7 +57,6 @@ export const common = {
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
     notSet: 'Not set',
-    required: 'Fill this in.',
     tooLong_one: 'Use at most {{count}} character.',
     tooLong_other: 'Use at most {{count}} characters.',
   },

@@ -1,3 +1,5 @@
+import { moneyImport } from './money-import';
+
 export const money = {
   settleUp: 'Settle up',
   settled: 'Settled',
@@ -266,67 +268,5 @@ export const money = {
     emptyTitle: 'Nothing to chart yet',
     emptyMessage: 'Once you add expenses, you’ll see where the money goes.',
   },
-  import: {
-    title: 'Import from Splitwise',
-    introTitle: 'Bring your history',
-    introMessage:
-      'In your Splitwise group’s settings, choose “Export as spreadsheet”. You’ll get a preview first.',
-    adminOnlyTitle: 'Ask an admin',
-    adminOnlyMessage: 'Only an admin of this home can import expenses.',
-    offline: 'Importing needs a connection.',
-    chooseFile: 'Choose a file',
-    chooseAnother: 'Choose another file',
-    changeFile: 'Change',
-    failed: 'That didn’t work',
-    tooLarge:
-      'That file is too large. Files can be up to 5 MB and 100,000 rows.',
-    invalidRow: 'Line {{line}} has a value that can’t be read: “{{value}}”.',
-    totalMismatch:
-      'The rows don’t add up to the total on line {{line}}. Export the group from Splitwise again.',
-    dateOrder: {
-      title: 'How are the dates written?',
-      message: 'Line {{line}} has “{{value}}”, which can be read two ways.',
-      dayFirst: 'Day first',
-      dayFirstExample: '31/12 is the 31st of December',
-      monthFirst: 'Month first',
-      monthFirstExample: '12/31 is December 31st',
-    },
-    progress: {
-      reading: 'Reading your file…',
-      importing_one: 'Importing {{total}} entry…',
-      importing_other: 'Importing {{total}} entries…',
-      syncing: 'Updating everyone’s balance…',
-      step: 'Step {{step}} of 2',
-    },
-    expenseCount_one: '{{total}} expense',
-    expenseCount_other: '{{total}} expenses',
-    settlementCount_one: '{{total}} payment',
-    settlementCount_other: '{{total}} payments',
-    duplicates_one: '{{total}} row was imported before, and isn’t added again.',
-    duplicates_other:
-      '{{total}} rows were imported before, and aren’t added again.',
-    nothingNew: 'Nothing new to import',
-    people: 'Who is who',
-    peopleHint:
-      'Tap a name to match it. An unmatched name stays a former member, so invite your housemates before you import.',
-    whoIs: 'Who is {{name}}?',
-    matchedTo: 'Matched to {{name}}',
-    unmatched: 'Keep as a former member',
-    unmatchedCaption: 'Former member',
-    balances: 'Balance afterwards',
-    skipped: 'Skipped rows · {{total}}',
-    skippedLine: 'Line {{line}} · {{reason}}',
-    untitled: 'No description',
-    reason: {
-      otherCurrency: 'In {{currency}}, not this home’s currency',
-      noBalanceChange: 'Changes nobody’s balance',
-      zeroCost: 'Its cost is zero',
-      unbalanced: 'Its amounts don’t add up',
-    },
-    submit: 'Import',
-    doneTitle: 'Import complete',
-    doneMessage: 'Added {{counts}}.',
-    alreadyDone: 'Everything in this file is already here.',
-    seeBalances: 'See balances',
-  },
+  import: moneyImport,
 } as const;

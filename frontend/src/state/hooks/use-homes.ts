@@ -7,7 +7,7 @@ import type { RemovedHomeNotice } from '../session/account';
 import { useObservable, useSelector } from './use-observable';
 import { getLoadStatus, type LoadStatus } from './use-sync-status';
 
-export interface HomeList {
+interface HomeList {
   homes: readonly Home[];
   selectedHomeId: string | null;
   status: LoadStatus;
@@ -15,7 +15,7 @@ export interface HomeList {
   error: unknown;
 }
 
-export interface HomeActions {
+interface HomeActions {
   /** Null returns to the Home picker. An id that is not in the list selects nothing. */
   selectHome: (homeId: string | null) => void;
   /** Needs a connection, and selects the home. Keep `input.id` across retries. */

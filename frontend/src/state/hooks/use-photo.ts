@@ -9,7 +9,7 @@ import { getPhotoRowId } from '../writes/photo-writes';
 import { useSelector } from './use-observable';
 import { useApi } from './use-session';
 
-export type PhotoStatus =
+type PhotoStatus =
   | 'none'
   | 'ready'
   /** The photo is on this device and waits for, or is in, its upload. */
@@ -19,7 +19,7 @@ export type PhotoStatus =
   /** The photo is still on another device. */
   | 'pendingElsewhere';
 
-export interface RowPhoto {
+interface RowPhoto {
   status: PhotoStatus;
   /** The local file until the server has confirmed the photo, and the server's copy afterwards. */
   source: ImageSource | null;

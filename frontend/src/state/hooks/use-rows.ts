@@ -7,7 +7,7 @@ import type { RowStatus } from '../writes/queue-summary';
 import { getRowKey } from '../writes/write-definition';
 import { useSelector } from './use-observable';
 
-export type RowReader = <C extends Collection>(
+type RowReader = <C extends Collection>(
   collection: C,
   id: string,
 ) => Rows[C] | undefined;

@@ -7,7 +7,7 @@ import { useSessionManager, useUserSession } from '../contexts';
 import type { SessionState } from '../session/session-manager';
 import { useObservable, useSelector } from './use-observable';
 
-export interface SessionActions {
+interface SessionActions {
   /** Takes the response of a sign-in route. */
   signIn: (session: Session) => Promise<void>;
   /** Works offline, and erases unsent writes: warn first if `useUnsentCount` is above zero. */
@@ -15,7 +15,7 @@ export interface SessionActions {
   deleteAccount: () => Promise<void>;
 }
 
-export interface ProfileActions {
+interface ProfileActions {
   updateProfile: (patch: ProfilePatch) => Promise<void>;
   /** Stores a user that another route returned. */
   setUser: (user: User) => void;

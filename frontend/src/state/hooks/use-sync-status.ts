@@ -6,13 +6,13 @@ import { useObservable, useSelector } from './use-observable';
 /** `ready` as soon as there is data to show, even if a later load has failed. */
 export type LoadStatus = 'loading' | 'ready' | 'error';
 
-export interface HomeLoadState {
+interface HomeLoadState {
   status: LoadStatus;
   /** The failure while `status` is `error`, and null otherwise. */
   error: unknown;
 }
 
-export interface Refresh {
+interface Refresh {
   isRefreshing: boolean;
   /** Syncs and sends the queue. Never rejects: a failure shows in `useIsOffline`. */
   refresh: () => Promise<void>;

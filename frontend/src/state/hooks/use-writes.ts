@@ -9,7 +9,7 @@ import type { RejectedWrite } from '../writes/queue-summary';
 import type { Write } from '../writes/write';
 import { useSelector } from './use-observable';
 
-export interface Writes {
+interface Writes {
   /** Shows the writes at once and resolves when they are stored. Rejects with `storage_full`. */
   enqueue: (writes: Write | readonly Write[]) => Promise<void>;
   /** Like `enqueue`, with the picked photo at `photoUri`, if any. */
@@ -26,7 +26,7 @@ export interface Writes {
   generateId: () => string;
 }
 
-export interface RejectedWrites {
+interface RejectedWrites {
   rejectedWrites: readonly RejectedWrite[];
   retry: (id: number) => void;
   discard: (id: number) => Promise<void>;

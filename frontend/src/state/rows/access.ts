@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Access, EntitlementKind } from '@/api/types';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_OFFSET_TOLERANCE_MS = 2000;
 
 export interface StoredAccess extends Omit<Access, 'checkedAt'> {
@@ -70,5 +70,5 @@ function countDaysLeft(access: StoredAccess, serverTime: number): number {
   // Without the tolerance, a 14-day trial could show 15 days in its first seconds.
   const remainingMs =
     Date.parse(access.expiresAt) - serverTime - CLOCK_OFFSET_TOLERANCE_MS;
-  return Math.max(1, Math.ceil(remainingMs / DAY_MS));
+  return Math.max(1, Math.ceil(remainingMs / millisecondsInDay));
 }

@@ -10,7 +10,7 @@ import {
 import type { ScopedStorage } from './scoped-storage';
 
 /** Increment it when a row type or the layout changes. Every home is then reloaded. */
-export const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 1;
 
 // The largest row is about 10 kB, so a chunk stays below Android's 2 MB limit for one value.
 const ROWS_PER_CHUNK = 100;

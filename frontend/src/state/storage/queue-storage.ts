@@ -2,11 +2,11 @@ import type { QueueEntry } from '../writes/queue-entry';
 import type { ScopedStorage } from './scoped-storage';
 
 /** Entries cannot be reloaded from the server, so a new version needs a migration in `load`. */
-export const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_FORMAT_VERSION = 1;
 
 type StoredEntry = QueueEntry & { formatVersion: number };
 
-export interface LoadedQueue {
+interface LoadedQueue {
   entries: QueueEntry[];
   /** The highest sequence in use, including those of entries that cannot be read. */
   lastSequence: number;

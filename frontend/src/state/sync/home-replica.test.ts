@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -16,7 +17,6 @@ import { POLL_INTERVAL_MS } from './home-connection';
 
 const MILK = buildItem();
 const RICE = buildItem({ name: 'Rice' });
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function addToNow(durationMs: number): string {
   return new Date(Date.parse(NOW) + durationMs).toISOString();
@@ -140,7 +140,7 @@ describe('access', () => {
     const { access } = device.store.replica;
     const values: boolean[] = [];
     access.subscribe(() => values.push(access.get().isReadOnly));
-    device.server.access.expiresAt = addToNow(30 * DAY_MS);
+    device.server.access.expiresAt = addToNow(30 * millisecondsInDay);
 
     await device.clock.advance(POLL_INTERVAL_MS);
 
@@ -150,7 +150,7 @@ describe('access', () => {
 
   it("uses the server's time when the device's clock is wrong", async () => {
     const device = await createTestDevice();
-    device.clock.time += 100 * DAY_MS;
+    device.clock.time += 100 * millisecondsInDay;
     await device.store.refresh();
     await device.setOnline(false);
 
@@ -163,9 +163,9 @@ describe('access', () => {
   });
 
   it('is read-only on an offline cold start after the expiry', async () => {
-    const device = await createDeviceExpiringIn(DAY_MS);
+    const device = await createDeviceExpiringIn(millisecondsInDay);
     await device.setOnline(false);
-    device.clock.time += DAY_MS;
+    device.clock.time += millisecondsInDay;
 
     await device.restart();
 

@@ -21,7 +21,7 @@ import { runInBackground } from '../state-error';
 import type { CacheStorage } from '../storage/cache-storage';
 import { CoalescingTask } from './coalescing-task';
 
-export interface ReplicaListener {
+interface ReplicaListener {
   onChange(): void;
   onSyncSuccess(): void;
   onSyncFailure(error: unknown): void;

@@ -24,7 +24,7 @@ export interface HomeSnapshot extends HomeView {
   queue: QueueSummary;
 }
 
-export interface HomeStoreListener {
+interface HomeStoreListener {
   onChange(): void;
   /** The user is no longer a member of the home. */
   onRemoved(): void;

@@ -41,7 +41,7 @@ export class PhotoUploader {
       .find(
         ({ stage, photoId }) =>
           stage === 'uploading' &&
-          !isRefusal(this.errors.get().get(photoId ?? '')),
+          !isPermanentError(this.errors.get().get(photoId ?? '')),
       );
     if (!entry?.photoId) return false;
 
@@ -60,7 +60,7 @@ export class PhotoUploader {
       if (!(error instanceof ApiError || error instanceof StateError))
         throw error;
       this.errors.set(new Map(this.errors.get()).set(photoId, error));
-      if (!isRefusal(error)) throw error;
+      if (!isPermanentError(error)) throw error;
     }
     return true;
   }
@@ -81,6 +81,6 @@ export class PhotoUploader {
   }
 }
 
-function isRefusal(error: UploadError | undefined): boolean {
+function isPermanentError(error: UploadError | undefined): boolean {
   return error instanceof ApiError ? !error.isRetryable : error !== undefined;
 }

@@ -5,7 +5,7 @@ import type { QueueEntry } from '../writes/queue-entry';
 import { CoalescingTask } from './coalescing-task';
 
 type Entries = readonly QueueEntry[];
-export type NewEntry = Pick<QueueEntry, 'write' | 'createdAt' | 'photoId'>;
+type NewEntry = Pick<QueueEntry, 'write' | 'createdAt' | 'photoId'>;
 
 /**
  * The writes of one user in one home that the server has not confirmed. Changes take effect in

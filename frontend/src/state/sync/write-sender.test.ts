@@ -146,7 +146,7 @@ it('marks a row as pending until its write is confirmed', async () => {
 });
 
 describe('when a create is refused', () => {
-  async function createDeviceWithRefusal(): Promise<TestDevice> {
+  async function createDeviceWithRejectedWrite(): Promise<TestDevice> {
     const device = await createTestDevice({ shoppingItems: [MILK] });
     device.server.onWrite((request) =>
       request.method === 'POST'
@@ -162,7 +162,7 @@ describe('when a create is refused', () => {
   }
 
   it('lists it with its dependents, also after a restart', async () => {
-    const device = await createDeviceWithRefusal();
+    const device = await createDeviceWithRejectedWrite();
 
     await device.restart();
 
@@ -172,7 +172,7 @@ describe('when a create is refused', () => {
   });
 
   it('continues with the independent writes', async () => {
-    const device = await createDeviceWithRefusal();
+    const device = await createDeviceWithRejectedWrite();
 
     expect(device.server.getWrites().slice(1)).toMatchObject([
       { path: expect.stringContaining(MILK.id) },
@@ -180,7 +180,7 @@ describe('when a create is refused', () => {
   });
 
   it('sends it and its dependents in order on retry', async () => {
-    const device = await createDeviceWithRefusal();
+    const device = await createDeviceWithRejectedWrite();
     acceptWrites(device);
 
     getRejectedWrites(device).forEach(({ id }) =>
@@ -195,7 +195,7 @@ describe('when a create is refused', () => {
   });
 
   it('removes it and its dependents from storage on discard', async () => {
-    const device = await createDeviceWithRefusal();
+    const device = await createDeviceWithRejectedWrite();
 
     await Promise.all(
       getRejectedWrites(device).map(({ id }) =>

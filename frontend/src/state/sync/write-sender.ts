@@ -60,11 +60,11 @@ export class WriteSender {
         sendWrite(write, { client, homeId, idempotencyKey, createdAt }),
       );
     } catch (error) {
-      const isRefusal =
+      const isRejection =
         error instanceof ApiError &&
         !error.isRetryable &&
         error.code !== 'unauthenticated';
-      if (isRefusal) return error;
+      if (isRejection) return error;
       throw error;
     }
   }

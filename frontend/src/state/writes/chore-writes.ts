@@ -6,7 +6,7 @@ import { getFirstOccurrenceFrom, getNextOccurrence } from '@/domain/recurrence';
 import type { HomeDraft } from '../rows/home-draft';
 import { createParams, type WriteDefinition } from './write-definition';
 
-type Assignment = Pick<Chore, 'assigneeId' | 'rotation' | 'rotationIndex'>;
+type TurnFields = Pick<Chore, 'assigneeId' | 'rotation' | 'rotationIndex'>;
 
 export const createChore: WriteDefinition<'createChore'> = {
   getRows: ({ body }) => [
@@ -24,7 +24,7 @@ export const createChore: WriteDefinition<'createChore'> = {
       repeatInterval: 1,
       photoRequired: false,
       ...body,
-      ...resolveAssignment(draft, body),
+      ...resolveTurnFields(draft, body),
       anchorDay: getDayOfMonth(body.dueAt),
       status: 'pending',
       createdBy: userId,
@@ -49,7 +49,7 @@ export const updateChore: WriteDefinition<'updateChore'> = {
         'rotation' in body ||
         'rotationIndex' in body
       ) {
-        Object.assign(updated, resolveAssignment(draft, body));
+        Object.assign(updated, resolveTurnFields(draft, body));
       }
       const hasNewDate =
         getDatePart(updated.dueAt) !== getDatePart(chore.dueAt);
@@ -83,10 +83,10 @@ export const skipChore: WriteDefinition<'skipChore'> = {
 };
 
 /** Drops members who have left. If one of them has the turn, the next in order takes it. */
-function resolveAssignment(
+function resolveTurnFields(
   draft: HomeDraft,
   { assigneeId = null, rotation = [], rotationIndex = 0 }: ChorePatch,
-): Assignment {
+): TurnFields {
   const isCurrent = (userId: string): boolean => draft.isCurrentMember(userId);
   const remaining = rotation.filter(isCurrent);
   if (remaining.length === 0) {

@@ -5,7 +5,7 @@ export type FeedEntry = { date: PlainDate; createdAtMs: number } & (
   { kind: 'expense'; row: Expense } | { kind: 'settlement'; row: Settlement }
 );
 
-export interface FeedMonth {
+interface FeedMonth {
   /** `YYYY-MM` */
   month: string;
   /** The sum of the month's expenses that are not deleted. */

@@ -14,7 +14,7 @@ const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface ImportRequest {
+interface ImportRequest {
   file: PickedDocument;
   dateOrder?: DateOrder;
   memberIds?: string;

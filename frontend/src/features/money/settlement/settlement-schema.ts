@@ -7,7 +7,7 @@ import type { Debt } from '@/domain/debts';
 import { createAmountSchema } from '../amount-schema';
 import type { Parties } from './parties';
 
-export interface SettlementFormValues {
+interface SettlementFormValues {
   amount: string;
   parties: Parties;
 }
