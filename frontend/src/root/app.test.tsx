@@ -1,24 +1,14 @@
 /** @jest-environment ./test/server-environment.ts */
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addCalendarDays } from '@/domain/dates';
 
 import { createHousehold, type Household } from '../../test/household';
 import { renderApp } from '../../test/render-app';
 import { TestApi } from '../../test/test-api';
+import { enterText, pressButton, pressControl } from '../../test/user-actions';
 
 const api = new TestApi(devServerUrl);
-
-async function pressControl(
-  role: 'button' | 'checkbox' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function enterText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openTab({ maya, home }: Household, tab: string): Promise<void> {
   await renderApp({ user: maya, home });
@@ -64,11 +54,11 @@ it('signs a new user in with a mailed code', async () => {
   await renderApp();
 
   await enterText('Email address', email);
-  await pressControl('button', 'Send me a code');
+  await pressButton('Send me a code');
   await screen.findByText('Check your inbox');
   await enterText('6-digit code', await api.fetchMailedCode(email));
   await enterText('Your name', 'Maya');
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
   expect(await screen.findByText('No homes yet')).toBeOnTheScreen();
 });
@@ -83,9 +73,9 @@ describe('in a home of three', () => {
   it('adds a chore', async () => {
     await openTab(household, 'Chores');
 
-    await pressControl('button', /Add a chore/);
+    await pressButton(/Add a chore/);
     await enterText('What needs doing?', 'Vacuum');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await expectServerRows(household, { chores: [{ title: 'Vacuum' }] });
   });
@@ -109,10 +99,10 @@ describe('in a home of three', () => {
   it('splits a new expense equally', async () => {
     await openTab(household, 'Money');
 
-    await pressControl('button', /Add an expense/);
+    await pressButton(/Add an expense/);
     await enterText('Amount', '100');
     await enterText('What was it for?', 'Dinner');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     const shares = [3334, 3333, 3333].map((shareMinor) => ({ shareMinor }));
     await expectServerRows(household, {
@@ -201,7 +191,7 @@ describe('in a home with a row of each kind', () => {
       await openTab(household, tab);
 
       for (const name of buttonNames) {
-        await pressControl('button', name);
+        await pressButton(name);
       }
 
       await screen.findByRole('heading', { name: heading });

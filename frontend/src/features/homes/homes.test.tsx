@@ -1,8 +1,9 @@
 /** @jest-environment ./test/server-environment.ts */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/render-app';
 import { TestApi } from '../../../test/test-api';
+import { enterText, pressButton } from '../../../test/user-actions';
 
 // Unlike a phone, a browser reports no currency, so Playwright cannot cover the default.
 jest.mock('expo-localization', () => ({
@@ -16,15 +17,11 @@ jest.mock('expo-localization', () => ({
 
 const api = new TestApi(devServerUrl);
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('creates a home in the currency and time zone of the device', async () => {
   const user = await api.createUser('Maya');
   await renderApp({ user });
   await pressButton('Create home');
-  fireEvent.changeText(await screen.findByLabelText('Home name'), ' Flat 2 ');
+  await enterText('Home name', ' Flat 2 ');
 
   await pressButton('Create home');
 

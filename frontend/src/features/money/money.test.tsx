@@ -4,12 +4,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createHousehold, type Household } from '../../../test/household';
 import { renderApp } from '../../../test/render-app';
 import { TestApi, type TestUser } from '../../../test/test-api';
+import { pressButton, pressControl } from '../../../test/user-actions';
 
 const api = new TestApi(devServerUrl);
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('with an expense that Maya paid for Jonas', () => {
   let household: Household;
@@ -26,7 +23,7 @@ describe('with an expense that Maya paid for Jonas', () => {
 
   async function openMoney(user: TestUser): Promise<void> {
     await renderApp({ user, home: household.home });
-    fireEvent.press(await screen.findByRole('tab', { name: /Money/ }));
+    await pressControl('tab', /Money/);
   }
 
   it('offers no edit or delete to another member', async () => {
