@@ -5,6 +5,7 @@ import {
   type AmountError,
   type AmountFormat,
 } from '@/domain/amount';
+import { LIMITS } from '@/domain/limits';
 import {
   splitByWeights,
   splitEqually,
@@ -16,7 +17,6 @@ import {
 
 import { parseAmountOrZero } from '../amount-schema';
 
-export const MAX_WEIGHT = 10_000;
 const DEFAULT_WEIGHT_TEXT = '1';
 
 /** A split as it is typed. `amounts` and `weights` are both saved as a custom split. */
@@ -78,7 +78,7 @@ export function getWeightText(draft: SplitDraft, userId: string): string {
 export function parseWeights(draft: SplitDraft): ShareWeight[] {
   return draft.userIds.map((userId) => {
     const text = getWeightText(draft, userId).trim();
-    const isValid = /^\d+$/.test(text) && Number(text) <= MAX_WEIGHT;
+    const isValid = /^\d+$/.test(text) && Number(text) <= LIMITS.splitWeight;
     return { userId, weight: isValid ? Number(text) : 0 };
   });
 }

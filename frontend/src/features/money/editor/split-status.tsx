@@ -6,13 +6,14 @@ import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { FieldError } from '@/components/field-error';
 import { ProgressBar } from '@/components/progress-bar';
+import { LIMITS } from '@/domain/limits';
 import { sumShares } from '@/domain/split';
 import { useMemberName } from '@/household/use-member-name';
 import { useHome } from '@/state/hooks/use-home';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
 import { useHomeCurrency } from '../use-home-currency';
-import { MAX_WEIGHT, type ResolvedSplit, type SplitDraft } from './split-draft';
+import { type ResolvedSplit, type SplitDraft } from './split-draft';
 
 function RemainderBadge({
   remainingMinor,
@@ -87,7 +88,7 @@ export function SplitStatus({
       return (
         <FieldError
           isCentered
-          message={t('split.invalidWeight', { maximum: MAX_WEIGHT })}
+          message={t('split.invalidWeight', { maximum: LIMITS.splitWeight })}
         />
       );
     case 'invalidAmount':

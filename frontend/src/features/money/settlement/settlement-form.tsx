@@ -5,16 +5,15 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
-import { EditorScreen } from '@/components/editor-screen';
 import { FieldGroup } from '@/components/picker-field';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { SelectField } from '@/components/select-field';
 import { formatAmountInput } from '@/domain/amount';
 import type { Debt } from '@/domain/debts';
-import { HomeStatus } from '@/household/home-status';
+import { RowEditorScreen } from '@/household/row-editor-screen';
 import { useMemberOptions } from '@/household/use-member-options';
-import { useAccess, useBalances, useMembers } from '@/state/hooks/use-home';
+import { useBalances, useMembers } from '@/state/hooks/use-home';
 
 import { parseAmountOrZero } from '../amount-schema';
 import { NetRow } from '../balances/net-row';
@@ -40,7 +39,6 @@ export function SettlementForm({
   const navigation = useNavigation();
   const { all, myId, isAdmin } = useMembers();
   const { debts } = useBalances();
-  const { isReadOnly } = useAccess();
   const { amountFormat } = useHomeCurrency();
   const getNetBalance = useNetBalance();
   const { isRecorded, recordSettlement } = useRecordSettlement();
@@ -85,14 +83,12 @@ export function SettlementForm({
   // While the screen closes, the balances already include the payment.
   const amountMinor = isRecorded ? 0 : parseAmountOrZero(amount, amountFormat);
   return (
-    <EditorScreen
+    <RowEditorScreen
       title={t('settleUp')}
       submitLabel={t('settlement.submit')}
       hasChanges={isAmountEdited}
-      isSubmitDisabled={isReadOnly}
       onSubmit={handleSubmit(submitPayment)}
     >
-      <HomeStatus />
       <PartyAvatars parties={parties} />
       <FormAmountField
         control={control}
@@ -129,6 +125,6 @@ export function SettlementForm({
       <AppText variant="caption" align="center">
         {t('settlement.note')}
       </AppText>
-    </EditorScreen>
+    </RowEditorScreen>
   );
 }
