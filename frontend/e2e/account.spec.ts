@@ -1,12 +1,8 @@
 import { expect } from '@playwright/test';
 
-import {
-  getButton,
-  getDialogButton,
-  openSettingsRow,
-  verifyEmail,
-} from './support/account-steps';
+import { openSettingsRow, verifyEmail } from './support/account-steps';
 import { test } from './support/fixtures';
+import { getButton, getDialogButton } from './support/locators';
 
 test('a revoked session returns to Welcome with a notice', async ({
   api,

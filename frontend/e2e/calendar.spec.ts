@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getDialogButton } from './support/account-steps';
 import { test } from './support/fixtures';
+import { getDialogButton } from './support/locators';
 
 test.beforeEach(({ setClock }) => setClock('2027-02-03T12:00:00Z'));
 

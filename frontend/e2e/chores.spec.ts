@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton, getDialogButton } from './support/account-steps';
 import { createChoreHousehold } from './support/chore-household';
 import { createCompletion } from './support/chore-rows';
 import { test } from './support/fixtures';
+import { getButton, getDialogButton } from './support/locators';
 
 function getBinsRow(page: Page): Locator {
   return getButton(page, /^Bins/);

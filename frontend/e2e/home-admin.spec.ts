@@ -1,12 +1,9 @@
 import { expect } from '@playwright/test';
 
 import type { TestApi, TestHome, TestUser } from '../test/test-api';
-import {
-  getButton,
-  getDialogButton,
-  openSettingsRow,
-} from './support/account-steps';
+import { openSettingsRow } from './support/account-steps';
 import { test } from './support/fixtures';
+import { getButton, getDialogButton } from './support/locators';
 
 async function createHomeWithTwoAdmins(
   api: TestApi,

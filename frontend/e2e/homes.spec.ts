@@ -1,12 +1,8 @@
 import { expect } from '@playwright/test';
 
-import {
-  getButton,
-  getDialogButton,
-  openSettingsRow,
-  signUp,
-} from './support/account-steps';
+import { openSettingsRow, signUp } from './support/account-steps';
 import { test } from './support/fixtures';
+import { getButton, getDialogButton } from './support/locators';
 
 test('acceptance check 1: a new home has empty states and an invite code', async ({
   api,

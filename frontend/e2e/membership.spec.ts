@@ -1,13 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { approvePendingPurchases } from '../dev/dev-state';
-import {
-  getButton,
-  getDialogButton,
-  openSettingsRow,
-  verifyEmail,
-} from './support/account-steps';
+import { openSettingsRow, verifyEmail } from './support/account-steps';
 import { test } from './support/fixtures';
+import { getButton, getDialogButton } from './support/locators';
 
 const TRIAL_START = '2027-01-04T09:00:00Z';
 const DAY_15 = '2027-01-18T10:00:00Z';

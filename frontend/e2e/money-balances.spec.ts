@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createHousehold } from '../test/household';
 import { test } from './support/fixtures';
-import { getButton, getField, getStaticRow } from './support/money-steps';
+import { getExactButton, getField, getStaticRow } from './support/locators';
 
 test('acceptance check 7: recording the owed amount settles both members', async ({
   api,
@@ -15,11 +15,11 @@ test('acceptance check 7: recording the owed amount settles both members', async
   await creditor.openTab('Money');
   await debtor.openTab('Money');
 
-  await getButton(debtor.page, 'Settle up: You owe Maya').click();
+  await getExactButton(debtor.page, 'Settle up: You owe Maya').click();
   await expect(getField(debtor.page, 'Amount')).toHaveValue('33.33');
-  await getButton(debtor.page, 'Record payment').click();
+  await getExactButton(debtor.page, 'Record payment').click();
 
-  await expect(getButton(debtor.page, /You paid Maya/)).toBeVisible();
+  await expect(getExactButton(debtor.page, /You paid Maya/)).toBeVisible();
   await expect(getStaticRow(debtor.page, /Maya.*Settled/)).toBeVisible();
   await expect(getStaticRow(creditor.page, /Jonas.*Settled/)).toBeVisible();
 });
@@ -34,13 +34,13 @@ test('a payment past the member in the middle of a chain settles all three', asy
   const device = await openDevice({ user: priya, home });
   const { page } = device;
 
-  await getButton(page, 'Settle up').click();
-  await getButton(page, 'Record payment').click();
+  await getExactButton(page, 'Settle up').click();
+  await getExactButton(page, 'Record payment').click();
 
-  await expect(getButton(page, /You’re all settled/)).toBeVisible();
+  await expect(getExactButton(page, /You’re all settled/)).toBeVisible();
   await device.openTab('Money');
   await expect(getStaticRow(page, /Settled/)).toHaveCount(2);
-  await getButton(page, 'All balances').click();
+  await getExactButton(page, 'All balances').click();
   await expect(getStaticRow(page, /Settled/)).toHaveCount(3);
 });
 
@@ -56,19 +56,19 @@ test('a former member’s balance, moved by a delete, stays listed and can be se
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await getButton(page, /Dinner/).click();
+  await getExactButton(page, /Dinner/).click();
 
-  await getButton(page, 'Delete expense').click();
+  await getExactButton(page, 'Delete expense').click();
   await expect(
     page.getByText(/Priya has left this home, and will be owed €10.00/),
   ).toBeVisible();
-  await getButton(page, 'Delete').click();
+  await getExactButton(page, 'Delete').click();
 
-  await expect(getButton(page, /Dinner.*Deleted by you/)).toBeVisible();
-  await getButton(page, 'Settle up: You owe Priya').click();
+  await expect(getExactButton(page, /Dinner.*Deleted by you/)).toBeVisible();
+  await getExactButton(page, 'Settle up: You owe Priya').click();
   await expect(getField(page, 'Amount')).toHaveValue('10.00');
-  await getButton(page, 'Record payment').click();
-  await getButton(page, 'Record anyway').click();
-  await expect(getButton(page, /You paid Priya/)).toBeVisible();
-  await expect(getButton(page, /^Settle up/)).toHaveCount(0);
+  await getExactButton(page, 'Record payment').click();
+  await getExactButton(page, 'Record anyway').click();
+  await expect(getExactButton(page, /You paid Priya/)).toBeVisible();
+  await expect(getExactButton(page, /^Settle up/)).toHaveCount(0);
 });

@@ -4,12 +4,8 @@ import { expect } from '@playwright/test';
 
 import { createHousehold } from '../test/household';
 import { test } from './support/fixtures';
-import {
-  chooseMenuAction,
-  createSplitwiseFile,
-  getButton,
-  getStaticRow,
-} from './support/money-steps';
+import { getExactButton, getStaticRow } from './support/locators';
+import { chooseMenuAction, createSplitwiseFile } from './support/money-steps';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -21,9 +17,9 @@ test('a Splitwise file imports to the balances that its preview shows', async ({
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await getButton(page, 'Import from Splitwise').click();
+  await getExactButton(page, 'Import from Splitwise').click();
   await device.pickFile(
-    () => getButton(page, 'Choose a file').click(),
+    () => getExactButton(page, 'Choose a file').click(),
     createSplitwiseFile([
       '02/03/2026,Rent,Rent,90.00,EUR,60.00,-30.00,-30.00',
       '04/03/2026,Taxi,General,20.00,USD,10.00,-10.00,0.00',
@@ -32,16 +28,16 @@ test('a Splitwise file imports to the balances that its preview shows', async ({
   );
   await expect(page.getByText('Line 2 has “02/03/2026”')).toBeVisible();
   await page.getByRole('radio', { name: 'Day first' }).click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, /J\. Berg/).click();
+  await getExactButton(page, 'Continue').click();
+  await getExactButton(page, /J\. Berg/).click();
   await page.getByRole('radio', { name: 'Jonas' }).click();
-  await expect(getButton(page, /Matched to Jonas.*-€30.00/)).toBeVisible();
+  await expect(getExactButton(page, /Matched to Jonas.*-€30.00/)).toBeVisible();
   await expect(getStaticRow(page, /TaxiLine 3 · In USD/)).toBeVisible();
 
-  await getButton(page, 'Import').click();
+  await getExactButton(page, 'Import').click();
 
   await expect(page.getByText('Added 1 expense and 1 payment.')).toBeVisible();
-  await getButton(page, 'See balances').click();
+  await getExactButton(page, 'See balances').click();
   await expect(getStaticRow(page, /€/)).toHaveText([
     /You\+€50.00/,
     /Jonas-€30.00/,
@@ -60,7 +56,7 @@ test('a read-only member can export the expenses', async ({
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await expect(getButton(page, 'See plans')).toBeVisible();
+  await expect(getExactButton(page, 'See plans')).toBeVisible();
   const download = page.waitForEvent('download');
 
   await chooseMenuAction(page, 'Export as a spreadsheet');

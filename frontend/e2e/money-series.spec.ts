@@ -2,12 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createHousehold } from '../test/household';
 import { test } from './support/fixtures';
-import {
-  getButton,
-  getField,
-  selectOption,
-  startExpense,
-} from './support/money-steps';
+import { getExactButton, getField } from './support/locators';
+import { selectOption, startExpense } from './support/money-steps';
 
 test('a back-dated bill catches up, and a change to future expenses keeps the past ones', async ({
   api,
@@ -20,22 +16,24 @@ test('a back-dated bill catches up, and a change to future expenses keeps the pa
   const { page } = device;
   await device.openTab('Money');
   await startExpense(page, '900', 'Rent');
-  await getButton(page, /^Date, /).click();
+  await getExactButton(page, /^Date, /).click();
   await device.pickDateTime('2027-01-31');
   await selectOption(page, 'Repeat', 'Monthly');
   await expect(page.getByText('Saving also adds 1 past expense')).toBeVisible();
-  await getButton(page, 'Save').click();
+  await getExactButton(page, 'Save').click();
 
-  await getButton(page, /Rent.* 28 Feb/).click();
-  await getButton(page, 'Edit').click();
-  await getButton(page, /Future expenses/).click();
+  await getExactButton(page, /Rent.* 28 Feb/).click();
+  await getExactButton(page, 'Edit').click();
+  await getExactButton(page, /Future expenses/).click();
   await getField(page, 'Amount').fill('960');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Back').click();
+  await getExactButton(page, 'Save').click();
+  await getExactButton(page, 'Back').click();
 
-  await expect(getButton(page, /Rent.*You paid €900.00/)).toHaveCount(2);
-  await getButton(page, /Repeating bills/).click();
-  await expect(getButton(page, /Rent.*Next on 31 Mar.*€960.00/)).toBeVisible();
+  await expect(getExactButton(page, /Rent.*You paid €900.00/)).toHaveCount(2);
+  await getExactButton(page, /Repeating bills/).click();
+  await expect(
+    getExactButton(page, /Rent.*Next on 31 Mar.*€960.00/),
+  ).toBeVisible();
 });
 
 test('repeating bills follow the members who move out and in', async ({
@@ -66,12 +64,12 @@ test('repeating bills follow the members who move out and in', async ({
   await device.openTab('Money');
   await expect(page.getByText('Add Theo to “Water”?')).toBeVisible();
 
-  await getButton(page, 'Add').click();
-  await getButton(page, 'Review').click();
-  await getButton(page, /Internet.*Needs review/).click();
+  await getExactButton(page, 'Add').click();
+  await getExactButton(page, 'Review').click();
+  await getExactButton(page, /Internet.*Needs review/).click();
   await selectOption(page, 'Paid by', 'Jonas');
   await page.getByRole('checkbox', { name: 'Theo' }).click();
-  await getButton(page, 'Save').click();
+  await getExactButton(page, 'Save').click();
 
   const expectedSeries = {
     status: 'active',

@@ -2,12 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createHousehold } from '../test/household';
 import { test } from './support/fixtures';
-import {
-  getButton,
-  getField,
-  getStaticRow,
-  startExpense,
-} from './support/money-steps';
+import { getExactButton, getField, getStaticRow } from './support/locators';
+import { startExpense } from './support/money-steps';
 
 test('acceptance check 5: an equal split gives the remainder to the first member', async ({
   api,
@@ -20,14 +16,14 @@ test('acceptance check 5: an equal split gives the remainder to the first member
   await housemate.openTab('Money');
 
   await startExpense(payer.page, '100.00', 'Dinner');
-  await getButton(payer.page, 'Save').click();
+  await getExactButton(payer.page, 'Save').click();
 
   await expect(getStaticRow(payer.page, /Jonas owes you€33.33/)).toBeVisible();
   await expect(getStaticRow(payer.page, /Priya owes you€33.33/)).toBeVisible();
   await expect(
     getStaticRow(housemate.page, /You owe Maya€33.33/),
   ).toBeVisible();
-  await getButton(housemate.page, /Dinner/).click();
+  await getExactButton(housemate.page, /Dinner/).click();
   await expect(getStaticRow(housemate.page, /€/)).toHaveText([
     /Maya€33.34/,
     /You€33.33/,
@@ -51,15 +47,15 @@ test('acceptance check 6: Save stays disabled until a custom split adds up', asy
   await getField(page, 'Amount for you').fill('20');
   await getField(page, 'Amount for Jonas').fill('20');
   await expect(page.getByText('€10.00 remaining')).toBeVisible();
-  await expect(getButton(page, 'Save')).toBeDisabled();
+  await expect(getExactButton(page, 'Save')).toBeDisabled();
 
   await getField(page, 'Amount for Priya').fill('10.01');
   await expect(page.getByText('€0.01 over')).toBeVisible();
-  await expect(getButton(page, 'Save')).toBeDisabled();
+  await expect(getExactButton(page, 'Save')).toBeDisabled();
 
   await getField(page, 'Amount for Priya').clear();
-  await getButton(page, 'Split the rest equally').click();
-  await getButton(page, 'Save').click();
+  await getExactButton(page, 'Split the rest equally').click();
+  await getExactButton(page, 'Save').click();
   await expect(
     getStaticRow(housemate.page, /You owe Maya€20.00/),
   ).toBeVisible();
@@ -90,9 +86,9 @@ test('an expense keeps its date on a device west of UTC', async ({
   await device.openTab('Money');
 
   await expect(page.getByRole('heading', { name: 'February' })).toBeVisible();
-  await getButton(page, /Internet.* 1 Feb/).click();
-  await getButton(page, 'Edit').click();
-  await expect(getButton(page, /^Date, Mon,? 1 Feb$/)).toBeVisible();
+  await getExactButton(page, /Internet.* 1 Feb/).click();
+  await getExactButton(page, 'Edit').click();
+  await expect(getExactButton(page, /^Date, Mon,? 1 Feb$/)).toBeVisible();
 });
 
 test('a new expense has the device’s date when it is already tomorrow in UTC', async ({
@@ -110,7 +106,7 @@ test('a new expense has the device’s date when it is already tomorrow in UTC',
   await device.openTab('Money');
 
   await startExpense(device.page, '9', 'Milk');
-  await getButton(device.page, 'Save').click();
+  await getExactButton(device.page, 'Save').click();
 
   await expect
     .poll(async () => (await api.fetchRows(maya, home)).expenses)
@@ -133,15 +129,17 @@ test('a receipt that failed to upload reaches the others after Retry photo', asy
   );
   await device.openTab('Money');
   await startExpense(page, '12,40', 'Groceries');
-  await getButton(page, 'Add a receipt').click();
-  await device.pickFile(() => getButton(page, 'Choose from library').click());
-  await expect(getButton(page, 'Remove receipt')).toBeVisible();
-  await getButton(page, 'Save').click();
-  await getButton(page, /Groceries.*€12.40/).click();
-  await expect(getButton(page, 'Retry photo')).toBeVisible();
+  await getExactButton(page, 'Add a receipt').click();
+  await device.pickFile(() =>
+    getExactButton(page, 'Choose from library').click(),
+  );
+  await expect(getExactButton(page, 'Remove receipt')).toBeVisible();
+  await getExactButton(page, 'Save').click();
+  await getExactButton(page, /Groceries.*€12.40/).click();
+  await expect(getExactButton(page, 'Retry photo')).toBeVisible();
   await page.unroute('**/media');
 
-  await getButton(page, 'Retry photo').click();
+  await getExactButton(page, 'Retry photo').click();
 
   await expect
     .poll(async () => (await api.fetchRows(maya, home)).expenses?.[0])
@@ -163,14 +161,14 @@ test('a split by shares that an admin saves as the default applies to a housemat
   await admin.page.getByRole('checkbox', { name: 'Priya' }).click();
   await getField(admin.page, 'Shares for you').fill('60');
   await getField(admin.page, 'Shares for Jonas').fill('40');
-  await getButton(admin.page, 'Save as default split').click();
-  await getButton(admin.page, 'Save').click();
-  await expect(getButton(housemate.page, /Rent.*€400.00/)).toBeVisible();
+  await getExactButton(admin.page, 'Save as default split').click();
+  await getExactButton(admin.page, 'Save').click();
+  await expect(getExactButton(housemate.page, /Rent.*€400.00/)).toBeVisible();
 
   await startExpense(housemate.page, '50', 'Gas');
-  await getButton(housemate.page, 'Save').click();
+  await getExactButton(housemate.page, 'Save').click();
 
-  await expect(getButton(admin.page, /Gas.*€30.00/)).toBeVisible();
+  await expect(getExactButton(admin.page, /Gas.*€30.00/)).toBeVisible();
 });
 
 test('Insights leads to a month’s expenses, which a search narrows', async ({
@@ -199,7 +197,7 @@ test('Insights leads to a month’s expenses, which a search narrows', async ({
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await getButton(page, 'Insights').click();
+  await getExactButton(page, 'Insights').click();
 
   await page.getByRole('radio', { name: 'Your share' }).click();
   await page.getByRole('radio', { name: 'Jan, €40.00' }).click();
@@ -208,9 +206,9 @@ test('Insights leads to a month’s expenses, which a search narrows', async ({
     /Other€10.00 · 25%/,
   ]);
 
-  await getButton(page, 'See expenses').click();
+  await getExactButton(page, 'See expenses').click();
   await page.getByRole('searchbox').fill('cafe');
-  await expect(getButton(page, /You paid/)).toHaveText([/Café visit/]);
+  await expect(getExactButton(page, /You paid/)).toHaveText([/Café visit/]);
 });
 
 test('a new expense’s category follows its title until one is picked', async ({

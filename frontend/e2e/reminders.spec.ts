@@ -1,17 +1,14 @@
 import { expect } from '@playwright/test';
 
 import type { TestApi } from '../test/test-api';
-import {
-  getButton,
-  getDialogButton,
-  openSettingsRow,
-} from './support/account-steps';
+import { openSettingsRow } from './support/account-steps';
 import {
   type ChoreHousehold,
   createChoreHousehold,
 } from './support/chore-household';
 import type { Device } from './support/device';
 import { test } from './support/fixtures';
+import { getButton, getDialogButton } from './support/locators';
 
 const BINS_REMINDER = 'Bins 2027-01-12T09:00:00.000Z';
 

@@ -137,7 +137,7 @@ test('a purchase made while the app is in the background shows on returning', as
   await expect(getItem(device.page, 'Milk')).toBeChecked();
 });
 
-test('an item is edited, deleted by a swipe and restored', async ({
+test('an edit changes the quantity and category of an item', async ({
   api,
   openDevice,
 }) => {
@@ -155,8 +155,21 @@ test('an item is edited, deleted by a swipe and restored', async ({
   await page.getByRole('radio', { name: 'Cleaning' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('heading', { name: 'Cleaning' })).toBeVisible();
+  await expect(getItem(page, 'Vinegar 1 l')).toBeVisible();
+});
 
-  const row = getItem(page, 'Vinegar 1 l');
+test('Undo restores an item that a swipe deleted', async ({
+  api,
+  openDevice,
+}) => {
+  const maya = await api.createUser('Maya');
+  const home = await api.createHome([maya]);
+  await api.createRow(maya, home, 'shopping-items', { name: 'Vinegar' });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Shopping');
+
+  const row = getItem(page, 'Vinegar');
   await row.hover({ position: { x: 280, y: 20 } });
   await page.mouse.down();
   await page.mouse.move(20, (await row.boundingBox())?.y ?? 0, { steps: 20 });

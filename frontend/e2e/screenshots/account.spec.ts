@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getDialogButton } from '../support/account-steps';
 import { test } from '../support/fixtures';
+import { getButton, getDialogButton } from '../support/locators';
 
 test('sign-in', async ({ api, openDevice, captureScreen }) => {
   const email = api.createEmail();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { createLargeHome } from '../support/large-home';
-import { getButton } from '../support/money-steps';
+import { getExactButton } from '../support/locators';
 
 test.beforeEach(({ setClock }) => setClock('2027-01-12T09:00:00Z'));
 
@@ -15,11 +15,11 @@ test('dashboard and settings of a large home', async ({
   await expect(page.getByText('1 urgent item')).toBeVisible();
   await captureScreen(page, 'large-home-dashboard');
 
-  await getButton(page, 'Home settings').click();
+  await getExactButton(page, 'Home settings').click();
   await expect(page.getByText('12 members')).toBeVisible();
   await captureScreen(page, 'large-home-settings');
 
-  await getButton(page, /Maximiliane/).click();
+  await getExactButton(page, /Maximiliane/).click();
   await captureScreen(page, 'large-home-member');
 });
 
@@ -27,17 +27,17 @@ test('chores of a large home', async ({ api, openDevice, captureScreen }) => {
   const device = await openDevice(await createLargeHome(api));
   const { page } = device;
   await device.openTab('Chores');
-  await expect(getButton(page, /^Take the recycling/)).toBeVisible();
+  await expect(getExactButton(page, /^Take the recycling/)).toBeVisible();
   await captureScreen(page, 'large-home-chores');
 
-  await getButton(page, 'Who did what').click();
+  await getExactButton(page, 'Who did what').click();
   await captureScreen(page, 'large-home-workload');
-  await getButton(page, 'Back').click();
+  await getExactButton(page, 'Back').click();
 
-  await getButton(page, /^Take the recycling/).click();
+  await getExactButton(page, /^Take the recycling/).click();
   await captureScreen(page, 'large-home-chore');
 
-  await getButton(page, 'Edit').click();
+  await getExactButton(page, 'Edit').click();
   await page.getByText('Goes first').scrollIntoViewIfNeeded();
   await captureScreen(page, 'large-home-chore-editor');
 });
@@ -57,7 +57,7 @@ test('shopping and calendar of a large home', async ({
   await page.getByRole('radio', { name: 'Agenda' }).click();
   await captureScreen(page, 'large-home-agenda');
 
-  await getButton(page, /House meeting/).click();
+  await getExactButton(page, /House meeting/).click();
   await expect(page.getByText(/^Added by/)).toBeVisible();
   await captureScreen(page, 'large-home-event');
 });

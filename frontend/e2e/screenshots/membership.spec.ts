@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
 
-import {
-  getButton,
-  getDialogButton,
-  openSettingsRow,
-} from '../support/account-steps';
+import { openSettingsRow } from '../support/account-steps';
 import { test } from '../support/fixtures';
+import { getButton, getDialogButton } from '../support/locators';
 
 const TRIAL_START = '2027-01-07T09:00:00Z';
 

@@ -2,11 +2,10 @@ import { expect, type Route } from '@playwright/test';
 
 import { createHousehold, type Household } from '../../test/household';
 import { test } from '../support/fixtures';
+import { getExactButton, getField } from '../support/locators';
 import {
   chooseMenuAction,
   createSplitwiseFile,
-  getButton,
-  getField,
   selectOption,
   startExpense,
 } from '../support/money-steps';
@@ -62,22 +61,22 @@ test('money tab and its lists', async ({
   await captureScreen(page, 'money-empty');
 
   await addHistory(household);
-  await expect(getButton(page, /Jonas paid you/)).toBeVisible();
+  await expect(getExactButton(page, /Jonas paid you/)).toBeVisible();
   await captureScreen(page, 'money-tab');
 
-  await getButton(page, 'All balances').click();
+  await getExactButton(page, 'All balances').click();
   await captureScreen(page, 'money-balances');
-  await getButton(page, 'Back').click();
+  await getExactButton(page, 'Back').click();
 
-  await getButton(page, 'Insights').click();
+  await getExactButton(page, 'Insights').click();
   await captureScreen(page, 'money-insights');
-  await getButton(page, 'Back').click();
+  await getExactButton(page, 'Back').click();
 
-  await getButton(page, 'More').click();
+  await getExactButton(page, 'More').click();
   await captureScreen(page, 'money-menu');
-  await getButton(page, 'Close').click();
+  await getExactButton(page, 'Close').click();
 
-  await getButton(page, 'Search expenses').click();
+  await getExactButton(page, 'Search expenses').click();
   await selectOption(page, 'Paid by', 'You');
   await captureScreen(page, 'money-search');
   await page.getByRole('searchbox').fill('sofa');
@@ -92,7 +91,7 @@ test('expense editor', async ({ api, openDevice, setClock, captureScreen }) => {
   const { page } = device;
   await device.openTab('Money');
   await startExpense(page, '', '');
-  await getButton(page, 'Save').click();
+  await getExactButton(page, 'Save').click();
   await expect(page.getByText('Enter an amount.')).toBeVisible();
   await captureScreen(page, 'money-editor-errors');
 
@@ -108,18 +107,20 @@ test('expense editor', async ({ api, openDevice, setClock, captureScreen }) => {
   await captureScreen(page, 'money-editor-shares');
 
   await page.getByRole('radio', { name: 'Split equally' }).click();
-  await getButton(page, /^Date, /).click();
+  await getExactButton(page, /^Date, /).click();
   await device.pickDateTime('2026-12-18');
   await selectOption(page, 'Repeat', 'Weekly');
-  await getButton(page, 'Add a receipt').click();
-  await device.pickFile(() => getButton(page, 'Choose from library').click());
-  await expect(getButton(page, 'Remove receipt')).toBeVisible();
+  await getExactButton(page, 'Add a receipt').click();
+  await device.pickFile(() =>
+    getExactButton(page, 'Choose from library').click(),
+  );
+  await expect(getExactButton(page, 'Remove receipt')).toBeVisible();
   await captureScreen(page, 'money-editor-repeat');
 
-  await getButton(page, 'Save').click();
-  await getButton(page, /Pizza night.* 18 Dec/).click();
+  await getExactButton(page, 'Save').click();
+  await getExactButton(page, /Pizza night.* 18 Dec/).click();
   await captureScreen(page, 'money-expense');
-  await getButton(page, 'Edit').click();
+  await getExactButton(page, 'Edit').click();
   await captureScreen(page, 'money-edit-scope');
 });
 
@@ -134,19 +135,21 @@ test('payments', async ({ api, openDevice, setClock, captureScreen }) => {
   const { page } = device;
   await device.openTab('Money');
 
-  await getButton(page, 'Settle up: Priya owes you').click();
+  await getExactButton(page, 'Settle up: Priya owes you').click();
   await captureScreen(page, 'money-settle-up');
-  await getButton(page, 'Close').click();
+  await getExactButton(page, 'Close').click();
 
-  await getButton(page, /Jonas paid you/).click();
+  await getExactButton(page, /Jonas paid you/).click();
   await captureScreen(page, 'money-payment');
 
   await device.setAirplaneMode(true);
-  await getButton(page, 'Delete payment').click();
-  await expect(getButton(page, /Deleted by you.*Pending sync/)).toBeVisible();
+  await getExactButton(page, 'Delete payment').click();
+  await expect(
+    getExactButton(page, /Deleted by you.*Pending sync/),
+  ).toBeVisible();
   await captureScreen(page, 'money-offline');
 
-  await getButton(page, /Deleted by you/).click();
+  await getExactButton(page, /Deleted by you/).click();
   await captureScreen(page, 'money-payment-deleted');
 });
 
@@ -175,7 +178,7 @@ test('repeating bills', async ({
   await chooseMenuAction(page, 'Repeating bills');
   await captureScreen(page, 'money-series');
 
-  await getButton(page, /Electricity.*Needs review/).click();
+  await getExactButton(page, /Electricity.*Needs review/).click();
   await captureScreen(page, 'money-series-editor');
 });
 
@@ -184,11 +187,11 @@ test('import', async ({ api, openDevice, captureScreen }) => {
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await getButton(page, 'Import from Splitwise').click();
+  await getExactButton(page, 'Import from Splitwise').click();
   await captureScreen(page, 'money-import');
 
   await device.pickFile(
-    () => getButton(page, 'Choose a file').click(),
+    () => getExactButton(page, 'Choose a file').click(),
     createSplitwiseFile([
       '2026-03-02,Rent,Rent,ninety,EUR,60.00,-30.00,-30.00',
     ]),
@@ -197,7 +200,7 @@ test('import', async ({ api, openDevice, captureScreen }) => {
   await captureScreen(page, 'money-import-error');
 
   await device.pickFile(
-    () => getButton(page, 'Choose another file').click(),
+    () => getExactButton(page, 'Choose another file').click(),
     createSplitwiseFile([
       '02/03/2026,Rent,Rent,900.00,EUR,600.00,-300.00,-300.00',
       '04/03/2026,Airport taxi,General,20.00,USD,10.00,-10.00,0.00',
@@ -207,14 +210,14 @@ test('import', async ({ api, openDevice, captureScreen }) => {
   await page.getByRole('radio', { name: 'Day first' }).click();
   await captureScreen(page, 'money-import-dates');
 
-  await getButton(page, 'Continue').click();
+  await getExactButton(page, 'Continue').click();
   await expect(page.getByText('Who is who')).toBeVisible();
   await captureScreen(page, 'money-import-preview');
 
   const heldUpload = new Promise<Route>(
     (resolve) => void page.route('**/imports', resolve),
   );
-  await getButton(page, 'Import').click();
+  await getExactButton(page, 'Import').click();
   await captureScreen(page, 'money-import-progress');
   await (await heldUpload).continue();
 
@@ -260,20 +263,20 @@ test('a large home with long names, and its read-only state', async ({
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Money');
-  await expect(getButton(page, /^Show \d+ more/)).toBeVisible();
+  await expect(getExactButton(page, /^Show \d+ more/)).toBeVisible();
   await captureScreen(page, 'money-large');
 
-  await getButton(page, /Deposit and agency fee/).click();
+  await getExactButton(page, /Deposit and agency fee/).click();
   await captureScreen(page, 'money-large-expense');
-  await getButton(page, 'Edit').click();
+  await getExactButton(page, 'Edit').click();
   await page.getByRole('radio', { name: 'Custom amounts' }).click();
-  await getButton(page, 'Split the rest equally').click();
+  await getExactButton(page, 'Split the rest equally').click();
   await getField(page, 'Amount for Ines').focus();
   await captureScreen(page, 'money-large-editor');
 
   await setClock('2027-01-28T09:00:00Z');
   await device.launch();
   await device.openTab('Money');
-  await expect(getButton(page, 'See plans')).toBeVisible();
+  await expect(getExactButton(page, 'See plans')).toBeVisible();
   await captureScreen(page, 'money-read-only');
 });

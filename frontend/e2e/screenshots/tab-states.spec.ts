@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createHousehold } from '../../test/household';
 import { test } from '../support/fixtures';
-import { getButton, getField, startExpense } from '../support/money-steps';
+import { getExactButton, getField } from '../support/locators';
+import { startExpense } from '../support/money-steps';
 
 const NOW = '2027-01-12T09:00:00Z';
 
@@ -26,7 +27,7 @@ for (const tab of ['Chores', 'Money', 'Shopping', 'Calendar'] as const) {
     await captureScreen(page, `${tab.toLowerCase()}-loading`);
 
     device.network.setMode('refusing');
-    await expect(getButton(page, 'Retry')).toBeVisible();
+    await expect(getExactButton(page, 'Retry')).toBeVisible();
     await captureScreen(page, `${tab.toLowerCase()}-error`);
   });
 }
@@ -39,28 +40,28 @@ test('tabs with changes that wait for a connection', async ({
   const { maya, home } = await createHousehold(api);
   const device = await openDevice({ user: maya, home });
   const { page } = device;
-  const pendingRow = getButton(page, /Pending sync/);
+  const pendingRow = getExactButton(page, /Pending sync/);
   await device.openTab('Chores');
   await expect(page.getByText('No chores yet')).toBeVisible();
   await device.setAirplaneMode(true);
 
-  await getButton(page, 'Add a chore').click();
+  await getExactButton(page, 'Add a chore').click();
   await getField(page, 'What needs doing?').fill('Take out the bins');
-  await getButton(page, 'Save').click();
+  await getExactButton(page, 'Save').click();
   await expect(pendingRow).toBeVisible();
   await captureScreen(page, 'chores-offline');
 
   await device.openTab('Money');
   await startExpense(page, '36', 'Pizza night');
-  await getButton(page, 'Save').click();
+  await getExactButton(page, 'Save').click();
   await expect(pendingRow).toBeVisible();
   await captureScreen(page, 'money-pending');
 
   await device.openTab('Calendar');
-  await getButton(page, 'Add an event').click();
+  await getExactButton(page, 'Add an event').click();
   await getField(page, 'What’s happening?').fill('Film night');
-  await getButton(page, 'Save').click();
-  await expect(getButton(page, /Film night.*Pending sync/)).toBeVisible();
+  await getExactButton(page, 'Save').click();
+  await expect(getExactButton(page, /Film night.*Pending sync/)).toBeVisible();
   await captureScreen(page, 'calendar-offline');
 
   await device.openTab('Home');
@@ -77,6 +78,6 @@ test('read-only calendar', async ({
   await setClock('2027-01-27T09:00:00Z');
   const device = await openDevice({ user: maya, home });
   await device.openTab('Calendar');
-  await expect(getButton(device.page, 'See plans')).toBeVisible();
+  await expect(getExactButton(device.page, 'See plans')).toBeVisible();
   await captureScreen(device.page, 'calendar-read-only');
 });

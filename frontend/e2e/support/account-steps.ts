@@ -1,14 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { TestApi } from '../../test/test-api';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name });
-}
-
-export function getDialogButton(page: Page, name: string): Locator {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
+import { getButton } from './locators';
 
 /** Submits `email` from an email step, and then the code that was mailed to it. */
 export async function verifyEmail(

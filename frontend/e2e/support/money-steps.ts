@@ -1,18 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-/** A string must equal the whole accessible name. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** Returns the list row, other than a button, whose text matches `text`. */
-export function getStaticRow(page: Page, text: RegExp): Locator {
-  return page.getByRole('group').filter({ hasText: text });
-}
+import { getExactButton, getField } from './locators';
 
 /** Opens the editor from the Money tab and fills in its two required fields. */
 export async function startExpense(
@@ -20,7 +8,7 @@ export async function startExpense(
   amount: string,
   title: string,
 ): Promise<void> {
-  await getButton(page, 'Add an expense').click();
+  await getExactButton(page, 'Add an expense').click();
   await getField(page, 'Amount').fill(amount);
   await getField(page, 'What was it for?').fill(title);
 }
@@ -31,7 +19,7 @@ export async function selectOption(
   label: string,
   option: string,
 ): Promise<void> {
-  await getButton(page, new RegExp(`^${label}, `)).click();
+  await getExactButton(page, new RegExp(`^${label}, `)).click();
   await page.getByRole('dialog').getByRole('radio', { name: option }).click();
 }
 
@@ -39,7 +27,7 @@ export async function chooseMenuAction(
   page: Page,
   name: string,
 ): Promise<void> {
-  await getButton(page, 'More').click();
+  await getExactButton(page, 'More').click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
