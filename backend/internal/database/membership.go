@@ -86,7 +86,7 @@ func queryMembership(db *gorm.DB, query string, actor Actor, destination any) er
 	return nil
 }
 
-// refuseNonMember tells a revoked session so first, since the phone must then sign out.
+// refuseNonMember returns CodeUnauthenticated for a revoked session, on which the phone signs out.
 func refuseNonMember(db *gorm.DB, actor Actor) error {
 	if actor.SessionID == nil {
 		return NewNotMemberError(actor.HomeID)

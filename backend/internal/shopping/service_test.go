@@ -75,10 +75,10 @@ func TestInvalidNameIsRefusedWithItsCause(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 
-	for name, expectedCause := range map[string]string{
-		" \u00a0\t":             "blank",
-		"Mi\x00lk":              "NUL",
-		strings.Repeat("a", 61): "60",
+	for expectedCause, name := range map[string]string{
+		"blank": " \u00a0\t",
+		"NUL":   "Mi\x00lk",
+		"60":    strings.Repeat("a", 61),
 	} {
 		response := h.Ben.Post(h.Home.Path("shopping-items"), apitest.Object{"id": uuid.New(), "name": name})
 

@@ -27,13 +27,13 @@ func parseFile(t *testing.T, content string) *splitwise.Export {
 	return export
 }
 
-func requireRefusal(t *testing.T, content string, code domain.ErrorCode) *domain.Error {
+func requireRefusal(t *testing.T, content string, code domain.ErrorCode) domain.Error {
 	t.Helper()
 	_, err := splitwise.Parse([]byte(content), "EUR", splitwise.UnknownOrder)
 	var refusal *domain.Error
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, code, refusal.Code)
-	return refusal
+	return *refusal
 }
 
 func TestParseReadsRowsByColumnIndex(t *testing.T) {
