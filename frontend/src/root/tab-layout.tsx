@@ -1,10 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  useDeferredValue,
-} from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
+import { usePaintedValue } from '@/components/use-painted-value';
 import { UpdateBoundary } from '@/state/update-boundary';
 
 import { DeferredScreen } from './deferred-screen';
@@ -20,7 +17,7 @@ export function TabLayout({
   const isSelected = useNavigationState(
     ({ routes, index }) => routes[index]?.key === routeKey,
   );
-  const isPaused = useDeferredValue(!isSelected);
+  const isPaused = usePaintedValue(!isSelected);
 
   return (
     <DeferredScreen title={title}>

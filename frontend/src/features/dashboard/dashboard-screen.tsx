@@ -19,13 +19,11 @@ import { HomeSwitcher } from './home-switcher';
 import { LatestAnnouncement } from './latest-announcement';
 import { ShoppingTile } from './shopping-tile';
 import { TilePair } from './tile';
-import { useCurrentTime } from './use-current-time';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const home = useHome();
-  const now = useCurrentTime();
   const { refresh } = useRefresh();
   const { announcements, unread } = useAnnouncements();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
@@ -64,7 +62,7 @@ export function DashboardScreen(): ReactElement {
           <DueChores />
           <TilePair>
             <ShoppingTile />
-            <EventTile now={now} />
+            <EventTile />
           </TilePair>
           <LatestAnnouncement
             announcement={latestAnnouncement}

@@ -8,11 +8,13 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { useRows } from '@/state/hooks/use-rows';
 
 import { Tile } from './tile';
+import { useCurrentTime } from './use-current-time';
 
-export function EventTile({ now }: { now: Date }): ReactElement {
+export function EventTile(): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatRelativeDateTime } = useFormatters();
   const navigation = useNavigation();
+  const now = useCurrentTime();
   const event = findNextEvent(useRows('events'), now);
 
   if (!event) {

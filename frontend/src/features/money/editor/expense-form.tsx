@@ -3,6 +3,7 @@ import { useState, type ComponentProps } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import type { Expense } from '@/api/types';
 import { FormTextField } from '@/components/form-text-field';
@@ -58,8 +59,11 @@ export function ExpenseForm({
   const [isReceiptSheetOpen, setIsReceiptSheetOpen] = useState(false);
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: initialValues,
+    // Building the schema takes milliseconds, and the form renders on every keystroke.
     resolver: zodResolver(
-      createExpenseSchema(i18n.t, { format, memberIds, scheduleKind, today }),
+      z.lazy(() =>
+        createExpenseSchema(i18n.t, { format, memberIds, scheduleKind, today }),
+      ),
     ),
   });
 
