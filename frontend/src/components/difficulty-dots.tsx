@@ -40,13 +40,18 @@ export function DifficultyDots({
 }
 
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
-  dots: { flexDirection: 'row', gap: spacing.xs - 1, paddingHorizontal: 1 },
+  dots: {
+    flexDirection: 'row',
+    gap: spacing.xs - 1,
+    paddingHorizontal: 1,
+    paddingVertical: spacing.sm - spacing.xxs,
+  },
   dot: {
     width: 6,
     height: 6,
     borderRadius: radius.full,
     backgroundColor: colors.outline,
   },
-  largeDot: { width: 10, height: 10, marginVertical: spacing.sm },
+  largeDot: { width: 10, height: 10 },
   filled: { backgroundColor: colors.primary },
 }));

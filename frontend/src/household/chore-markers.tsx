@@ -36,9 +36,8 @@ export function ChoreMarkers({ chore }: { chore: Chore }): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ spacing, typography }) => ({
+const useStyles = createStylesHook(({ spacing }) => ({
   icons: {
-    minHeight: typography.caption.lineHeight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -11,13 +11,11 @@ import { useCompleteChore } from '@/household/use-complete-chore';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useRow } from '@/state/hooks/use-rows';
 import { createStylesHook } from '@/theme/create-styles-hook';
-import { useIsLargeText } from '@/theme/use-is-large-text';
 
 /** The photo and "Mark done" controls of a pending chore. */
 export function CompletionFooter({ chore }: { chore: Chore }): ReactElement {
   const { t } = useTranslation(['chores', 'common']);
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const guardWrite = useWriteGuard();
   const completeChore = useCompleteChore();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
@@ -67,11 +65,9 @@ export function CompletionFooter({ chore }: { chore: Chore }): ReactElement {
             label={t('detail.newPhoto')}
             source={{ uri: photoUri }}
           />
-          {!isLargeText && (
-            <AppText variant="row" style={styles.previewLabel}>
-              {t('detail.photoAdded')}
-            </AppText>
-          )}
+          <AppText variant="row" style={styles.previewLabel}>
+            {t('detail.photoAdded')}
+          </AppText>
           <Button
             isCompact
             variant="tonal"
@@ -100,7 +96,6 @@ const useStyles = createStylesHook(({ spacing }) => ({
   preview: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.md,
     padding: spacing.sm,
   },
