@@ -22,11 +22,7 @@ linters:
       # Imports run one way: entries, app, httpapi, lifecycle, features, changefeed, database, domain.
       rules:
         production:
-          files:
-            [
-              '!$test',
-              '!**/backend/dev/**',
-            ]
+          files: ['!$test', '!**/backend/dev/**']
           deny:
             - {
                 pkg: hallway/backend/dev,

@@ -15,6 +15,10 @@ import (
 // never shows the notifications of its previous user.
 func (s *Service) SetPushToken(ctx context.Context, sessionID uuid.UUID, input api.PushTokenInput) error {
 	err := s.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		// Two sessions that register one token at once would both find it free.
+		if err := db.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", input.Token).Error; err != nil {
+			return err
+		}
 		if err := database.ClearPushToken(db, input.Token); err != nil {
 			return err
 		}

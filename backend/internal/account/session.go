@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"hallway/backend/api"
+	"hallway/backend/internal/changefeed"
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/domain"
 )
@@ -62,7 +63,9 @@ func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
 func (s *Service) openSession(ctx context.Context, user *database.User) (*api.Session, error) {
 	now := s.Clock.Now()
 	session := database.Session{ID: uuid.New(), UserID: user.ID, ExpiresAt: now.Add(sessionIdleTimeout)}
-	if err := s.DB.WithContext(ctx).Create(&session).Error; err != nil {
+	// The user's lock refuses an account that is being deleted, whose sessions would miss this one.
+	insertSession := func(batch *changefeed.Batch, _ *database.User) error { return batch.DB.Create(&session).Error }
+	if err := s.Feed.WriteAsUser(ctx, user.ID, insertSession); err != nil {
 		return nil, fmt.Errorf("create a session for user %s: %w", user.ID, err)
 	}
 	claims := jwt.RegisteredClaims{ID: session.ID.String(), Subject: user.ID.String(), IssuedAt: jwt.NewNumericDate(now)}

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"net/http"
 	"strings"
 
 	"github.com/gin-gonic/gin"
@@ -36,5 +37,9 @@ func (index operationIndex) authenticate(accounts *account.Service, limiter *rat
 			return
 		}
 		c.Set(sessionKey, session)
+		c.Next()
+		if c.Writer.Status() == http.StatusUnauthorized {
+			limiter.RefundRequest(session.UserID)
+		}
 	}
 }

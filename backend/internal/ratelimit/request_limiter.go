@@ -53,6 +53,16 @@ func (r *RequestLimiter) CountRequest(ctx context.Context, userID uuid.UUID) err
 	return nil
 }
 
+// RefundRequest takes back a request whose session had ended, so that a revoked token cannot use up
+// the limit of its user.
+func (r *RequestLimiter) RefundRequest(userID uuid.UUID) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	current := r.usageByUser[userID]
+	current.unflushedCount--
+	r.usageByUser[userID] = current
+}
+
 func (r *RequestLimiter) newCounter(userID uuid.UUID) Counter {
 	return Counter{Name: "requests per user per minute", Subject: userID.String(), Limit: r.limitPerMinute, Window: time.Minute}
 }
@@ -69,7 +79,7 @@ func (r *RequestLimiter) countLocally(userID uuid.UUID, now time.Time) (flushCou
 		return 0, current.blockedUntil
 	}
 	current.unflushedCount++
-	if current.unflushedCount >= r.limitPerMinute/flushesPerLimit {
+	if current.unflushedCount >= max(r.limitPerMinute/flushesPerLimit, 1) {
 		flushCount, current.unflushedCount = current.unflushedCount, 0
 	}
 	r.usageByUser[userID] = current

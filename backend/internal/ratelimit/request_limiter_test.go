@@ -38,6 +38,19 @@ func TestRequestLimitDoesNotAffectOtherUsers(t *testing.T) {
 	assert.Equal(t, http.StatusOK, h.Ana.Get("/me").Status)
 }
 
+func TestRevokedTokenDoesNotUseUpTheLimit(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t, func(options *app.Options) { options.Limits.RequestsPerUserPerMinute = requestLimit })
+	otherDevice := h.SignIn("Ben")
+	h.Ben.Post("/auth/sign-out", nil).RequireSuccess()
+
+	for range 2 * requestLimit {
+		h.Ben.Get(h.Home.Path("sync")).RequireError(http.StatusUnauthorized, domain.CodeUnauthenticated)
+	}
+
+	assert.Equal(t, http.StatusOK, otherDevice.Get("/me").Status)
+}
+
 func TestRequestLimitResetsAfterAMinute(t *testing.T) {
 	t.Parallel()
 	h := exhaustLimit(t)
