@@ -143,7 +143,7 @@ export const money = {
     complete: 'Adds up',
     noParticipants: 'Choose at least one person.',
     invalidWeight: 'Give each person a whole number from 1 to {{maximum}}.',
-    invalidAmount: '{{name}}: {{problem}}',
+    invalidAmount: '{{name}}: {{reason}}',
     usesDefault: 'This is the home’s default split.',
     saveDefault: 'Save as default split',
     clearDefault: 'Clear default split',

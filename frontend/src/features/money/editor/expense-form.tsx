@@ -72,7 +72,7 @@ export function ExpenseForm({
   const { field: splitField } = useController({ control, name: 'split' });
   const split = resolveSplit(splitField.value, amountMinor, format);
   // Without a valid amount, Save stays enabled so that pressing it shows the amount's error.
-  const isSplitBlocking = split.problem !== null && amountMinor > 0;
+  const isSplitBlocking = split.validationError !== null && amountMinor > 0;
 
   const receiptAction: IconButtonProps = {
     icon: 'camera-outline',

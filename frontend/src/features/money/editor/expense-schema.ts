@@ -69,7 +69,7 @@ export function createExpenseSchema(
     )
     .refine(
       ({ split, amount }) =>
-        resolveSplit(split, amount, format).problem === null,
+        resolveSplit(split, amount, format).validationError === null,
       { path: ['split'] },
     )
     .transform(({ amount, title, category, payerId, split, ...rest }) => {

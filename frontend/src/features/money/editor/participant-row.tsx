@@ -31,14 +31,16 @@ type ParticipantProps = {
 function ParticipantInput({
   userId,
   draft,
-  split: { problem },
+  split: { validationError },
   onChange,
 }: ParticipantProps): ReactElement {
   const { t } = useTranslation('money');
   const { currency } = useHome();
   const name = useMemberPhrases().getInlineName(userId);
   const isInvalid =
-    problem !== null && 'userId' in problem && problem.userId === userId;
+    validationError !== null &&
+    'userId' in validationError &&
+    validationError.userId === userId;
 
   function changeText(
     field: 'amountTexts' | 'weightTexts',

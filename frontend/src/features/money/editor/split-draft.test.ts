@@ -18,9 +18,13 @@ function getShareAmounts(draft: SplitDraft, amountMinor: number): number[] {
 
 describe('resolveSplit', () => {
   it('requires a participant', () => {
-    const { problem } = resolveSplit(buildDraft({ userIds: [] }), 3000, FORMAT);
+    const { validationError } = resolveSplit(
+      buildDraft({ userIds: [] }),
+      3000,
+      FORMAT,
+    );
 
-    expect(problem).toEqual({ kind: 'noParticipants' });
+    expect(validationError).toEqual({ kind: 'noParticipants' });
   });
 
   it('reports amounts that exceed the total by one minor unit', () => {
@@ -29,7 +33,7 @@ describe('resolveSplit', () => {
       amountTexts: { a: '10.00', b: '10.00', c: '10.01' },
     });
 
-    expect(resolveSplit(draft, 3000, FORMAT).problem).toEqual({
+    expect(resolveSplit(draft, 3000, FORMAT).validationError).toEqual({
       kind: 'mismatch',
     });
   });
@@ -49,7 +53,7 @@ describe('resolveSplit', () => {
       amountTexts: { a: '30', b: 'ten' },
     });
 
-    expect(resolveSplit(draft, 3000, FORMAT).problem).toEqual({
+    expect(resolveSplit(draft, 3000, FORMAT).validationError).toEqual({
       kind: 'invalidAmount',
       userId: 'b',
       error: 'invalid',
@@ -63,7 +67,7 @@ describe('resolveSplit', () => {
       amountTexts: { a: '30', b: '5' },
     });
 
-    expect(resolveSplit(draft, 3000, FORMAT).problem).toBeNull();
+    expect(resolveSplit(draft, 3000, FORMAT).validationError).toBeNull();
   });
 
   it('gives a participant without a typed weight one share', () => {
@@ -75,7 +79,7 @@ describe('resolveSplit', () => {
   it.each(['', '0', '1.5', '-1', '10001'])('rejects the weight %j', (text) => {
     const draft = buildDraft({ method: 'weights', weightTexts: { c: text } });
 
-    expect(resolveSplit(draft, 3000, FORMAT).problem).toEqual({
+    expect(resolveSplit(draft, 3000, FORMAT).validationError).toEqual({
       kind: 'invalidWeight',
       userId: 'c',
     });

@@ -29,7 +29,7 @@ export interface SplitDraft {
   weightTexts: Record<string, string>;
 }
 
-export type SplitProblem =
+export type SplitError =
   | { kind: 'noParticipants' }
   | { kind: 'invalidWeight'; userId: string }
   | { kind: 'invalidAmount'; userId: string; error: AmountError }
@@ -40,7 +40,7 @@ export interface ResolvedSplit {
   /** Invalid input counts as zero. */
   shares: Share[];
   /** Null when the split can be saved. */
-  problem: SplitProblem | null;
+  validationError: SplitError | null;
 }
 
 export function createEqualDraft(userIds: readonly string[]): SplitDraft {
@@ -106,13 +106,17 @@ export function resolveSplit(
 ): ResolvedSplit {
   const splitMode = draft.method === 'equal' ? 'equal' : 'custom';
   if (draft.userIds.length === 0) {
-    return { splitMode, shares: [], problem: { kind: 'noParticipants' } };
+    return {
+      splitMode,
+      shares: [],
+      validationError: { kind: 'noParticipants' },
+    };
   }
 
   switch (draft.method) {
     case 'equal': {
       const shares = splitEqually(amountMinor, draft.userIds);
-      return { splitMode, shares, problem: null };
+      return { splitMode, shares, validationError: null };
     }
     case 'weights': {
       const weights = parseWeights(draft);
@@ -120,17 +124,17 @@ export function resolveSplit(
       return {
         splitMode,
         shares: splitByWeights(amountMinor, weights),
-        problem: userId ? { kind: 'invalidWeight', userId } : null,
+        validationError: userId ? { kind: 'invalidWeight', userId } : null,
       };
     }
     case 'amounts': {
       const shares = parseShares(draft, format);
-      const mismatch: SplitProblem | null =
+      const mismatch: SplitError | null =
         sumShares(shares) === amountMinor ? null : { kind: 'mismatch' };
       return {
         splitMode,
         shares,
-        problem: findInvalidAmount(draft, format) ?? mismatch,
+        validationError: findInvalidAmount(draft, format) ?? mismatch,
       };
     }
   }
@@ -146,7 +150,7 @@ function parseShares(draft: SplitDraft, format: AmountFormat): Share[] {
 function findInvalidAmount(
   draft: SplitDraft,
   format: AmountFormat,
-): SplitProblem | null {
+): SplitError | null {
   for (const userId of draft.userIds) {
     const amount = parseAmount(draft.amountTexts[userId] ?? '', format);
     if (!amount.ok && amount.error !== 'empty') {

@@ -36,7 +36,7 @@ function CustomSplitTools({
   const { amountFormat } = useHomeCurrency();
   const usesWeights = draft.method === 'weights';
   const canSplitRest =
-    split.problem?.kind === 'mismatch' &&
+    split.validationError?.kind === 'mismatch' &&
     sumShares(split.shares) < amountMinor &&
     draft.userIds.some((userId) => isAmountBlank(draft, userId));
 

@@ -75,13 +75,13 @@ type SplitStatusProps = {
 export function SplitStatus({
   method,
   amountMinor,
-  split: { shares, problem },
+  split: { shares, validationError },
 }: SplitStatusProps): ReactElement | null {
   const { t } = useTranslation('money');
   const { currency } = useHome();
   const getMemberName = useMemberName();
 
-  switch (problem?.kind) {
+  switch (validationError?.kind) {
     case 'noParticipants':
       return <FieldError isCentered message={t('split.noParticipants')} />;
     case 'invalidWeight':
@@ -96,8 +96,8 @@ export function SplitStatus({
         <FieldError
           isCentered
           message={t('split.invalidAmount', {
-            name: getMemberName(problem.userId),
-            problem: t(`amount.${problem.error}`, { currency }),
+            name: getMemberName(validationError.userId),
+            reason: t(`amount.${validationError.error}`, { currency }),
           })}
         />
       );
