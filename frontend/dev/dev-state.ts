@@ -51,6 +51,8 @@ export interface DevState {
   /** The system text size, where 2 is 200%. */
   fontScale: number;
   isPhotoPermissionDenied: boolean;
+  /** Read at launch in a browser. Stores the app's data in IndexedDB instead of localStorage. */
+  hasLargeStorage: boolean;
   isAppleSignInAvailable: boolean;
   appleSubject: string;
   scheduledReminders: RecordedReminder[];
@@ -76,6 +78,7 @@ export const INITIAL_DEV_STATE: DevState = {
   isAirplaneMode: false,
   fontScale: 1,
   isPhotoPermissionDenied: false,
+  hasLargeStorage: false,
   isAppleSignInAvailable: true,
   appleSubject: 'dev-apple-user',
   scheduledReminders: [],

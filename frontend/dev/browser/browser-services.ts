@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { generateId } from '@/services/device/generate-id';
@@ -11,7 +12,7 @@ import { createRecordingServices } from '../recording-services';
 import { preserveCoveredScreenLayout } from './covered-screen-layout';
 import { BrowserDateTimePicker } from './date-time-picker';
 import { simulateFontScale } from './font-scale';
-import { createBrowserStorage } from './key-value-storage';
+import { createLargeStorage } from './large-storage';
 import { loadBrowserPhotoFiles } from './photo-files';
 
 async function pickDocument(): Promise<PickedDocument | null> {
@@ -40,7 +41,9 @@ export async function loadBrowserServices(
   simulateFontScale(store);
   return {
     ...createRecordingServices(store),
-    storage: createBrowserStorage(),
+    storage: store.getState().hasLargeStorage
+      ? createLargeStorage()
+      : AsyncStorage,
     generateId,
     photoPicker: {
       pickPhoto: async (source) =>

@@ -2,8 +2,11 @@ import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-/** Uses IndexedDB, because AsyncStorage's browser backend, localStorage, holds only 5 MB. */
-export function createBrowserStorage(): KeyValueStorage {
+/**
+ * Holds a home above the 5 MB of localStorage, which is AsyncStorage's backend in a browser.
+ * It is not the default, because a page reload aborts the writes that are in flight.
+ */
+export function createLargeStorage(): KeyValueStorage {
   const store = createStore('hallway', 'values');
 
   return {
