@@ -52,7 +52,7 @@ export function MonthGrid({
               <View key={columnIndex} style={styles.fill} />
             ) : (
               <DayCell
-                key={columnIndex}
+                key={date}
                 date={date}
                 entries={entriesByDate.get(date)}
                 isSelected={date === selectedDate}
