@@ -28,7 +28,8 @@ it.each([
     await act(flushTasks);
 
     fireEvent.press(screen.getByRole('radio', { name: dayName }));
+    await act(flushTasks);
 
-    expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
+    expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
   },
 );
