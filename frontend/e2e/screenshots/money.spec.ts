@@ -118,6 +118,8 @@ test('expense editor', async ({ api, openDevice, setClock, captureScreen }) => {
   await captureScreen(page, 'money-editor-repeat');
 
   await getExactButton(page, 'Save').click();
+  // The rows move when the later occurrences arrive from the server.
+  await expect(getExactButton(page, /Pizza night.*· 8 Jan/)).toBeVisible();
   await getExactButton(page, /Pizza night.* 18 Dec/).click();
   await captureScreen(page, 'money-expense');
   await getExactButton(page, 'Edit').click();

@@ -42,7 +42,9 @@ test('tabs with changes that wait for a connection', async ({
   const { page } = device;
   const pendingRow = getExactButton(page, /Pending sync/);
   await device.openTab('Chores');
-  await expect(page.getByText('No chores yet')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'No chores yet' }),
+  ).toBeVisible();
   await device.setAirplaneMode(true);
 
   await getExactButton(page, 'Add a chore').click();
