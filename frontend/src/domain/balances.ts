@@ -33,15 +33,12 @@ export function calculateBalances(
   expenses: readonly LedgerExpense[],
   settlements: readonly LedgerSettlement[],
 ): Balance[] {
-  const balances = new Map(userIds.map((id) => [id, createZeroBalance(id)]));
+  // Property keys are interned, whereas a Map compares each id character by character.
+  const balances: Record<string, Balance> = Object.create(null);
   function getBalance(userId: string): Balance {
-    let balance = balances.get(userId);
-    if (balance === undefined) {
-      balance = createZeroBalance(userId);
-      balances.set(userId, balance);
-    }
-    return balance;
+    return (balances[userId] ??= createZeroBalance(userId));
   }
+  userIds.forEach(getBalance);
 
   for (const expense of expenses) {
     if (expense.deletedAt) continue;
@@ -56,7 +53,7 @@ export function calculateBalances(
     getBalance(settlement.toUserId).receivedMinor += settlement.amountMinor;
   }
 
-  return Array.from(balances.values(), (balance) => ({
+  return Object.values(balances).map((balance) => ({
     ...balance,
     netMinor:
       balance.paidMinor -
