@@ -40,9 +40,7 @@ async function checkBundle(
 
   const { size } = await stat(path.join(OUTPUT_DIRECTORY, bundlePath));
   const mebibytes = (size / 2 ** 20).toFixed(2);
-  console.log(
-    `| ${platform} | ${mebibytes} MiB | ${sources.length} |`,
-  );
+  console.log(`| ${platform} | ${mebibytes} MiB | ${sources.length} |`);
 }
 
 async function main(): Promise<void> {
