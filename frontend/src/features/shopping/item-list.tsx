@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { GroupedList, type ListSection } from '@/components/grouped-list';
@@ -103,13 +104,18 @@ export function ItemList({
         </>
       }
       footer={
-        isExpanded &&
-        purchased.length > purchasedLimit && (
+        isExpanded && purchased.length > purchasedLimit ? (
           <Button
             variant="text"
             label={t('purchased.showMore')}
             onPress={() => setPurchasedLimit(purchasedLimit * 2)}
           />
+        ) : (
+          pending.length > 0 && (
+            <AppText variant="caption" align="center">
+              {t('menuHint')}
+            </AppText>
+          )
         )
       }
     />

@@ -1,4 +1,5 @@
 export const shopping = {
+  menuHint: 'Press and hold an item for more options.',
   urgent: 'Urgent',
   live: 'Live',
   count: '×{{value}}',
