@@ -31,6 +31,7 @@ export function createTestServices(
       eraseUser: async () => {},
     },
     documentPicker: { pickDocument: async () => null },
+    fetchFile: (request) => fetch(request),
     sharing: { shareText: jest.fn(), shareFile: jest.fn() },
     appleSignIn: createFakeAppleSignIn(store),
     DateTimePicker: () => null,

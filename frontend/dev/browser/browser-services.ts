@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { fetchFile } from '@/services/device/fetch-file';
 import { generateId } from '@/services/device/generate-id';
 import { devicePhotoPicker } from '@/services/device/photo-picker';
 import type { PickedDocument } from '@/services/files';
@@ -53,6 +54,7 @@ export async function loadBrowserServices(
     },
     photoFiles: await loadBrowserPhotoFiles(),
     documentPicker: { pickDocument },
+    fetchFile,
     sharing: {
       shareText: async (text) =>
         store.updateState({

@@ -7,6 +7,7 @@ import { createStoreBilling } from '@/services/device/billing';
 import { deviceClipboard } from '@/services/device/clipboard';
 import { createDeviceConnectivity } from '@/services/device/connectivity';
 import { deviceDocumentPicker } from '@/services/device/document-picker';
+import { fetchFile } from '@/services/device/fetch-file';
 import { generateId } from '@/services/device/generate-id';
 import { deviceHaptics } from '@/services/device/haptics';
 import { enableForegroundNotifications } from '@/services/device/notification-center';
@@ -37,6 +38,7 @@ export function createDeviceServices(
     photoPicker: devicePhotoPicker,
     photoFiles: devicePhotoFiles,
     documentPicker: deviceDocumentPicker,
+    fetchFile,
     sharing: deviceSharing,
     clipboard: deviceClipboard,
     haptics: deviceHaptics,

@@ -61,6 +61,8 @@ export interface Services extends Settings {
   photoPicker: PhotoPicker;
   photoFiles: PhotoFiles;
   documentPicker: DocumentPicker;
+  /** A `fetch` for downloads that rejects when the body is incomplete. Its response has no headers. */
+  fetchFile: (request: Request) => Promise<Response>;
   sharing: Sharing;
   clipboard: Clipboard;
   haptics: Haptics;

@@ -13,7 +13,7 @@ export interface StorePurchase extends Purchase {
   isFinished: boolean;
 }
 
-/** The JavaScript face of modules/store-billing. */
+/** The JavaScript interface of modules/store-billing. */
 export interface StoreModule {
   store: Purchase['store'];
   listProducts(productIds: string[]): Promise<StoreProduct[]>;
