@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 
 import { useHomeActions, useHomes } from '@/state/hooks/use-homes';
 import { usePendingInviteCode } from '@/state/hooks/use-session';
 
 import { parseInviteCode } from './parse-invite-code';
+import { useCloseScreens } from './use-close-screens';
 
 /** Stores the code of each invite link, where it waits until the user has signed in. */
 export function useInviteLinks(): void {
@@ -33,22 +34,27 @@ export function useInviteLinks(): void {
  */
 export function PendingInviteOpener(): null {
   const navigation = useNavigation();
-  const [code, setCode] = usePendingInviteCode();
-  const { homes } = useHomes();
+  const [pendingCode, setPendingCode] = usePendingInviteCode();
+  const { homes, selectedHomeId } = useHomes();
   const { selectHome } = useHomeActions();
+  const closeScreens = useCloseScreens();
+
+  const openInvite = useEffectEvent((code: string) => {
+    const joinedHome = homes.find(({ inviteCode }) => inviteCode === code);
+    if (!joinedHome) {
+      // Joining switches homes, which would discard an editor below the join screen.
+      closeScreens(() => navigation.navigate('JoinHome', { code }));
+    } else if (joinedHome.id !== selectedHomeId) {
+      closeScreens(() => selectHome(joinedHome.id));
+    }
+  });
 
   useEffect(() => {
-    if (code === null) {
-      return;
+    if (pendingCode !== null) {
+      setPendingCode(null);
+      openInvite(pendingCode);
     }
-    setCode(null);
-    const joinedHome = homes.find(({ inviteCode }) => inviteCode === code);
-    if (joinedHome) {
-      selectHome(joinedHome.id);
-    } else {
-      navigation.navigate('JoinHome', { code });
-    }
-  }, [code, homes, navigation, selectHome, setCode]);
+  }, [pendingCode, setPendingCode]);
 
   return null;
 }

@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PushData, ReminderData } from '@/services/notifications';
 import { useServices } from '@/services/services-context';
 import { useHomeActions, useHomes } from '@/state/hooks/use-homes';
 
+import { useCloseScreens } from './use-close-screens';
+
 type NotificationTap = PushData | ReminderData;
 
 interface NotificationOpenerProps {
   tap: NotificationTap;
-  onHandled: () => void;
+  onTapChange: (tap: NotificationTap | null) => void;
 }
 
-/** Returns the latest tap on a push or a reminder, until it is cleared. */
+/** Holds the latest tap on a push or a reminder, until it is set to null. */
 export function useNotificationTap(): [
   tap: NotificationTap | null,
-  clearTap: () => void,
+  setTap: (tap: NotificationTap | null) => void,
 ] {
   const { push, reminders } = useServices();
   const [tap, setTap] = useState<NotificationTap | null>(null);
@@ -23,38 +25,47 @@ export function useNotificationTap(): [
   useEffect(() => push.onOpen(setTap), [push]);
   useEffect(() => reminders.onOpen(setTap), [reminders]);
 
-  return [tap, useCallback(() => setTap(null), [])];
+  return [tap, setTap];
 }
 
-/** Opens the tapped row. Selecting its home first remounts this component in that home's navigator. */
+/** Opens the tapped row. Selecting another home remounts this component, which then opens the row there. */
 export function NotificationOpener({
   tap,
-  onHandled,
+  onTapChange,
 }: NotificationOpenerProps): null {
   const navigation = useNavigation();
   const { homes, selectedHomeId, status } = useHomes();
   const { selectHome } = useHomeActions();
-  const isMember = homes.some(({ id }) => id === tap.homeId);
-  const isOpen = selectedHomeId === tap.homeId;
+  const closeScreens = useCloseScreens();
 
-  useEffect(() => {
-    if (isOpen) {
-      onHandled();
-      if ('announcementId' in tap) {
-        navigation.navigate('Announcements', {
-          announcementId: tap.announcementId,
-        });
-      } else if ('choreId' in tap) {
-        navigation.navigate('ChoreDetail', { choreId: tap.choreId });
-      } else {
-        navigation.navigate('EventDetail', { eventId: tap.eventId });
-      }
-    } else if (isMember) {
-      selectHome(tap.homeId);
-    } else if (status !== 'loading') {
-      onHandled();
+  function openRow(): void {
+    if ('announcementId' in tap) {
+      navigation.navigate('Announcements', {
+        announcementId: tap.announcementId,
+      });
+    } else if ('choreId' in tap) {
+      navigation.navigate('ChoreDetail', { choreId: tap.choreId });
+    } else {
+      navigation.navigate('EventDetail', { eventId: tap.eventId });
     }
-  }, [isMember, isOpen, navigation, onHandled, selectHome, status, tap]);
+  }
+
+  const handleTap = useEffectEvent(() => {
+    onTapChange(null);
+    if (tap.homeId === selectedHomeId) {
+      openRow();
+    } else if (homes.some(({ id }) => id === tap.homeId)) {
+      closeScreens(() => {
+        selectHome(tap.homeId);
+        onTapChange(tap);
+      });
+    }
+  });
+
+  const isLoading = status === 'loading';
+  useEffect(() => {
+    if (!isLoading) handleTap();
+  }, [isLoading, tap]);
 
   return null;
 }

@@ -1,16 +1,21 @@
 /** @jest-environment ./test/server-environment.ts */
+import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Linking, Text } from 'react-native';
 
+import { Button } from '@/components/button';
+import { EditorScreen } from '@/components/editor-screen';
 import type { FeatureRoutes } from '@/navigation/feature-routes';
 import type { StackParams } from '@/navigation/params';
 import { Stack } from '@/navigation/stack';
 import { useHome } from '@/state/hooks/use-home';
 import { useSessionActions } from '@/state/hooks/use-session';
 
+import type { DevStore } from '../../dev/dev-store';
 import { renderApp } from '../../test/render-app';
-import { TestApi } from '../../test/test-api';
+import { TestApi, type TestHome } from '../../test/test-api';
+import { pressButton } from '../../test/user-actions';
 
 // Each screen is replaced by a line of text that identifies its route.
 jest.mock('./features', () => ({
@@ -20,7 +25,7 @@ jest.mock('./features', () => ({
 }));
 jest.mock('./tab-navigator', () => ({
   get TabNavigator() {
-    return mockHomeScreen;
+    return mockTabsScreen;
   },
 }));
 
@@ -39,6 +44,29 @@ function HomeScreen({ route }: RouteProps): ReactElement {
     <RouteScreen
       route={{ ...route, name: `${useHome().name}: ${route.name}` }}
     />
+  );
+}
+
+function TabsScreen({ route }: RouteProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <HomeScreen route={{ name: route.name }} />
+      <Button label="Edit" onPress={() => navigation.navigate('HomeEditor')} />
+    </>
+  );
+}
+
+function ChangedEditorScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EditorScreen
+      title="Editor"
+      hasChanges
+      onSubmit={() => navigation.goBack()}
+    >
+      <Text>Unsaved input</Text>
+    </EditorScreen>
   );
 }
 
@@ -71,12 +99,17 @@ function openLink(url: string): void {
   act(() => calls.forEach(([, listener]) => listener({ url })));
 }
 
-const mockHomeScreen = HomeScreen;
+const mockTabsScreen = TabsScreen;
 const mockRoutes: FeatureRoutes = {
   signedOutScreens: createScreens(WelcomeScreen, ['Welcome']),
   onboardingScreens: createScreens(RouteScreen, ['NameStep']),
   userScreens: createScreens(RouteScreen, ['HomePicker', 'JoinHome']),
-  homeScreens: createScreens(HomeScreen, ['Announcements', 'ChoreDetail']),
+  homeScreens: (
+    <>
+      {createScreens(HomeScreen, ['Announcements', 'ChoreDetail'])}
+      {createScreens(ChangedEditorScreen, ['HomeEditor'])}
+    </>
+  ),
 };
 
 afterEach(() => jest.mocked(Linking.addEventListener).mockClear());
@@ -158,4 +191,78 @@ it('stays in the open home after a tap for a home that the user has left', async
   );
 
   expect(screen.getByText('Flat 2: Tabs')).toBeOnTheScreen();
+});
+
+describe('with unsaved input in an editor', () => {
+  let openHome: TestHome;
+  let otherHome: TestHome;
+  let store: DevStore;
+
+  function tapReminder(home: TestHome): void {
+    act(() =>
+      store.updateState({
+        unhandledTap: { homeId: home.id, choreId: 'chore-1' },
+      }),
+    );
+  }
+
+  beforeEach(async () => {
+    const user = await api.createUser('Maya');
+    openHome = await api.createHome([user]);
+    otherHome = await api.createHome([user], { name: 'Cabin' });
+    store = await renderApp({ user, home: openHome });
+    await pressButton('Edit');
+    await screen.findByText('Unsaved input');
+  });
+
+  it("opens another home's reminder after Discard", async () => {
+    tapReminder(otherHome);
+
+    await pressButton('Discard');
+
+    expect(
+      await screen.findByText('Cabin: ChoreDetail chore-1'),
+    ).toBeOnTheScreen();
+  });
+
+  it("keeps the input when the user declines another home's reminder", async () => {
+    tapReminder(otherHome);
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByText('Unsaved input')).toBeOnTheScreen();
+  });
+
+  it('does not open a declined reminder after Save', async () => {
+    tapReminder(otherHome);
+    await pressButton('Keep editing');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Flat 2: Tabs')).toBeOnTheScreen();
+  });
+
+  it("opens the same home's reminder without a dialog", async () => {
+    tapReminder(openHome);
+
+    expect(
+      await screen.findByText('Flat 2: ChoreDetail chore-1'),
+    ).toBeOnTheScreen();
+  });
+
+  it("opens another home's invite link after Discard", async () => {
+    openLink(`hallway://join/${otherHome.inviteCode}`);
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Cabin: Tabs')).toBeOnTheScreen();
+  });
+
+  it("opens a new home's invite link after Discard", async () => {
+    openLink('hallway://join/K7M4QX');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('JoinHome K7M4QX')).toBeOnTheScreen();
+  });
 });

@@ -23,7 +23,7 @@ function Backgrounds({ kind }: { kind: BackgroundKind }): ReactElement {
 /** Each home has its own navigation history, so no screen outlives the home whose row it shows. */
 function HomeGate(): ReactElement {
   const { selectedHomeId } = useHomes();
-  const [tap, clearTap] = useNotificationTap();
+  const [tap, setTap] = useNotificationTap();
   const hasHome = selectedHomeId !== null;
 
   return (
@@ -36,7 +36,7 @@ function HomeGate(): ReactElement {
         }
       >
         {hasHome && <Backgrounds kind="HomeBackground" />}
-        {tap && <NotificationOpener tap={tap} onHandled={clearTap} />}
+        {tap && <NotificationOpener tap={tap} onTapChange={setTap} />}
         <PendingInviteOpener />
       </StackNavigator>
       <Backgrounds kind="UserBackground" />
