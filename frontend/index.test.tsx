@@ -25,10 +25,16 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
+jest.mock('@vvo/tzdb', () => mockLoadDeferredModule('tzdb'));
+jest.mock('react-native-qrcode-svg', () => mockLoadDeferredModule('qrcode'));
+jest.mock('@/i18n/en/currency-names', () =>
+  mockLoadDeferredModule('currency-names'),
+);
 
 const mockAppleButton = <Text>Sign in with Apple</Text>;
+const mockLoadDeferredModule = jest.fn();
 
-it('starts on Welcome with the device services and no test logins', async () => {
+beforeEach(async () => {
   Object.assign(process.env, {
     EXPO_PUBLIC_API_URL: 'https://hallway.invalid',
     EXPO_PUBLIC_TERMS_URL: 'https://hallway.invalid/terms',
@@ -37,16 +43,18 @@ it('starts on Welcome with the device services and no test logins', async () => 
   jest.requireActual('./index');
   const [rootComponent] =
     jest.mocked(registerRootComponent).mock.lastCall ?? [];
-
   render(createElement(rootComponent ?? 'View'));
+  await screen.findByRole('heading', { name: 'Hallway' }, { timeout: 30_000 });
+});
 
-  expect(
-    await screen.findByRole(
-      'heading',
-      { name: 'Hallway' },
-      { timeout: 30_000 },
-    ),
-  ).toBeOnTheScreen();
+it("starts on Welcome with the device's sign-in button", async () => {
   expect(await screen.findByText('Sign in with Apple')).toBeOnTheScreen();
+});
+
+it('offers no test login', () => {
   expect(screen.queryByRole('button', { name: /Test login/ })).toBeNull();
+});
+
+it('loads no time zones, currency names or QR encoder at start-up', () => {
+  expect(mockLoadDeferredModule).not.toHaveBeenCalled();
 });

@@ -19,6 +19,8 @@ function createFormatters(
 const british = createFormatters('en-GB');
 const american = createFormatters('en-US');
 
+afterEach(() => jest.restoreAllMocks());
+
 it.each([
   ['2027-01-11', 'Yesterday'],
   ['2027-01-12T23:59', 'Today'],
@@ -52,6 +54,16 @@ it('appends the time to a relative date', () => {
 
 it('prefers the clock setting of the device to that of the locale', () => {
   expect(createFormatters('en-US', true).formatTime('19:30')).toBe('19:30');
+});
+
+it('constructs one Intl.DateTimeFormat for all dates in a style', () => {
+  const constructFormat = jest.spyOn(Intl, 'DateTimeFormat');
+  const { formatDate } = createFormatters('en-GB');
+
+  formatDate('2027-01-18');
+  formatDate('2027-02-19');
+
+  expect(constructFormat).toHaveBeenCalledTimes(1);
 });
 
 describe('formatDateRange', () => {

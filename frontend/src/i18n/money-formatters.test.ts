@@ -5,6 +5,8 @@ import { createMoneyFormatters } from './money-formatters';
 const english = createMoneyFormatters('en-US', '.');
 const german = createMoneyFormatters('de-DE', ',');
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('formatMoney', () => {
   it.each([
     [191220, 'EUR', '€1,912.20'],
@@ -20,6 +22,16 @@ describe('formatMoney', () => {
 
   it('follows the separators and symbol position of the locale', () => {
     expect(german.formatMoney(191220, 'EUR')).toBe('1.912,20\u00a0€');
+  });
+
+  it('constructs one Intl.NumberFormat for all amounts in a currency', () => {
+    const constructFormat = jest.spyOn(Intl, 'NumberFormat');
+    const { formatMoney } = createMoneyFormatters('en-US', '.');
+
+    formatMoney(100, 'EUR');
+    formatMoney(200, 'EUR');
+
+    expect(constructFormat).toHaveBeenCalledTimes(1);
   });
 
   it('shows negative zero without a sign', () => {

@@ -19,7 +19,7 @@ export function createMoneyFormatters(
   languageTag: string,
   decimalSeparator: string,
 ): MoneyFormatters {
-  const numberFormat = new Intl.NumberFormat(languageTag);
+  let numberFormat: Intl.NumberFormat | undefined;
   const currencyFormats = new Map<string, Intl.NumberFormat>();
 
   function getCurrencyFormat(currency: string): Intl.NumberFormat {
@@ -44,6 +44,11 @@ export function createMoneyFormatters(
     );
   }
 
+  function formatNumber(value: number): string {
+    numberFormat ??= new Intl.NumberFormat(languageTag);
+    return numberFormat.format(value);
+  }
+
   return {
     decimalSeparator,
     formatMoney,
@@ -51,7 +56,7 @@ export function createMoneyFormatters(
       `${amountMinor > 0 ? '+' : ''}${formatMoney(amountMinor, currency)}`,
     formatPlainAmount: (amountMinor, currency) =>
       formatAmountInput(amountMinor, { currency, decimalSeparator }),
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber,
     // Hermes on iOS has no formatToParts, so the symbol is what remains without the number.
     getCurrencySymbol: (currency) =>
       formatMoney(0, currency)

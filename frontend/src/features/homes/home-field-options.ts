@@ -3,17 +3,17 @@ import type { TFunction } from 'i18next';
 
 import type { Option } from '@/components/option';
 import { CURRENCY_CODES } from '@/domain/currency';
+import { CURRENCY_NAMES } from '@/i18n/en/currency-names';
 
 import { getTimeZoneCity } from './time-zone-city';
 
-export function listCurrencyOptions(t: TFunction<'homes'>): Option<string>[] {
-  const names = t('currencyNames', { returnObjects: true });
-  return CURRENCY_CODES.map((code) => ({
+export const CURRENCY_OPTIONS: Option<string>[] = CURRENCY_CODES.map(
+  (code) => ({
     value: code,
-    label: names[code] ?? code,
+    label: CURRENCY_NAMES[code] ?? code,
     description: code,
-  }));
-}
+  }),
+);
 
 /** Always includes `currentTimeZone`: a device can report an alias, such as Asia/Calcutta. */
 export function listTimeZoneOptions(

@@ -14,7 +14,7 @@ import { SelectField } from '@/components/select-field';
 import { LIMITS } from '@/domain/limits';
 
 import { Footnote } from './footnote';
-import { listCurrencyOptions, listTimeZoneOptions } from './home-field-options';
+import { CURRENCY_OPTIONS, listTimeZoneOptions } from './home-field-options';
 import { createHomeSchema, type HomeValues } from './home-schema';
 
 export function useHomeForm(
@@ -39,7 +39,6 @@ export function HomeFields({
   const { t: translateError } = useTranslation('errors');
   const currency = useController({ control, name: 'currency' });
   const timeZone = useController({ control, name: 'timeZone' });
-  const currencyOptions = useMemo(() => listCurrencyOptions(t), [t]);
   const timeZoneOptions = useMemo(
     () => listTimeZoneOptions(timeZone.field.value, t),
     [timeZone.field.value, t],
@@ -62,7 +61,7 @@ export function HomeFields({
           label={t('fields.currency')}
           placeholder={t('fields.currencyPlaceholder')}
           searchLabel={t('fields.currencySearch')}
-          options={currencyOptions}
+          options={CURRENCY_OPTIONS}
           value={currency.field.value}
           isDisabled={isCurrencyLocked}
           onChange={currency.field.onChange}

@@ -1,5 +1,8 @@
-/** By ISO 4217 code. Hermes has no Intl.DisplayNames. */
-export const currencyNames: Readonly<Record<string, string>> = {
+/**
+ * By ISO 4217 code, because Hermes has no Intl.DisplayNames. The table is not among the i18next
+ * resources, which load at start-up.
+ */
+export const CURRENCY_NAMES: Readonly<Record<string, string>> = {
   AED: 'United Arab Emirates Dirham',
   AFN: 'Afghan Afghani',
   ALL: 'Albanian Lek',

@@ -1,7 +1,4 @@
-import { currencyNames } from './currency-names';
-
 export const homes = {
-  currencyNames,
   picker: {
     title: 'Your homes',
     emptyTitle: 'No homes yet',
