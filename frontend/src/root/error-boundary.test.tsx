@@ -9,13 +9,13 @@ const renderError = new Error('render failed');
 
 function renderFailingChild(): {
   reportError: jest.Mock;
-  removeFault: () => void;
+  stopThrowing: () => void;
 } {
   const reportError = jest.fn();
-  let hasFault = true;
+  let shouldThrow = true;
 
   function Child(): ReactElement {
-    if (hasFault) {
+    if (shouldThrow) {
       throw renderError;
     }
     return <Text>Content</Text>;
@@ -28,7 +28,7 @@ function renderFailingChild(): {
       <Child />
     </ErrorBoundary>,
   );
-  return { reportError, removeFault: () => (hasFault = false) };
+  return { reportError, stopThrowing: () => (shouldThrow = false) };
 }
 
 it('reports a render error', () => {
@@ -38,8 +38,8 @@ it('reports a render error', () => {
 });
 
 it('renders its children again after "Try again"', () => {
-  const { removeFault } = renderFailingChild();
-  removeFault();
+  const { stopThrowing } = renderFailingChild();
+  stopThrowing();
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 

@@ -35,11 +35,13 @@ async function pressControl(role: string, name: RegExp): Promise<void> {
 }
 
 describe('reminder switches', () => {
-  function renderReminders(answer: PermissionStatus): Promise<TestDevice> {
+  function renderReminders(
+    promptResult: PermissionStatus,
+  ): Promise<TestDevice> {
     return renderOnDevice(<ReminderSettings />, {
       reminders: {
         ...createTestServices().reminders,
-        requestPermission: async () => answer,
+        requestPermission: async () => promptResult,
       },
     });
   }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/editor-screen';
@@ -14,8 +15,8 @@ export function NameEditorScreen({
 }: ScreenProps<'NameEditor'>): ReactElement {
   const { t } = useTranslation('account');
   const { updateProfile } = useProfileActions();
-  const { control, formState, handleSubmit } = useNameForm();
-  const { isDirty } = formState;
+  const { control, handleSubmit } = useNameForm();
+  const { isDirty } = useFormState({ control });
 
   async function saveName(values: NameValues): Promise<void> {
     if (isDirty) await updateProfile(values);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/use-toast';
@@ -15,7 +16,8 @@ export function NameStepScreen(): ReactElement {
   const toast = useToast();
   const { updateProfile } = useProfileActions();
   const { signOut } = useSessionActions();
-  const { control, formState, handleSubmit } = useNameForm();
+  const { control, handleSubmit } = useNameForm();
+  const { isSubmitting } = useFormState({ control });
 
   function submitName(): void {
     handleSubmit(updateProfile)().catch(toast.showError);
@@ -34,7 +36,7 @@ export function NameStepScreen(): ReactElement {
       offlineMessage={t('name.needsConnection')}
       submitAction={{
         label: t('common:continue'),
-        isLoading: formState.isSubmitting,
+        isLoading: isSubmitting,
         onPress: submitName,
       }}
     >

@@ -65,11 +65,14 @@ export function ReminderSettings(): ReactElement {
     false,
   );
 
-  function changeSetting(isOn: boolean, store: (isOn: boolean) => void): void {
+  function changeSetting(
+    isOn: boolean,
+    setPreference: (isOn: boolean) => void,
+  ): void {
     if (isOn) {
-      requestPermission().then(store, toast.showError);
+      requestPermission().then(setPreference, toast.showError);
     } else {
-      store(false);
+      setPreference(false);
     }
   }
 

@@ -1,5 +1,6 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/editor-screen';
@@ -17,17 +18,18 @@ export function CreateHomeScreen(): ReactElement {
   const [{ timeZone }] = useCalendars();
   // One id for all attempts, so that a retry after a lost response creates no second home.
   const [id] = useState(useServices().generateId);
-  const { control, formState, handleSubmit } = useHomeForm({
+  const { control, handleSubmit } = useHomeForm({
     name: '',
     currency: CURRENCY_CODES.find((code) => code === currencyCode) ?? '',
     timeZone: timeZone ?? 'UTC',
   });
+  const { isDirty } = useFormState({ control });
 
   return (
     <EditorScreen
       title={t('create.title')}
       submitLabel={t('create.title')}
-      hasChanges={formState.isDirty}
+      hasChanges={isDirty}
       onSubmit={handleSubmit((values) => createHome({ id, ...values }))}
     >
       <ConnectionNotice message={t('create.needsConnection')} />

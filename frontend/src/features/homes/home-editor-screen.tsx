@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/editor-screen';
@@ -25,7 +26,8 @@ export function HomeEditorScreen({
   const settlementCount = useRowsWithDeleted('settlements').length;
   const isCurrencyLocked = expenseCount + settlementCount > 0;
   const [initialValues] = useState<HomeValues>({ name, currency, timeZone });
-  const { control, formState, handleSubmit } = useHomeForm(initialValues);
+  const { control, handleSubmit } = useHomeForm(initialValues);
+  const { isDirty } = useFormState({ control });
 
   async function saveHome(values: HomeValues): Promise<void> {
     const patch = getChangedFields(initialValues, values);
@@ -41,7 +43,7 @@ export function HomeEditorScreen({
   return (
     <EditorScreen
       title={t('editor.title')}
-      hasChanges={formState.isDirty}
+      hasChanges={isDirty}
       onSubmit={handleSubmit(saveHome)}
     >
       {!isCurrencyLocked && (

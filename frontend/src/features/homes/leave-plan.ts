@@ -1,7 +1,7 @@
 import type { Member } from '@/api/types';
 import type { Debt } from '@/domain/debts';
 
-type RankedMember = Pick<Member, 'userId' | 'role'>;
+type MemberWithRole = Pick<Member, 'userId' | 'role'>;
 
 interface LeavePlan {
   kind: 'leave' | 'settle' | 'delete';
@@ -12,7 +12,7 @@ interface LeavePlan {
 }
 
 export function hasOtherAdmin(
-  currentMembers: readonly RankedMember[],
+  currentMembers: readonly MemberWithRole[],
   userId: string,
 ): boolean {
   return currentMembers.some(
@@ -23,7 +23,7 @@ export function hasOtherAdmin(
 /** Returns what must happen for `userId` to leave the home. */
 export function createLeavePlan(
   userId: string,
-  currentMembers: readonly RankedMember[],
+  currentMembers: readonly MemberWithRole[],
   debts: readonly Debt[],
 ): LeavePlan {
   const otherIds = currentMembers
