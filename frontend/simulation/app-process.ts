@@ -58,9 +58,9 @@ export class AppProcess {
     this.writesUntilCrash = writeCount;
   }
 
-  crash(): void {
+  simulateCrash(): void {
     this.hasCrashed = true;
-    this.manager.stop();
+    this.manager.suspendSession();
     this.resolveCrashed(undefined);
   }
 
@@ -75,18 +75,22 @@ export class AppProcess {
       getAllKeys: () => this.runUnlessCrashed(() => storage.getAllKeys()),
       multiGet: (keys) => this.runUnlessCrashed(() => storage.multiGet(keys)),
       multiSet: (pairs) =>
-        this.runUnlessCrashed(() => storage.multiSet(this.cutAtCrash(pairs))),
+        this.runUnlessCrashed(() =>
+          storage.multiSet(this.truncateAtCrash(pairs)),
+        ),
       multiRemove: (keys) =>
-        this.runUnlessCrashed(() => storage.multiRemove(this.cutAtCrash(keys))),
+        this.runUnlessCrashed(() =>
+          storage.multiRemove(this.truncateAtCrash(keys)),
+        ),
     };
   }
 
   /** Returns the items that a storage write completes: none, some or all if it is the one to crash. */
-  private cutAtCrash<Item>(items: readonly Item[]): Item[] {
+  private truncateAtCrash<Item>(items: readonly Item[]): Item[] {
     const { faults } = this.resources;
     if (!faults.isEnabled || --this.writesUntilCrash > 0) return [...items];
-    faults.counts.increment('fault crashInStorageWrite');
-    this.crash();
+    faults.counts.incrementCount('fault crashInStorageWrite');
+    this.simulateCrash();
     return items.slice(0, faults.random.getInteger(0, items.length));
   }
 

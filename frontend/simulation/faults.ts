@@ -17,7 +17,7 @@ type NetworkFault = keyof typeof PROBABILITIES;
 export class EventCounts {
   private readonly counts = new Map<string, number>();
 
-  increment(name: string): void {
+  incrementCount(name: string): void {
     this.counts.set(name, this.getCount(name) + 1);
   }
 
@@ -25,7 +25,7 @@ export class EventCounts {
     return this.counts.get(name) ?? 0;
   }
 
-  format(): string {
+  formatCounts(): string {
     return [...this.counts]
       .sort(([left], [right]) => left.localeCompare(right))
       .map(([name, count]) => `${String(count).padStart(8)}  ${name}`)
@@ -44,7 +44,7 @@ export class FaultInjector {
   shouldInject(fault: NetworkFault): boolean {
     const isInjected =
       this.isEnabled && this.random.getBoolean(PROBABILITIES[fault]);
-    if (isInjected) this.counts.increment(`fault ${fault}`);
+    if (isInjected) this.counts.incrementCount(`fault ${fault}`);
     return isInjected;
   }
 }

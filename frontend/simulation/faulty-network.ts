@@ -31,7 +31,7 @@ export class FaultyNetwork {
       throw new Error('request timed out');
     });
     this.openRequests.add(request);
-    return Promise.race([this.exchange(request), timeout]).finally(() =>
+    return Promise.race([this.sendWithFaults(request), timeout]).finally(() =>
       this.openRequests.delete(request),
     );
   }
@@ -69,18 +69,20 @@ export class FaultyNetwork {
     await Promise.all(this.deliveries);
   }
 
-  private async exchange(request: Request): Promise<Response> {
+  private async sendWithFaults(request: Request): Promise<Response> {
     const body = request.body ? await request.arrayBuffer() : undefined;
     if (
       request.headers.has('Idempotency-Key') &&
       this.faults.shouldInject('repeatedRequest')
     ) {
       const delayMs = this.faults.random.getInteger(0, MAX_REPEAT_DELAY_MS);
-      void this.track(
-        setTimeout(delayMs).then(() => this.deliver(request, body)),
+      void this.trackDelivery(
+        setTimeout(delayMs).then(() => this.deliverRequest(request, body)),
       );
     }
-    const response = await this.track(this.deliver(request, body));
+    const response = await this.trackDelivery(
+      this.deliverRequest(request, body),
+    );
     if (this.faults.shouldInject('timedOutResponse'))
       return new Promise(() => undefined);
     if (!this.isOnline || this.faults.shouldInject('droppedResponse')) {
@@ -90,7 +92,7 @@ export class FaultyNetwork {
   }
 
   // The device's abort signal is not passed on: the server finishes a request that timed out.
-  private async deliver(
+  private async deliverRequest(
     { url, method, headers }: Request,
     body: ArrayBuffer | undefined,
   ): Promise<Response> {
@@ -103,7 +105,7 @@ export class FaultyNetwork {
     return new Response(text || null, { status });
   }
 
-  private track(delivery: Promise<Response>): Promise<Response> {
+  private trackDelivery(delivery: Promise<Response>): Promise<Response> {
     const settled: Promise<unknown> = Promise.allSettled([delivery]).then(() =>
       this.deliveries.delete(settled),
     );

@@ -44,8 +44,8 @@ export class WriteGenerator {
   createWrite(): Write {
     const generators = Object.entries(this.createGenerators());
     for (;;) {
-      const [type, generate] = this.random.pickItem(generators) ?? [];
-      const fields = generate?.();
+      const [type, generateFields] = this.random.pickItem(generators) ?? [];
+      const fields = generateFields?.();
       if (fields) return { type, ...fields } as Write;
     }
   }

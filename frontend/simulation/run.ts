@@ -22,7 +22,9 @@ async function runSeeds(
   const failedSeeds: number[] = [];
   for (const seed of seeds) {
     try {
-      await (await Scenario.create(api, seed, counts)).run(operationCount);
+      await (
+        await Scenario.createForSeed(api, seed, counts)
+      ).runPhases(operationCount);
       console.log(`seed ${seed}: passed`);
     } catch (error) {
       failedSeeds.push(seed);
@@ -31,7 +33,7 @@ async function runSeeds(
       );
     }
   }
-  console.log(counts.format());
+  console.log(counts.formatCounts());
   return failedSeeds;
 }
 

@@ -50,7 +50,7 @@ export class Scenario {
     ];
   }
 
-  static async create(
+  static async createForSeed(
     api: TestApi,
     seed: number,
     counts: EventCounts,
@@ -72,7 +72,7 @@ export class Scenario {
   }
 
   /** Rejects with the first violated invariant. */
-  async run(operationCount: number): Promise<void> {
+  async runPhases(operationCount: number): Promise<void> {
     try {
       for (const device of this.devices)
         await (await device.openHome()).refresh();
@@ -84,10 +84,10 @@ export class Scenario {
         await this.runOperation();
       this.environment.faults.isEnabled = false;
 
-      await this.recover();
+      await this.recoverDevices();
       await this.checkInvariants();
     } finally {
-      this.devices.forEach((device) => device.process.crash());
+      this.devices.forEach((device) => device.process.simulateCrash());
     }
   }
 
@@ -116,7 +116,7 @@ export class Scenario {
     // Waiting for some of the sends paces the users by the server, on a slow machine too.
     if (random.getBoolean(0.4))
       await device.process.waitFor(
-        store.sender.task.run().catch(() => undefined),
+        store.sender.task.runAttempt().catch(() => undefined),
       );
   }
 
@@ -127,7 +127,11 @@ export class Scenario {
     const { random } = this;
     const writeCount = random.getInteger(1, 8);
     const rejected = store.snapshot.get().queue.rejectedWrites[0];
-    const actions: [name: string, probability: number, run: () => unknown][] = [
+    const actions: [
+      name: string,
+      probability: number,
+      runAction: () => unknown,
+    ][] = [
       [
         'user retry',
         rejected ? 0.1 : 0,
@@ -165,12 +169,12 @@ export class Scenario {
         0.08,
         () => device.process.scheduleCrash(writeCount),
       ],
-      ['fault crash', 0.02, () => device.process.crash()],
+      ['fault crash', 0.02, () => device.process.simulateCrash()],
     ];
-    for (const [name, probability, run] of actions) {
+    for (const [name, probability, runAction] of actions) {
       if (!random.getBoolean(probability)) continue;
-      this.environment.faults.counts.increment(name);
-      await run();
+      this.environment.faults.counts.incrementCount(name);
+      await runAction();
     }
   }
 
@@ -184,10 +188,10 @@ export class Scenario {
       store.snapshot.get(),
     ).createWrite();
     const hasPhoto = allowsPhoto && PHOTO_WRITE_TYPES.includes(write.type);
-    this.environment.faults.counts.increment(
+    this.environment.faults.counts.incrementCount(
       `write ${write.type}${hasPhoto ? ' with photo' : ''}`,
     );
-    return device.save(store, write, hasPhoto);
+    return device.saveWrite(store, write, hasPhoto);
   }
 
   private async setTrialOver(isTrialOver: boolean): Promise<void> {
@@ -198,7 +202,7 @@ export class Scenario {
   }
 
   /** Ends every fault, and waits until each device has sent its queue and reached the server's version. */
-  private async recover(): Promise<void> {
+  private async recoverDevices(): Promise<void> {
     await this.setTrialOver(false);
     for (const device of this.devices) {
       await device.network.waitForDeliveries();
@@ -208,7 +212,7 @@ export class Scenario {
     await this.waitUntil(async () => {
       for (const device of this.devices) {
         const store = await device.openHome();
-        const hasSynced = await store.replica.sync().then(
+        const hasSynced = await store.replica.syncRows().then(
           () => true,
           () => false,
         );
@@ -239,9 +243,9 @@ export class Scenario {
       );
       assertEqualsServer(device.name, store.snapshot.get(), serverState);
 
-      await Promise.all([store.replica.save(), store.queue.save()]);
+      await Promise.all([store.replica.saveCache(), store.queue.saveEntries()]);
       device.setOnline(false);
-      device.process.crash();
+      device.process.simulateCrash();
       const reopened = await device.openHome();
       assertEqualsServer(
         `${device.name} after an offline restart`,

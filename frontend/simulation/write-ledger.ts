@@ -16,7 +16,7 @@ interface SavedWrite {
 
 /** Records, outside the state layer, what users saved and what the server did with it. */
 export class WriteLedger {
-  /** The writes for which `enqueue` resolved, in order. */
+  /** The writes for which `enqueueWrites` resolved, in order. */
   readonly savedWrites: SavedWrite[] = [];
   /** The keys of rejected writes that a user discarded. */
   readonly discardedKeys = new Set<string>();

@@ -69,7 +69,7 @@ it('times out when fetch ignores the abort signal', async () => {
   const api = createApi(() => new Promise(() => {}), { clock });
 
   const result = getProfile(api).catch((error: unknown) => error);
-  await clock.advance(REQUEST_TIMEOUT_MS);
+  await clock.advanceTime(REQUEST_TIMEOUT_MS);
 
   expect(await result).toMatchObject({ code: 'timeout' });
 });
@@ -88,7 +88,7 @@ it('times out while the response body is stalled', async () => {
   const api = createApi(fetch, { clock });
 
   const result = getProfile(api).catch((error: unknown) => error);
-  await clock.advance(REQUEST_TIMEOUT_MS);
+  await clock.advanceTime(REQUEST_TIMEOUT_MS);
 
   expect(await result).toMatchObject({ code: 'timeout' });
 });

@@ -108,7 +108,7 @@ it("updates today's date when the app returns on a later day", async () => {
 
 it('prefers a stored false to the default of a preference', async () => {
   const device = await createTestDevice();
-  device.session.account.update({ preferences: { reminders: false } });
+  device.session.account.updateFields({ preferences: { reminders: false } });
   await device.restart();
   function Preference(): ReactElement {
     return <Text>{String(usePreference('reminders', true)[0])}</Text>;

@@ -26,8 +26,8 @@ export function StateProvider({
   children,
 }: StateProviderProps): ReactNode {
   useEffect(() => {
-    void manager.start();
-    return () => manager.stop();
+    void manager.restoreSession();
+    return () => manager.suspendSession();
   }, [manager]);
 
   const state = useObservable(manager.state);

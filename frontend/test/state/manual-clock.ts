@@ -31,7 +31,7 @@ export class ManualClock implements Clock {
   }
 
   /** Runs the timers that fall due, in order, and the tasks that each one starts. */
-  async advance(durationMs: number): Promise<void> {
+  async advanceTime(durationMs: number): Promise<void> {
     const endTime = this.time + durationMs;
     for (;;) {
       await flushTasks();

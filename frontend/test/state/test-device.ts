@@ -50,7 +50,7 @@ export class TestDevice {
 
   /** Enqueues `writes` and lets the sender run until it waits for a timer or a response. */
   async enqueue(...writes: Write[]): Promise<void> {
-    await this.store.enqueue(writes);
+    await this.store.enqueueWrites(writes);
     await flushTasks();
   }
 
@@ -69,9 +69,9 @@ export class TestDevice {
 
   /** Discards everything but storage, and starts the app again. */
   async restart(): Promise<void> {
-    this.manager.stop();
+    this.manager.suspendSession();
     this.manager = this.createManager();
-    await this.manager.start();
+    await this.manager.restoreSession();
     await flushTasks();
   }
 
@@ -111,7 +111,7 @@ export async function createTestDevice(
   const home = rows.home ?? buildHome();
   device.server.homes = [home];
   device.server.commit({ home, members: buildMembers(), ...rows });
-  await device.manager.start();
+  await device.manager.restoreSession();
   await device.signIn();
   device.session.homes.selectHome(HOME_ID);
   await flushTasks();

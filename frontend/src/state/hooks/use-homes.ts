@@ -48,7 +48,7 @@ export function useHomeActions(): HomeActions {
       selectHome: (homeId) => session.homes.selectHome(homeId),
       createHome: (input) => session.createHome(input),
       joinHome: (code) => session.joinHome(code),
-      refreshHomes: () => session.homes.refresh().catch(() => undefined),
+      refreshHomes: () => session.homes.refreshList().catch(() => undefined),
     }),
     [session],
   );
@@ -66,7 +66,7 @@ export function useRemovedHomeNotice(): [
   );
   const dismiss = useCallback(
     () =>
-      account.update({
+      account.updateFields({
         removedHomeNotices: account.get().removedHomeNotices.slice(1),
       }),
     [account],

@@ -9,10 +9,10 @@ export function useObservable<Value>(
   return useSelector(observable, (value) => value);
 }
 
-/** Re-renders only when the selected part changes, so `select` must return a stable identity. */
+/** Re-renders only when the selected part changes, so `selector` must return a stable identity. */
 export function useSelector<Value, Selected>(
   observable: ReadonlyObservable<Value>,
-  select: (value: Value) => Selected,
+  selector: (value: Value) => Selected,
 ): Selected {
   const isPaused = use(IsPausedContext);
   const subscribe = useCallback(
@@ -29,5 +29,5 @@ export function useSelector<Value, Selected>(
     },
     [observable, isPaused],
   );
-  return useSyncExternalStore(subscribe, () => select(observable.get()));
+  return useSyncExternalStore(subscribe, () => selector(observable.get()));
 }

@@ -64,7 +64,7 @@ export function useRowPhoto(
     [context, photoId],
   );
   const retry = useCallback(
-    () => uploader.retry((id) => id === photoId),
+    () => uploader.retryUploads((id) => id === photoId),
     [uploader, photoId],
   );
 

@@ -13,7 +13,7 @@ export function usePreference<Value extends PreferenceValue>(
   const value = useSelector(account, ({ preferences }) => preferences[key]);
   const setValue = useCallback(
     (newValue: Value) =>
-      account.update({
+      account.updateFields({
         preferences: { ...account.get().preferences, [key]: newValue },
       }),
     [account, key],

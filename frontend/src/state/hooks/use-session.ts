@@ -73,7 +73,7 @@ export function useProfileActions(): ProfileActions {
   return useMemo(
     () => ({
       updateProfile: (patch) => session.updateProfile(patch),
-      setUser: (user) => session.account.update({ user }),
+      setUser: (user) => session.account.updateFields({ user }),
     }),
     [session],
   );

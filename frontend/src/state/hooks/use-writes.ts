@@ -38,14 +38,15 @@ export function useWrites(): Writes {
   const store = useHomeStore();
   return useMemo(
     () => ({
-      enqueue: (writes) => store.enqueue('type' in writes ? [writes] : writes),
+      enqueue: (writes) =>
+        store.enqueueWrites('type' in writes ? [writes] : writes),
       enqueueWithPhoto: (write, photoUri) =>
         photoUri === null
-          ? store.enqueue([write])
+          ? store.enqueueWrites([write])
           : store.enqueueWithPhoto(write, photoUri),
-      request: (send) => store.request(send),
+      request: (send) => store.sendRequest(send),
       leaveHome: (settlements = []) => homes.leaveHome(store, settlements),
-      discardUnsent: () => store.queue.discard(() => true),
+      discardUnsent: () => store.queue.discardEntries(() => true),
       generateId: store.context.generateId,
     }),
     [homes, store],

@@ -66,7 +66,7 @@ export class AccountStore extends Observable<Account> {
     super(account);
   }
 
-  update(fields: Partial<Account>): void {
+  updateFields(fields: Partial<Account>): void {
     const account = replaceEqualDeep(this.get(), { ...this.get(), ...fields });
     if (account === this.get()) return;
     this.set(account);

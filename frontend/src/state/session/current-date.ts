@@ -15,18 +15,18 @@ export class CurrentDate extends Observable<PlainDate> {
   }
 
   /** Call it again on foreground, since timers do not run while the app is suspended. */
-  start(): void {
-    this.stop();
+  startTimer(): void {
+    this.stopTimer();
     const now = new Date(this.clock.getTime());
     const midnight = startOfDay(addDays(now, 1));
     this.cancelTimer = this.clock.setTimer(
-      () => this.start(),
+      () => this.startTimer(),
       midnight.getTime() - now.getTime(),
     );
     this.set(toPlainDate(now));
   }
 
-  stop(): void {
+  stopTimer(): void {
     this.cancelTimer?.();
   }
 }

@@ -64,7 +64,7 @@ it('keeps a joined home that an earlier list response lacks', async () => {
     return staleResponse;
   };
 
-  await device.session.homes.refresh();
+  await device.session.homes.refreshList();
 
   expect(device.store.homeId).toBe(joinedHome.id);
 });

@@ -31,18 +31,18 @@ export class HomeDirectory {
   ) {}
 
   /** Opens the selected home and every home with unsent writes. */
-  start(): void {
+  openStores(): void {
     this.selectHome(this.account.get().selectedHomeId);
     runInBackground(this.openHomesWithWrites(), this.context.crashReporter);
   }
 
-  resume(): void {
-    this.stores.forEach((store) => store.resume());
+  resumeStores(): void {
+    this.stores.forEach((store) => store.resumeSync());
   }
 
   /** Loads the list of homes, and drops those of which the user is no longer a member. */
-  refresh(): Promise<void> {
-    return this.refreshTask.run();
+  refreshList(): Promise<void> {
+    return this.refreshTask.requestRun();
   }
 
   selectHome(homeId: string | null): void {
@@ -51,8 +51,8 @@ export class HomeDirectory {
     if (store === previous) return;
     previous?.setOnScreen(false);
     store?.setOnScreen(true);
-    store?.resume();
-    this.account.update({ selectedHomeId: store?.homeId ?? null });
+    store?.resumeSync();
+    this.account.updateFields({ selectedHomeId: store?.homeId ?? null });
     this.selectedStore.set(store);
   }
 
@@ -60,7 +60,7 @@ export class HomeDirectory {
   addHome(home: Home): void {
     this.revision += 1;
     if (!this.findHome(home.id)) {
-      this.account.update({ homes: [...this.getHomes(), home] });
+      this.account.updateFields({ homes: [...this.getHomes(), home] });
     }
     this.selectHome(home.id);
   }
@@ -72,7 +72,7 @@ export class HomeDirectory {
   ): Promise<void> {
     const { homeId } = store;
     await store.waitUntilLoaded();
-    await store.sender.task.run();
+    await store.sender.task.runAttempt();
     const unsentCount = store.queue.entries.get().length;
     if (unsentCount > 0) {
       throw new StateError(
@@ -100,9 +100,9 @@ export class HomeDirectory {
     }
   }
 
-  close(): void {
+  closeStores(): void {
     this.isClosed = true;
-    this.stores.forEach((store) => store.close());
+    this.stores.forEach((store) => store.closeStore());
   }
 
   private getHomes(): readonly Home[] {
@@ -131,7 +131,7 @@ export class HomeDirectory {
     for (const key of await this.storage.listKeys()) {
       const [homeId = '', scope] = key.split('/');
       if (scope === 'queue' && !this.stores.has(homeId))
-        this.openStore(homeId)?.resume();
+        this.openStore(homeId)?.resumeSync();
     }
   }
 
@@ -151,7 +151,7 @@ export class HomeDirectory {
     const removals = this.getHomes()
       .filter((home) => !homes.some(({ id }) => id === home.id))
       .map((home) => this.removeHome(home.id));
-    this.account.update({ homes });
+    this.account.updateFields({ homes });
     this.listError.set(null);
     await Promise.all([...removals, this.openHomesWithWrites()]);
   }
@@ -168,7 +168,7 @@ export class HomeDirectory {
     this.revision += 1;
     this.stores.delete(homeId);
     if (this.selectedStore.get() === store) this.selectHome(null);
-    this.account.update({
+    this.account.updateFields({
       homes: this.getHomes().filter((home) => home.id !== homeId),
       removedHomeNotices: [
         ...this.account.get().removedHomeNotices,
@@ -176,12 +176,12 @@ export class HomeDirectory {
       ],
     });
     this.updateUnsentCount();
-    await store.erase();
+    await store.eraseStore();
   }
 
   private handleStoreChange(store: HomeStore): void {
     const { home } = store.snapshot.get();
-    this.account.update({
+    this.account.updateFields({
       homes: this.getHomes().map((listed) =>
         listed.id === home.id ? home : listed,
       ),

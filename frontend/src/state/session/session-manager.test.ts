@@ -21,7 +21,7 @@ describe('restoring', () => {
   it('is signed out on a fresh install', async () => {
     const device = new TestDevice();
 
-    await device.manager.start();
+    await device.manager.restoreSession();
 
     expect(device.manager.state.get()).toEqual({
       status: 'signedOut',
@@ -46,7 +46,7 @@ describe('restoring', () => {
     const device = new TestDevice();
     device.sessionStore.token = 'token';
 
-    await device.manager.start();
+    await device.manager.restoreSession();
 
     expect(device.session.account.get().user.id).toBe(ANA);
   });

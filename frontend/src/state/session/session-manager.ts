@@ -42,8 +42,8 @@ export class SessionManager {
 
   private readonly storage: ScopedStorage;
   private readonly tokenRevoker: TokenRevoker;
-  /** Counts calls of `stop`, so that a restore in progress notices one. */
-  private stopCount = 0;
+  /** Counts calls of `suspendSession`, so that a restore in progress notices one. */
+  private suspendCount = 0;
   /** The session that the user has asked to end. A 401 for it confirms the end, and is no expiry. */
   private endingSession: UserSession | null = null;
 
@@ -54,14 +54,14 @@ export class SessionManager {
   }
 
   /** Restores the stored session, without the network when its account is cached. Never rejects. */
-  async start(): Promise<void> {
+  async restoreSession(): Promise<void> {
     if (this.state.get().status !== 'restoring') return;
-    this.tokenRevoker.start();
-    const { stopCount } = this;
-    const restoring = this.restore();
+    this.tokenRevoker.startRevocation();
+    const { suspendCount } = this;
+    const restoring = this.readStoredSession();
     runInBackground(restoring, this.dependencies.crashReporter);
     const restored = await restoring.catch(() => null);
-    if (stopCount !== this.stopCount) return;
+    if (suspendCount !== this.suspendCount) return;
     if (restored) {
       this.openSession(restored.token, restored.account);
     } else {
@@ -70,9 +70,9 @@ export class SessionManager {
   }
 
   /** Stops all activity and keeps the stored session. */
-  stop(): void {
-    this.stopCount += 1;
-    this.tokenRevoker.stop();
+  suspendSession(): void {
+    this.suspendCount += 1;
+    this.tokenRevoker.stopRevocation();
     this.closeSession({ status: 'restoring' });
   }
 
@@ -115,7 +115,10 @@ export class SessionManager {
     return state.status === 'signedIn' ? state.session : null;
   }
 
-  private async restore(): Promise<{ token: string; account: Account } | null> {
+  private async readStoredSession(): Promise<{
+    token: string;
+    account: Account;
+  } | null> {
     const [token, [userId, inviteCode]] = await Promise.all([
       this.dependencies.sessionStore.getToken(),
       this.storage.readValues<string>([USER_ID_KEY, INVITE_CODE_KEY]),
@@ -150,7 +153,7 @@ export class SessionManager {
 
   private openSession(token: string, account: Account): void {
     const userId = account.user.id;
-    this.getSession()?.close();
+    this.getSession()?.stopActivity();
     const session = new UserSession(
       {
         ...this.dependencies,
@@ -162,12 +165,12 @@ export class SessionManager {
       account,
       this.createUserStorage(userId),
     );
-    session.start();
+    session.startActivity();
     this.state.set({ status: 'signedIn', session });
   }
 
   private closeSession(state: SessionState): void {
-    this.getSession()?.close();
+    this.getSession()?.stopActivity();
     this.state.set(state);
     this.queryClient.clear();
   }
@@ -175,8 +178,8 @@ export class SessionManager {
   private async eraseSession(session: UserSession): Promise<void> {
     try {
       await session
-        .erase()
-        .finally(() => this.tokenRevoker.retire(session.context.token));
+        .eraseUserData()
+        .finally(() => this.tokenRevoker.retireToken(session.context.token));
       await this.storage.removeKeys([USER_ID_KEY]);
     } finally {
       await this.dependencies.sessionStore.deleteToken();

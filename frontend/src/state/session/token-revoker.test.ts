@@ -34,11 +34,11 @@ async function signOutOffline(): Promise<TestDevice> {
 it.each<[string, (device: TestDevice) => unknown]>([
   ['reconnect', (device) => device.setOnline(true)],
   ['foreground', (device) => device.connectivity.enterForeground()],
-  ['the retry delay', (device) => device.clock.advance(1000)],
+  ['the retry delay', (device) => device.clock.advanceTime(1000)],
   [
     'the next start',
     (device) => {
-      device.manager.stop();
+      device.manager.suspendSession();
       device.connectivity.isOnline.set(true);
       return device.restart();
     },

@@ -17,29 +17,29 @@ export class TokenRevoker {
 
   constructor(private readonly dependencies: StateDependencies) {}
 
-  start(): void {
-    this.stop();
+  startRevocation(): void {
+    this.stopRevocation();
     const { connectivity } = this.dependencies;
     const task = new RetryingTask(this.dependencies, () => this.revokeNext());
     this.task = task;
     this.subscriptions = [
-      connectivity.onForeground(() => task.start()),
+      connectivity.onForeground(() => task.startAttempt()),
       connectivity.onChange((isOnline) => {
-        if (isOnline) task.start();
+        if (isOnline) task.startAttempt();
       }),
     ];
   }
 
-  stop(): void {
-    this.task?.stop();
+  stopRevocation(): void {
+    this.task?.stopAttempts();
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.subscriptions = [];
   }
 
   /** Resolves once `token` is stored, and revokes it in the background. */
-  async retire(token: string): Promise<void> {
+  async retireToken(token: string): Promise<void> {
     await this.updateTokens((tokens) => [...new Set([...tokens, token])]);
-    this.task?.start();
+    this.task?.startAttempt();
   }
 
   private async revokeNext(): Promise<boolean> {

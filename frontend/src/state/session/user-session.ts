@@ -31,18 +31,18 @@ export class UserSession {
     );
   }
 
-  start(): void {
+  startActivity(): void {
     const { connectivity } = this.context;
     this.subscriptions = [
-      connectivity.onForeground(() => this.resume()),
+      connectivity.onForeground(() => this.resumeActivity()),
       connectivity.onChange((isOnline) => {
         const hasReconnected = isOnline && !this.isDeviceOnline.get();
         this.isDeviceOnline.set(isOnline);
-        if (hasReconnected) this.resume();
+        if (hasReconnected) this.resumeActivity();
       }),
     ];
-    this.today.start();
-    this.homes.start();
+    this.today.startTimer();
+    this.homes.openStores();
     this.refreshAccount();
   }
 
@@ -50,7 +50,7 @@ export class UserSession {
     const user = await this.context.api.call((client) =>
       client.PATCH('/me', { body }),
     );
-    this.account.update({ user });
+    this.account.updateFields({ user });
   }
 
   async createHome(body: HomeInput): Promise<Home> {
@@ -70,29 +70,29 @@ export class UserSession {
   }
 
   /** Stops all activity and keeps the stored data. */
-  close(): void {
+  stopActivity(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.subscriptions = [];
-    this.storage.close();
-    this.today.stop();
-    this.homes.close();
+    this.storage.closeScope();
+    this.today.stopTimer();
+    this.homes.closeStores();
   }
 
   /** Closes the session and deletes the user's caches, queues and photos from the device. */
-  async erase(): Promise<void> {
-    this.close();
-    await this.storage.erase();
+  async eraseUserData(): Promise<void> {
+    this.stopActivity();
+    await this.storage.eraseScope();
     await this.context.photoFiles.eraseUser(this.context.userId);
   }
 
-  private resume(): void {
-    this.today.start();
-    this.homes.resume();
+  private resumeActivity(): void {
+    this.today.startTimer();
+    this.homes.resumeStores();
     this.refreshAccount();
   }
 
   private refreshAccount(): void {
-    runInBackground(this.homes.refresh(), this.context.crashReporter);
+    runInBackground(this.homes.refreshList(), this.context.crashReporter);
     runInBackground(this.refreshUser(), this.context.crashReporter);
   }
 
@@ -100,6 +100,7 @@ export class UserSession {
     const knownUser = this.account.get().user;
     const user = await this.context.api.call((client) => client.GET('/me'));
     // A profile change that finished meanwhile is newer than this response.
-    if (this.account.get().user === knownUser) this.account.update({ user });
+    if (this.account.get().user === knownUser)
+      this.account.updateFields({ user });
   }
 }

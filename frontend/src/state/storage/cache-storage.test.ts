@@ -33,7 +33,7 @@ it('syncs a large home in pages and reopens it offline', async () => {
     device.server.commit(rows, false);
   }
   await device.store.refresh();
-  await device.store.replica.save();
+  await device.store.replica.saveCache();
 
   await restartOffline(device);
 

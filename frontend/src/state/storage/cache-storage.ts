@@ -37,12 +37,12 @@ export class CacheStorage {
   constructor(private readonly storage: ScopedStorage) {}
 
   /** Returns null if the cache is missing, unreadable or of another format. */
-  async load(): Promise<ConfirmedHome | null> {
+  async loadHome(): Promise<ConfirmedHome | null> {
     this.stored = await this.readStored().catch(() => null);
     return this.stored?.home ?? null;
   }
 
-  /** Removes what an interrupted save or an unreadable cache left. Must not overlap `save`. */
+  /** Removes what an interrupted save or an unreadable cache left. Must not overlap `saveHome`. */
   async removeUnusedKeys(): Promise<void> {
     const usedKeys = new Set(
       this.stored ? [MANIFEST_KEY, ...listChunkKeys(this.stored.manifest)] : [],
@@ -52,7 +52,7 @@ export class CacheStorage {
   }
 
   /** Calls must not overlap. */
-  async save(home: ConfirmedHome): Promise<void> {
+  async saveHome(home: ConfirmedHome): Promise<void> {
     if (home === this.stored?.home) return;
     const { manifest, changedChunks } = this.planSave(home);
     try {

@@ -1,7 +1,7 @@
 import type { QueueEntry } from '../writes/queue-entry';
 import type { ScopedStorage } from './scoped-storage';
 
-/** Entries cannot be reloaded from the server, so a new version needs a migration in `load`. */
+/** Entries cannot be reloaded from the server, so a new version needs a migration in `loadEntries`. */
 const QUEUE_FORMAT_VERSION = 1;
 
 type StoredEntry = QueueEntry & { formatVersion: number };
@@ -18,7 +18,7 @@ export class QueueStorage {
   constructor(private readonly storage: ScopedStorage) {}
 
   /** An unreadable entry is skipped and stays in storage. */
-  async load(): Promise<LoadedQueue> {
+  async loadEntries(): Promise<LoadedQueue> {
     const keys = await this.storage.listKeys();
     const values = await this.storage.readValues<StoredEntry>(keys);
     const entries = values

@@ -43,7 +43,7 @@ export class ScopedStorage {
     pairs: readonly (readonly [string, unknown])[],
   ): Promise<void> {
     if (pairs.length === 0) return;
-    await this.mutate(() =>
+    await this.runWrite(() =>
       this.storage.multiSet(
         pairs.map(([key, value]) => [this.prefix + key, JSON.stringify(value)]),
       ),
@@ -52,18 +52,18 @@ export class ScopedStorage {
 
   async removeKeys(keys: readonly string[]): Promise<void> {
     if (keys.length === 0) return;
-    await this.mutate(() =>
+    await this.runWrite(() =>
       this.storage.multiRemove(keys.map((key) => this.prefix + key)),
     );
   }
 
-  close(): void {
+  closeScope(): void {
     this.isClosed = true;
   }
 
   /** Closes the scope and removes its values, including those of writes still in flight. */
-  async erase(): Promise<void> {
-    this.close();
+  async eraseScope(): Promise<void> {
+    this.closeScope();
     const keys = await this.listKeys();
     if (keys.length === 0) return;
     await this.storage.multiRemove(keys.map((key) => this.prefix + key));
@@ -73,7 +73,7 @@ export class ScopedStorage {
     return !this.isClosed && (this.parent?.isWritable() ?? true);
   }
 
-  private async mutate(operation: () => Promise<void>): Promise<void> {
+  private async runWrite(operation: () => Promise<void>): Promise<void> {
     if (!this.isWritable()) {
       throw new StateError('storage_closed', `scope ${this.prefix} is closed`);
     }

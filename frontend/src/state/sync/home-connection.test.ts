@@ -28,7 +28,7 @@ it('polls while the socket is down', async () => {
   await flushTasks();
   device.server.commit({ shoppingItems: [MILK] });
 
-  await device.clock.advance(POLL_INTERVAL_MS);
+  await device.clock.advanceTime(POLL_INTERVAL_MS);
 
   expect(device.getRows('shoppingItems')).toEqual([MILK]);
 });
@@ -37,7 +37,7 @@ it('does not poll while the socket is up', async () => {
   const device = await createTestDevice();
   device.server.requests.length = 0;
 
-  await device.clock.advance(3 * POLL_INTERVAL_MS);
+  await device.clock.advanceTime(3 * POLL_INTERVAL_MS);
 
   expect(device.server.requests).toEqual([]);
 });
@@ -46,7 +46,7 @@ it('reconnects after the socket closes', async () => {
   const device = await createTestDevice();
   device.server.closeSockets();
 
-  await device.clock.advance(1000);
+  await device.clock.advanceTime(1000);
 
   expect(device.server.sockets.size).toBe(1);
 });
@@ -54,7 +54,7 @@ it('reconnects after the socket closes', async () => {
 it('closes a socket that misses its heartbeats', async () => {
   const device = await createTestDevice();
 
-  await device.clock.advance(SOCKET_IDLE_TIMEOUT_MS);
+  await device.clock.advanceTime(SOCKET_IDLE_TIMEOUT_MS);
 
   expect(device.server.sockets.size).toBe(0);
 });

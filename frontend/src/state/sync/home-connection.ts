@@ -29,29 +29,29 @@ export class HomeConnection {
   ) {}
 
   /** Replaces any existing socket, which the system may have cut while the app was suspended. */
-  start(): void {
-    this.stop();
+  openConnection(): void {
+    this.closeConnection();
     this.failureCount = 0;
-    this.connect();
+    this.openSocket();
     this.schedulePoll();
   }
 
-  stop(): void {
+  closeConnection(): void {
     this.cancelPoll?.();
-    this.disconnect();
+    this.closeSocket();
   }
 
   private schedulePoll(): void {
     this.cancelPoll = this.context.clock.setTimer(() => {
       this.schedulePoll();
       runInBackground(
-        this.replica.poll(!this.isLive),
+        this.replica.syncIfDue(!this.isLive),
         this.context.crashReporter,
       );
     }, POLL_INTERVAL_MS);
   }
 
-  private connect(): void {
+  private openSocket(): void {
     const { apiUrl, token, crashReporter } = this.context;
     const url = `${apiUrl.replace(/^http/, 'ws')}/homes/${this.homeId}/socket`;
     const socket = this.context.openSocket(url, {
@@ -60,7 +60,7 @@ export class HomeConnection {
       },
       onMessage: (text) => {
         if (this.socket === socket)
-          runInBackground(this.receive(text), crashReporter);
+          runInBackground(this.handleMessage(text), crashReporter);
       },
       onClose: () => {
         if (this.socket === socket) this.scheduleReconnect();
@@ -70,11 +70,11 @@ export class HomeConnection {
     this.restartIdleTimeout();
   }
 
-  private async receive(text: string): Promise<void> {
+  private async handleMessage(text: string): Promise<void> {
     this.isLive = true;
     this.failureCount = 0;
     this.restartIdleTimeout();
-    await this.replica.receive(JSON.parse(text) as ChangeSet);
+    await this.replica.receiveChangeSet(JSON.parse(text) as ChangeSet);
   }
 
   private restartIdleTimeout(): void {
@@ -87,14 +87,15 @@ export class HomeConnection {
 
   private scheduleReconnect(): void {
     const { clock, getRandom, crashReporter } = this.context;
-    if (this.isLive) runInBackground(this.replica.poll(true), crashReporter);
-    this.disconnect();
+    if (this.isLive)
+      runInBackground(this.replica.syncIfDue(true), crashReporter);
+    this.closeSocket();
     const delayMs = getBackoffDelay(this.failureCount, getRandom());
     this.failureCount += 1;
-    this.cancelSocketTimer = clock.setTimer(() => this.connect(), delayMs);
+    this.cancelSocketTimer = clock.setTimer(() => this.openSocket(), delayMs);
   }
 
-  private disconnect(): void {
+  private closeSocket(): void {
     const { socket } = this;
     this.socket = null;
     this.isLive = false;

@@ -39,7 +39,7 @@ describe('change sets', () => {
     const stale = device.server.commit({ shoppingItems: [MILK] });
     device.server.commit({ shoppingItems: [{ ...MILK, urgent: true }] });
 
-    await device.store.replica.receive(stale);
+    await device.store.replica.receiveChangeSet(stale);
 
     expect(device.getRows('shoppingItems')).toMatchObject([{ urgent: true }]);
   });
@@ -79,7 +79,7 @@ describe('a paged sync', () => {
     device.server.handleRequest = () => undefined;
     device.server.requests.length = 0;
 
-    await device.clock.advance(POLL_INTERVAL_MS);
+    await device.clock.advanceTime(POLL_INTERVAL_MS);
 
     expect(
       device.server.requests.map(({ query }) => query.get('since')),
@@ -130,7 +130,7 @@ describe('access', () => {
     const device = await createDeviceExpiringIn(POLL_INTERVAL_MS);
     await device.setOnline(false);
 
-    await device.clock.advance(POLL_INTERVAL_MS);
+    await device.clock.advanceTime(POLL_INTERVAL_MS);
 
     expect(device.store.replica.access.get().isReadOnly).toBe(true);
   });
@@ -142,7 +142,7 @@ describe('access', () => {
     access.subscribe(() => values.push(access.get().isReadOnly));
     device.server.access.expiresAt = addToNow(30 * millisecondsInDay);
 
-    await device.clock.advance(POLL_INTERVAL_MS);
+    await device.clock.advanceTime(POLL_INTERVAL_MS);
 
     expect(values).not.toContain(true);
     expect(access.get().daysLeft).toBe(30);

@@ -39,7 +39,7 @@ export class HomeReplica {
   private readonly emptyHome: ConfirmedHome;
   private readonly syncTask = new CoalescingTask(() => this.runSync());
   private readonly saveTask = new CoalescingTask(() =>
-    this.storage.save(this.confirmed),
+    this.storage.saveHome(this.confirmed),
   );
   /** The pages of an unfinished sync. They stay hidden, and the next attempt continues after them. */
   private partial: ConfirmedHome | null = null;
@@ -73,8 +73,8 @@ export class HomeReplica {
     );
   }
 
-  async load(): Promise<void> {
-    const stored = await this.storage.load();
+  async loadCache(): Promise<void> {
+    const stored = await this.storage.loadHome();
     if (stored) this.setConfirmed(stored);
     this.setReadOnly(stored?.access?.isExpired ?? false);
     // Unused keys only cost space, and the next load tries again.
@@ -82,12 +82,12 @@ export class HomeReplica {
   }
 
   /** Resolves once a sync that started after this call has reached its last page. */
-  sync(): Promise<void> {
-    return this.syncTask.run();
+  syncRows(): Promise<void> {
+    return this.syncTask.requestRun();
   }
 
   /** Syncs if `isForced`, if the latest sync failed, or to confirm that access has just ended. */
-  async poll(isForced: boolean): Promise<void> {
+  async syncIfDue(isForced: boolean): Promise<void> {
     const { isReadOnly } = this.access.get();
     this.setReadOnly(isReadOnly);
     const isDue =
@@ -95,28 +95,28 @@ export class HomeReplica {
       this.syncError.get() !== null ||
       hasAccessEnded(this.confirmed.access, this.getServerTime()) !==
         isReadOnly;
-    if (isDue && !this.syncTask.isRunning) await this.sync();
+    if (isDue && !this.syncTask.isRunning) await this.syncRows();
   }
 
   /** Ignores a known change set, applies one that starts at the cursor, and otherwise syncs. */
-  async receive(changeSet: ChangeSet): Promise<void> {
+  async receiveChangeSet(changeSet: ChangeSet): Promise<void> {
     const { confirmed } = this;
     if (includesChangeSet(confirmed, changeSet)) return;
     // A sync replaces the confirmed rows when it ends, so they must not change while it runs.
     const isSyncing = this.syncTask.isRunning || this.partial !== null;
     if (isSyncing || !canApplyChangeSet(confirmed, changeSet)) {
-      await this.sync();
+      await this.syncRows();
     } else {
-      this.commit(applyChangeSet(confirmed, changeSet));
+      this.commitHome(applyChangeSet(confirmed, changeSet));
     }
   }
 
   /** Resolves once the confirmed rows at the time of this call are stored. */
-  save(): Promise<void> {
-    return this.saveTask.run();
+  saveCache(): Promise<void> {
+    return this.saveTask.requestRun();
   }
 
-  close(): void {
+  closeReplica(): void {
     this.isClosed = true;
     this.context.queryClient.removeQueries({ queryKey: this.queryKey });
   }
@@ -157,7 +157,7 @@ export class HomeReplica {
         ? toStoredAccess(page.access, this.context.clock.getTime(), home.access)
         : home.access;
       this.partial = null;
-      this.commit(access === home.access ? home : { ...home, access });
+      this.commitHome(access === home.access ? home : { ...home, access });
       return;
     }
   }
@@ -170,9 +170,9 @@ export class HomeReplica {
     );
   }
 
-  private commit(home: ConfirmedHome): void {
+  private commitHome(home: ConfirmedHome): void {
     this.setConfirmed(home);
-    runInBackground(this.save(), this.context.crashReporter);
+    runInBackground(this.saveCache(), this.context.crashReporter);
   }
 
   private setConfirmed(home: ConfirmedHome): void {

@@ -45,7 +45,7 @@ export class HomeStore {
   readonly uploader: PhotoUploader;
 
   private readonly connection: HomeConnection;
-  private readonly loadTask = new CoalescingTask(() => this.load());
+  private readonly loadTask = new CoalescingTask(() => this.loadStoredState());
   private isLoaded = false;
   private isOnScreen = false;
   private isClosed = false;
@@ -65,7 +65,7 @@ export class HomeStore {
         onChange: () => this.updateSnapshot(),
         onSyncSuccess: () => {
           this.resendIfAccessReturned();
-          this.runInBackground(this.queue.save());
+          this.runInBackground(this.queue.saveEntries());
         },
         onSyncFailure: (error) => {
           if (!this.isClosed && hasErrorCode(error, 'not_member'))
@@ -76,7 +76,7 @@ export class HomeStore {
     this.queue = new WriteQueue(
       context,
       new QueueStorage(storage.createChild('queue')),
-      () => this.replica.save(),
+      () => this.replica.saveCache(),
     );
     this.sender = new WriteSender(context, home.id, this.queue, this.replica);
     this.uploader = new PhotoUploader(context, home.id, this.queue);
@@ -88,38 +88,38 @@ export class HomeStore {
   /** Only the home on screen has a socket. Every open home sends its queue. */
   setOnScreen(isOnScreen: boolean): void {
     this.isOnScreen = isOnScreen;
-    if (!isOnScreen) this.connection.stop();
+    if (!isOnScreen) this.connection.closeConnection();
   }
 
   /** Reconnects, syncs and sends without waiting for any backoff. */
-  resume(): void {
+  resumeSync(): void {
     this.runInBackground(this.connectAndRefresh());
   }
 
   /** Resolves once the stored queue and cache are in the snapshot. */
   waitUntilLoaded(): Promise<void> {
-    return this.loadTask.run();
+    return this.loadTask.requestRun();
   }
 
   /** Rejects when the sync fails. */
   async refresh(): Promise<void> {
     await this.waitUntilLoaded();
     this.startWorkers();
-    await this.replica.sync();
+    await this.replica.syncRows();
   }
 
   /** Shows `writes` at once and resolves when they are stored. Rejects with a `StateError`. */
-  enqueue(writes: readonly Write[]): Promise<void> {
-    return this.append(writes, null);
+  enqueueWrites(writes: readonly Write[]): Promise<void> {
+    return this.appendWrites(writes, null);
   }
 
-  /** Like `enqueue`, and copies the file at `photoUri` for an upload that follows the record. */
+  /** Like `enqueueWrites`, and copies the file at `photoUri` for an upload that follows the record. */
   async enqueueWithPhoto(write: PhotoWrite, photoUri: string): Promise<void> {
     const { photoFiles, userId, generateId } = this.context;
     const photoId = generateId();
     try {
       await photoFiles.savePhoto(userId, photoId, photoUri);
-      await this.append([markPhotoPending(write)], photoId);
+      await this.appendWrites([markPhotoPending(write)], photoId);
     } catch (error) {
       await photoFiles.deletePhoto(userId, photoId);
       throw error instanceof StateError
@@ -133,67 +133,69 @@ export class HomeStore {
   }
 
   /** Sends a request that needs a connection, bypassing the queue, and applies its changes. */
-  async request(send: HomeRequest): Promise<void> {
+  async sendRequest(send: HomeRequest): Promise<void> {
     await this.waitUntilLoaded();
     const changeSet = await this.context.api.call((client) =>
       send(client, this.homeId),
     );
     // The request has succeeded even if the sync fails, and the next poll repeats the sync.
-    await this.replica.receive(changeSet).catch(() => undefined);
+    await this.replica.receiveChangeSet(changeSet).catch(() => undefined);
   }
 
   retryRejected(id: number): void {
     this.runInBackground(
-      this.queue.update((entries) =>
+      this.queue.updateEntries((entries) =>
         requeueEntries(entries, (rejection) => rejection.causeSequence === id),
       ),
     );
   }
 
   discardRejected(id: number): Promise<void> {
-    return this.queue.discard((entry) => entry.rejection?.causeSequence === id);
+    return this.queue.discardEntries(
+      (entry) => entry.rejection?.causeSequence === id,
+    );
   }
 
-  close(): void {
+  closeStore(): void {
     this.isClosed = true;
-    this.storage.close();
-    this.connection.stop();
-    this.sender.task.stop();
-    this.uploader.task.stop();
-    this.replica.close();
+    this.storage.closeScope();
+    this.connection.closeConnection();
+    this.sender.task.stopAttempts();
+    this.uploader.task.stopAttempts();
+    this.replica.closeReplica();
   }
 
   /** Closes the store and deletes its cache, queue and photos from the device. */
-  async erase(): Promise<void> {
+  async eraseStore(): Promise<void> {
     const { photoFiles, userId } = this.context;
-    this.close();
-    await this.storage.erase();
+    this.closeStore();
+    await this.storage.eraseScope();
     for (const { photoId } of this.queue.entries.get()) {
       if (photoId !== null) await photoFiles.deletePhoto(userId, photoId);
     }
   }
 
-  private async load(): Promise<void> {
+  private async loadStoredState(): Promise<void> {
     if (this.isLoaded) return;
     try {
       // The queue loads first, so that the cached rows never show without the writes on top.
-      await this.queue.load();
+      await this.queue.loadEntries();
     } catch (error) {
       this.replica.syncError.set(error);
       throw error;
     }
-    await this.replica.load();
+    await this.replica.loadCache();
     this.isLoaded = true;
   }
 
   private async connectAndRefresh(): Promise<void> {
     await this.waitUntilLoaded();
-    if (this.isOnScreen && !this.isClosed) this.connection.start();
+    if (this.isOnScreen && !this.isClosed) this.connection.openConnection();
     if (this.isOnScreen || this.queue.entries.get().length > 0)
       await this.refresh();
   }
 
-  private async append(
+  private async appendWrites(
     writes: readonly Write[],
     photoId: string | null,
   ): Promise<void> {
@@ -202,7 +204,7 @@ export class HomeStore {
     // The round trip drops undefined fields, as the request and the stored entry do.
     const normalizedWrites = JSON.parse(JSON.stringify(writes)) as Write[];
     try {
-      await this.queue.append(
+      await this.queue.appendEntries(
         normalizedWrites.map((write) => ({ write, createdAt, photoId })),
       );
     } finally {
@@ -212,14 +214,14 @@ export class HomeStore {
 
   private resendIfAccessReturned(): void {
     if (this.replica.access.get().isReadOnly) return;
-    this.uploader.retry((_, error) => error.code === 'read_only');
+    this.uploader.retryUploads((_, error) => error.code === 'read_only');
     if (
       this.queue.entries
         .get()
         .some((entry) => entry.rejection?.code === 'read_only')
     ) {
       this.runInBackground(
-        this.queue.update((entries) =>
+        this.queue.updateEntries((entries) =>
           requeueEntries(entries, ({ code }) => code === 'read_only'),
         ),
       );
@@ -227,8 +229,8 @@ export class HomeStore {
   }
 
   private startWorkers(): void {
-    this.sender.task.start();
-    this.uploader.task.start();
+    this.sender.task.startAttempt();
+    this.uploader.task.startAttempt();
   }
 
   private updateSnapshot(): void {
@@ -236,8 +238,8 @@ export class HomeStore {
     this.snapshot.set(this.createSnapshot(this.snapshot.get()));
     this.listener.onChange();
     if (this.isLoaded) {
-      this.sender.task.startUnlessFailed();
-      this.uploader.task.startUnlessFailed();
+      this.sender.task.startAttemptUnlessFailed();
+      this.uploader.task.startAttemptUnlessFailed();
     }
   }
 

@@ -127,10 +127,10 @@ it('repeats a refused upload only on retry', async () => {
   failUploads(device, () => createErrorResponse(422, 'invalid_photo'));
   await addReceipt(device);
   acceptRequests(device);
-  await device.clock.advance(30_000);
+  await device.clock.advanceTime(30_000);
   const bodiesBeforeRetry = getWriteBodies(device);
 
-  device.store.uploader.retry(() => true);
+  device.store.uploader.retryUploads(() => true);
   await flushTasks();
 
   expect(bodiesBeforeRetry).toHaveLength(1);

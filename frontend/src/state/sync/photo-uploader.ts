@@ -25,14 +25,16 @@ export class PhotoUploader {
   }
 
   /** Uploads the matching failed photos again, including those that the server refused. */
-  retry(predicate: (photoId: string, error: UploadError) => boolean): void {
+  retryUploads(
+    predicate: (photoId: string, error: UploadError) => boolean,
+  ): void {
     const errors = [...this.errors.get()];
     const remaining = errors.filter(
       ([photoId, error]) => !predicate(photoId, error),
     );
     if (remaining.length === errors.length) return;
     this.errors.set(new Map(remaining));
-    this.task.start();
+    this.task.startAttempt();
   }
 
   private async uploadNext(): Promise<boolean> {
@@ -53,7 +55,7 @@ export class PhotoUploader {
         this.homeId,
       );
       runInBackground(
-        this.queue.update((entries) => attachPhoto(entries, entry, ref)),
+        this.queue.updateEntries((entries) => attachPhoto(entries, entry, ref)),
         this.context.crashReporter,
       );
     } catch (error) {

@@ -10,7 +10,7 @@ import { CoalescingTask } from './coalescing-task';
 /** Repeats `runStep` until it reports that no work is left, and retries a failure with backoff. */
 export class RetryingTask {
   readonly hasFailed = new Observable(false);
-  private readonly task = new CoalescingTask(() => this.attempt());
+  private readonly task = new CoalescingTask(() => this.runSteps());
   private failureCount = 0;
   private cancelRetry: CancelTimer | null = null;
   private isStopped = false;
@@ -21,25 +21,25 @@ export class RetryingTask {
   ) {}
 
   /** Runs now, without waiting for a scheduled retry, and settles with that attempt. */
-  run(): Promise<void> {
-    return this.task.run();
+  runAttempt(): Promise<void> {
+    return this.task.requestRun();
   }
 
-  start(): void {
-    runInBackground(this.run(), this.dependencies.crashReporter);
+  startAttempt(): void {
+    runInBackground(this.runAttempt(), this.dependencies.crashReporter);
   }
 
   /** Starts unless a retry is scheduled, which will find the new work. */
-  startUnlessFailed(): void {
-    if (!this.hasFailed.get()) this.start();
+  startAttemptUnlessFailed(): void {
+    if (!this.hasFailed.get()) this.startAttempt();
   }
 
-  stop(): void {
+  stopAttempts(): void {
     this.isStopped = true;
     this.cancelRetry?.();
   }
 
-  private async attempt(): Promise<void> {
+  private async runSteps(): Promise<void> {
     this.cancelRetry?.();
     try {
       let hasMoreWork = true;
@@ -60,7 +60,7 @@ export class RetryingTask {
     const delayMs = getBackoffDelay(this.failureCount, getRandom());
     this.failureCount += 1;
     this.cancelRetry = clock.setTimer(
-      () => this.start(),
+      () => this.startAttempt(),
       Math.max(minDelayMs, delayMs),
     );
     this.hasFailed.set(true);

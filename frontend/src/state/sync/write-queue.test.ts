@@ -19,7 +19,7 @@ function fillDisk({ storage }: TestDevice): void {
 it('shows a write before it is stored', async () => {
   const device = await createTestDevice();
 
-  void device.store.enqueue([ADD_RICE]);
+  void device.store.enqueueWrites([ADD_RICE]);
 
   expect(device.getRows('shoppingItems')).toMatchObject([{ name: 'Rice' }]);
 });
@@ -87,7 +87,7 @@ describe('on a full disk', () => {
       device.server.onWrite((request) =>
         device.server.acceptWrite(request, { shoppingItems: [RICE] }),
       );
-      await device.clock.advance(1000);
+      await device.clock.advanceTime(1000);
       return device;
     }
 

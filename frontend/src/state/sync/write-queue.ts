@@ -25,9 +25,9 @@ export class WriteQueue {
     private readonly saveConfirmedRows: () => Promise<void>,
   ) {}
 
-  async load(): Promise<void> {
+  async loadEntries(): Promise<void> {
     const { entries, lastSequence, unreadableCount } =
-      await this.storage.load();
+      await this.storage.loadEntries();
     if (unreadableCount > 0) {
       this.context.crashReporter.reportError(
         new Error(`${unreadableCount} queue entries are unreadable`),
@@ -45,7 +45,7 @@ export class WriteQueue {
   }
 
   /** Shows the entries at once, and withdraws them if they cannot be stored. */
-  async append(newEntries: readonly NewEntry[]): Promise<void> {
+  async appendEntries(newEntries: readonly NewEntry[]): Promise<void> {
     const added = newEntries.map((entry): QueueEntry => ({
       ...entry,
       sequence: ++this.lastSequence,
@@ -66,18 +66,20 @@ export class WriteQueue {
   }
 
   /** Applies `transition` in memory, and resolves once the result is stored. */
-  update(transition: (entries: Entries) => Entries): Promise<void> {
+  updateEntries(transition: (entries: Entries) => Entries): Promise<void> {
     this.entries.set(transition(this.entries.get()));
-    return this.save();
+    return this.saveEntries();
   }
 
   /** Stores the changes that are only in memory, including those of a save that failed. */
-  save(): Promise<void> {
-    return this.saveTask.run();
+  saveEntries(): Promise<void> {
+    return this.saveTask.requestRun();
   }
 
   /** Removes entries without waiting for the confirmed rows, so that it works on a full disk. */
-  async discard(predicate: (entry: QueueEntry) => boolean): Promise<void> {
+  async discardEntries(
+    predicate: (entry: QueueEntry) => boolean,
+  ): Promise<void> {
     const discarded = this.entries.get().filter(predicate);
     this.hideEntries(discarded);
     await this.removeStored(discarded);

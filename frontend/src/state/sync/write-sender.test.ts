@@ -52,7 +52,7 @@ it('keeps an offline purchase on screen while a sync finishes before the replay'
   const urgentMilk = { ...MILK, urgent: true };
   device.server.commit({ shoppingItems: [urgentMilk] });
   device.server.onWrite(async (request) => {
-    await device.store.replica.sync();
+    await device.store.replica.syncRows();
     return device.server.acceptWrite(request, {
       shoppingItems: [
         {
@@ -84,7 +84,7 @@ it('creates an item once when the response to its request times out', async () =
   });
 
   await device.enqueue(ADD_RICE);
-  await device.clock.advance(REQUEST_TIMEOUT_MS + 1000);
+  await device.clock.advanceTime(REQUEST_TIMEOUT_MS + 1000);
 
   expect(device.server.getWrites()).toHaveLength(2);
   expect(device.server.versions).toHaveLength(2);
@@ -110,7 +110,7 @@ it.each([
   await device.enqueue(ADD_RICE);
   acceptWrites(device);
 
-  await device.clock.advance(1000);
+  await device.clock.advanceTime(1000);
 
   expect(device.server.getWrites()).toHaveLength(1);
   expect(device.getQueuedWrites()).toEqual([]);
@@ -126,7 +126,7 @@ it('waits for Retry-After before it retries', async () => {
   await device.enqueue(ADD_RICE);
   acceptWrites(device);
 
-  await device.clock.advance(9000);
+  await device.clock.advanceTime(9000);
 
   expect(device.server.getWrites()).toEqual([]);
 });
@@ -137,7 +137,7 @@ it('marks a row as pending until its write is confirmed', async () => {
   const pendingStatuses = device.store.snapshot.get().queue.rowStatuses;
   acceptWrites(device);
 
-  await device.clock.advance(1000);
+  await device.clock.advanceTime(1000);
 
   expect([...pendingStatuses]).toEqual([
     [`shoppingItems/${RICE.id}`, 'pending'],

@@ -28,28 +28,30 @@ export class WriteSender {
     const entry = this.queue.findNextEntry();
     if (!entry) return false;
 
-    const result = await this.send(entry);
+    const result = await this.sendEntry(entry);
     if (result instanceof ApiError) {
       this.runInBackground(
-        this.queue.update((entries) => rejectEntry(entries, entry, result)),
+        this.queue.updateEntries((entries) =>
+          rejectEntry(entries, entry, result),
+        ),
       );
       // A refusal suggests stale rows or access, and a sync detects removal from the home.
-      this.runInBackground(this.replica.sync());
+      this.runInBackground(this.replica.syncRows());
       return true;
     }
 
-    await this.replica.receive(result);
+    await this.replica.receiveChangeSet(result);
     // The result is missing only if the epoch has changed since, and then the write is sent again.
     if (includesChangeSet(this.replica.confirmed, result)) {
       this.runInBackground(
-        this.queue.update((entries) => confirmEntry(entries, entry)),
+        this.queue.updateEntries((entries) => confirmEntry(entries, entry)),
       );
     }
     return true;
   }
 
   /** Returns a refusal, and throws a failure that keeps the write in the queue. */
-  private async send({
+  private async sendEntry({
     write,
     idempotencyKey,
     createdAt,

@@ -7,12 +7,12 @@ export const createAbsence: WriteDefinition<'createAbsence'> = {
   getRows: ({ body }) => [
     { collection: 'absences', id: body.id, isCreated: true },
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/absences', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body }, { userId, createdAt }) {
+  applyToDraft(draft, { body }, { userId, createdAt }) {
     const absence = { ...body, createdBy: userId, createdAt, deletedAt: null };
     if (!draft.isCurrentMember(absence.userId)) return;
     if (!draft.insertRow('absences', absence)) return;

@@ -4,12 +4,12 @@ export const createAnnouncement: WriteDefinition<'createAnnouncement'> = {
   getRows: ({ body }) => [
     { collection: 'announcements', id: body.id, isCreated: true },
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/announcements', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body }, { userId, createdAt }) {
+  applyToDraft(draft, { body }, { userId, createdAt }) {
     draft.insertRow('announcements', {
       pinned: false,
       ...body,
@@ -23,12 +23,12 @@ export const createAnnouncement: WriteDefinition<'createAnnouncement'> = {
 
 export const updateAnnouncement: WriteDefinition<'updateAnnouncement'> = {
   getRows: ({ id }) => [{ collection: 'announcements', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/announcements/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body: patch }, { createdAt }) {
+  applyToDraft(draft, { id, body: patch }, { createdAt }) {
     draft.updateRow('announcements', id, ({ body, editedAt }) => ({
       ...patch,
       editedAt: (patch.body ?? body) === body ? editedAt : createdAt,

@@ -12,12 +12,12 @@ export const createChore: WriteDefinition<'createChore'> = {
   getRows: ({ body }) => [
     { collection: 'chores', id: body.id, isCreated: true },
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/chores', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body }, { userId, createdAt }) {
+  applyToDraft(draft, { body }, { userId, createdAt }) {
     draft.insertRow('chores', {
       notes: '',
       repeatRule: 'none',
@@ -36,12 +36,12 @@ export const createChore: WriteDefinition<'createChore'> = {
 
 export const updateChore: WriteDefinition<'updateChore'> = {
   getRows: ({ id }) => [{ collection: 'chores', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/chores/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }) {
+  applyToDraft(draft, { id, body }) {
     draft.updateRow('chores', id, (chore) => {
       const updated = { ...chore, ...body };
       if (
@@ -65,12 +65,12 @@ export const updateChore: WriteDefinition<'updateChore'> = {
 
 export const skipChore: WriteDefinition<'skipChore'> = {
   getRows: ({ id }) => [{ collection: 'chores', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.POST('/homes/{homeId}/chores/{id}/skip', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }) {
+  applyToDraft(draft, { id, body }) {
     draft.updateRow('chores', id, (chore) => {
       const recurrence = getChoreSchedule(chore)?.recurrence;
       if (!recurrence || chore.dueAt !== body.dueAt) return {};

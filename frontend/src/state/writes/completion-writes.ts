@@ -13,12 +13,12 @@ export const completeChore: WriteDefinition<'completeChore'> = {
     { collection: 'chores', id: choreId },
     { collection: 'choreCompletions', id: body.id, isCreated: true },
   ],
-  send: ({ choreId, body }, request) =>
+  sendRequest: ({ choreId, body }, request) =>
     request.client.POST('/homes/{homeId}/chores/{id}/completions', {
       params: createParams(request, { id: choreId }),
       body: { ...body, doneAt: request.createdAt },
     }),
-  apply(draft, { choreId, body }, { userId, createdAt }) {
+  applyToDraft(draft, { choreId, body }, { userId, createdAt }) {
     const chore = draft.findRow('chores', choreId);
     if (chore?.deletedAt !== null || draft.findRow('choreCompletions', body.id))
       return;
@@ -50,11 +50,11 @@ export const undoChoreCompletion: WriteDefinition<'undoChoreCompletion'> = {
     { collection: 'chores', id: choreId },
     { collection: 'choreCompletions', id },
   ],
-  send: ({ choreId, id }, request) =>
+  sendRequest: ({ choreId, id }, request) =>
     request.client.DELETE(COMPLETION_PATH, {
       params: createParams(request, { id: choreId, completionId: id }),
     }),
-  apply(draft, { choreId, id }, { createdAt }) {
+  applyToDraft(draft, { choreId, id }, { createdAt }) {
     const completion = draft.findRow('choreCompletions', id);
     if (completion?.deletedAt !== null) return;
 
@@ -75,12 +75,12 @@ export const attachCompletionPhoto: WriteDefinition<'attachCompletionPhoto'> = {
     { collection: 'chores', id: choreId },
     { collection: 'choreCompletions', id },
   ],
-  send: ({ choreId, id, photoRef }, request) =>
+  sendRequest: ({ choreId, id, photoRef }, request) =>
     request.client.PATCH(COMPLETION_PATH, {
       params: createParams(request, { id: choreId, completionId: id }),
       body: { photoRef },
     }),
-  apply(draft, { id, photoRef }) {
+  applyToDraft(draft, { id, photoRef }) {
     draft.updateRow('choreCompletions', id, () => ({
       photoRef,
       photoPending: false,

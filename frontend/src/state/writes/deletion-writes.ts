@@ -19,20 +19,20 @@ const ROW_PATHS = {
 
 export const deleteRow: WriteDefinition<'deleteRow'> = {
   getRows: ({ collection, id }) => [{ collection, id }],
-  send: ({ collection, id }, request) =>
+  sendRequest: ({ collection, id }, request) =>
     request.client.DELETE(ROW_PATHS[collection], {
       params: createParams(request, { id }),
     }),
-  apply: setDeletion,
+  applyToDraft: setDeletion,
 };
 
 export const restoreRow: WriteDefinition<'restoreRow'> = {
   getRows: ({ collection, id }) => [{ collection, id }],
-  send: ({ collection, id }, request) =>
+  sendRequest: ({ collection, id }, request) =>
     request.client.POST(`${ROW_PATHS[collection]}/restore`, {
       params: createParams(request, { id }),
     }),
-  apply: setDeletion,
+  applyToDraft: setDeletion,
 };
 
 function setDeletion(

@@ -7,12 +7,12 @@ export const createEvent: WriteDefinition<'createEvent'> = {
   getRows: ({ body }) => [
     { collection: 'events', id: body.id, isCreated: true },
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/events', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body }, { userId, createdAt }) {
+  applyToDraft(draft, { body }, { userId, createdAt }) {
     draft.insertRow(
       'events',
       normalizeDates({
@@ -29,12 +29,12 @@ export const createEvent: WriteDefinition<'createEvent'> = {
 
 export const updateEvent: WriteDefinition<'updateEvent'> = {
   getRows: ({ id }) => [{ collection: 'events', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/events/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }) {
+  applyToDraft(draft, { id, body }) {
     draft.updateRow('events', id, (event) =>
       normalizeDates({ ...event, ...body }),
     );

@@ -11,12 +11,12 @@ import {
 
 export const updateExpenseSeries: WriteDefinition<'updateExpenseSeries'> = {
   getRows: ({ id }) => [{ collection: 'expenseSeries', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/expense-series/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }, context) {
+  applyToDraft(draft, { id, body }, context) {
     draft.updateRow('expenseSeries', id, (series) => {
       const updated = { ...series, ...body };
       if (

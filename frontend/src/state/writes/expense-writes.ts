@@ -13,12 +13,12 @@ export const createExpense: WriteDefinition<'createExpense'> = {
     { collection: 'expenses', id: body.id, isCreated: true },
     ...getCreatedSeries(body.id, body),
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/expenses', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body: { repeatRule, ...fields } }, context) {
+  applyToDraft(draft, { body: { repeatRule, ...fields } }, context) {
     draft.insertRow('expenses', {
       receiptRef: null,
       receiptPending: false,
@@ -40,12 +40,12 @@ export const updateExpense: WriteDefinition<'updateExpense'> = {
     { collection: 'expenses', id },
     ...getCreatedSeries(id, body),
   ],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/expenses/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }, context) {
+  applyToDraft(draft, { id, body }, context) {
     const { repeatRule, receiptRef, receiptPending, ...fields } = body;
     draft.updateRow('expenses', id, (expense) => {
       const updated = { ...expense, ...fields };

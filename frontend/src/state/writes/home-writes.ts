@@ -2,12 +2,12 @@ import { createParams, type WriteDefinition } from './write-definition';
 
 export const updateHome: WriteDefinition<'updateHome'> = {
   getRows: () => [],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.PATCH('/homes/{homeId}', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body }) {
+  applyToDraft(draft, { body }) {
     draft.home = { ...draft.home, ...body };
     if (body.planType === 'housemate') draft.home.coveredByUserId = null;
   },

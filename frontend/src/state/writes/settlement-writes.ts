@@ -4,12 +4,12 @@ export const createSettlement: WriteDefinition<'createSettlement'> = {
   getRows: ({ body }) => [
     { collection: 'settlements', id: body.id, isCreated: true },
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/settlements', {
       params: createParams(request, {}),
       body: { ...body, at: request.createdAt },
     }),
-  apply(draft, { body }, { userId, createdAt }) {
+  applyToDraft(draft, { body }, { userId, createdAt }) {
     draft.insertRow('settlements', {
       ...body,
       at: createdAt,

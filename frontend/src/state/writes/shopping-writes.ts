@@ -11,12 +11,12 @@ export const createShoppingItem: WriteDefinition<'createShoppingItem'> = {
   getRows: ({ body }) => [
     { collection: 'shoppingItems', id: body.id, isCreated: true },
   ],
-  send: ({ body }, request) =>
+  sendRequest: ({ body }, request) =>
     request.client.POST('/homes/{homeId}/shopping-items', {
       params: createParams(request, {}),
       body,
     }),
-  apply(draft, { body }, { userId, createdAt }) {
+  applyToDraft(draft, { body }, { userId, createdAt }) {
     draft.insertRow('shoppingItems', {
       quantity: '',
       category: 'groceries',
@@ -32,24 +32,24 @@ export const createShoppingItem: WriteDefinition<'createShoppingItem'> = {
 
 export const updateShoppingItem: WriteDefinition<'updateShoppingItem'> = {
   getRows: ({ id }) => [{ collection: 'shoppingItems', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/shopping-items/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }) {
+  applyToDraft(draft, { id, body }) {
     draft.updateRow('shoppingItems', id, () => body);
   },
 };
 
 export const setShoppingItemStatus: WriteDefinition<'setShoppingItemStatus'> = {
   getRows: ({ id }) => [{ collection: 'shoppingItems', id }],
-  send: ({ id, body }, request) =>
+  sendRequest: ({ id, body }, request) =>
     request.client.PATCH('/homes/{homeId}/shopping-items/{id}', {
       params: createParams(request, { id }),
       body,
     }),
-  apply(draft, { id, body }, { userId, createdAt }) {
+  applyToDraft(draft, { id, body }, { userId, createdAt }) {
     draft.updateRow('shoppingItems', id, (item) => {
       const isSamePurchase = item.purchaseId === body.purchaseId;
       if (body.status === 'pending') return isSamePurchase ? NOT_PURCHASED : {};

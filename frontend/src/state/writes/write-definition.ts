@@ -28,12 +28,16 @@ export interface RequestContext {
 export interface WriteDefinition<Type extends WriteType> {
   /** Returns the rows that show the write as pending. The first one names the write in a list. */
   getRows(write: WriteOf<Type>): RowReference[];
-  send(
+  sendRequest(
     write: WriteOf<Type>,
     request: RequestContext,
   ): Promise<ApiResult<ChangeSet>>;
   /** Predicts the server's result. Applied on top of that result, it must change nothing. */
-  apply(draft: HomeDraft, write: WriteOf<Type>, context: WriteContext): void;
+  applyToDraft(
+    draft: HomeDraft,
+    write: WriteOf<Type>,
+    context: WriteContext,
+  ): void;
 }
 
 /** Returns the openapi-fetch parameters of a write, with `path` after the home id. */

@@ -61,7 +61,7 @@ export function sendWrite(
   write: Write,
   request: RequestContext,
 ): Promise<ApiResult<ChangeSet>> {
-  return getDefinition(write).send(write, request);
+  return getDefinition(write).sendRequest(write, request);
 }
 
 export function applyWrite(
@@ -69,7 +69,7 @@ export function applyWrite(
   write: Write,
   context: WriteContext,
 ): void {
-  getDefinition(write).apply(draft, write, context);
+  getDefinition(write).applyToDraft(draft, write, context);
 }
 
 // TypeScript cannot correlate `write` with the definition that its `type` selects.
