@@ -7,8 +7,8 @@ import { useFormatters } from '@/i18n/use-formatters';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow } from '@/state/hooks/use-rows';
 
-import { getSettlementDate } from '../feed/feed-entries';
 import { PartyAvatars } from '../settlement/party-avatars';
+import { getSettlementDate } from '../settlement/settlement-date';
 import { useMemberPhrases } from '../use-member-phrases';
 import { DetailBody } from './detail-body';
 import { HistorySection } from './history-section';

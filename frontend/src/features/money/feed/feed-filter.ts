@@ -1,14 +1,16 @@
 import type { ExpenseCategory } from '@/api/types';
-import { normalizeSearchText } from '@/i18n/normalize-search-text';
 
-import type { FeedEntry } from './feed-entries';
+import { isExpense, type FeedMonth, type FeedRow } from './feed-months';
+import type { SearchIndex } from './search-index';
 
-/** The value of a filter that accepts every entry. */
+/** The value of a filter that accepts every row. */
 export const ANY = 'any';
+
+type RowKind = 'expense' | 'settlement' | 'deleted';
 
 export interface FeedFilter {
   query: string;
-  kind: FeedEntry['kind'] | 'deleted' | typeof ANY;
+  kind: RowKind | typeof ANY;
   category: ExpenseCategory | typeof ANY;
   /** A user id or `ANY`. The payer of a settlement is its sender. */
   payerId: string;
@@ -24,55 +26,37 @@ export const EMPTY_FILTER: FeedFilter = {
   month: ANY,
 };
 
-export interface IndexedEntry {
-  entry: FeedEntry;
-  searchText: string;
+export function getRowKind(row: FeedRow): RowKind {
+  if (row.deletedAt !== null) return 'deleted';
+  return isExpense(row) ? 'expense' : 'settlement';
 }
 
-/** Normalizes each entry's text once, so that a keystroke only compares strings. */
-export function createSearchIndex(
-  entries: readonly FeedEntry[],
-  getText: (entry: FeedEntry) => string,
-): IndexedEntry[] {
-  return entries.map((entry) => ({
-    entry,
-    searchText: normalizeFeedText(getText(entry)),
-  }));
-}
-
-/** Returns the entries that pass every filter and contain every word of the query. */
+/** Returns the months in which a row passes every filter, with only those rows. */
 export function filterFeed(
-  searchIndex: readonly IndexedEntry[],
+  months: readonly FeedMonth[],
   filter: FeedFilter,
-): FeedEntry[] {
-  const words = normalizeFeedText(filter.query).split(/\s+/);
-  return searchIndex
-    .filter(
-      ({ entry, searchText }) =>
-        matchesFields(entry, filter) &&
-        words.every((word) => searchText.includes(word)),
-    )
-    .map(({ entry }) => entry);
-}
-
-/** Makes `12,40`, `12.40` and `€12.40` equal. */
-function normalizeFeedText(text: string): string {
-  return normalizeSearchText(text)
-    .replace(/\p{Sc}/gu, '')
-    .replace(/,/g, '.');
+  searchIndex: SearchIndex,
+): FeedMonth[] {
+  const matchesQuery = searchIndex.createMatcher(filter.query);
+  return months
+    .filter(({ month }) => filter.month === ANY || filter.month === month)
+    .map(({ month, rows }) => ({
+      month,
+      rows: rows.filter(
+        (row) => matchesFields(row, filter) && matchesQuery(row),
+      ),
+    }))
+    .filter(({ rows }) => rows.length > 0);
 }
 
 function matchesFields(
-  entry: FeedEntry,
-  { kind, category, payerId, month }: FeedFilter,
+  row: FeedRow,
+  { kind, category, payerId }: FeedFilter,
 ): boolean {
-  const isExpense = entry.kind === 'expense';
-  const entryKind = entry.row.deletedAt === null ? entry.kind : 'deleted';
-  const entryPayerId = isExpense ? entry.row.payerId : entry.row.fromUserId;
   return (
-    (kind === ANY || kind === entryKind) &&
-    (category === ANY || (isExpense && category === entry.row.category)) &&
-    (payerId === ANY || payerId === entryPayerId) &&
-    (month === ANY || entry.date.startsWith(month))
+    (kind === ANY || kind === getRowKind(row)) &&
+    (category === ANY || (isExpense(row) && category === row.category)) &&
+    (payerId === ANY ||
+      payerId === (isExpense(row) ? row.payerId : row.fromUserId))
   );
 }

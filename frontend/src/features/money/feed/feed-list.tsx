@@ -1,71 +1,89 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList } from '@/components/grouped-list';
+import { GroupedList, type ListSection } from '@/components/grouped-list';
+import type { SectionHeaderProps } from '@/components/section';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 
 import { useHomeCurrency } from '../use-home-currency';
 import { ExpenseRow } from './expense-row';
-import { groupByMonth, type FeedEntry } from './feed-entries';
+import { getRowKind } from './feed-filter';
+import {
+  isExpense,
+  sortNewestFirst,
+  sumExpenses,
+  type FeedMonth,
+  type FeedRow,
+} from './feed-months';
 import { SettlementRow } from './settlement-row';
 
 type FeedListProps = {
   /** Must not be a deferred value: FlashList keeps state from a render that React discards. */
-  entries: readonly FeedEntry[];
+  months: readonly FeedMonth[];
   header?: ReactNode;
   emptyState: ReactElement;
   hasFab?: boolean;
 };
 
-function getEntryKey({ kind, row }: FeedEntry): string {
-  return `${kind}:${row.id}`;
+/** `GroupedList` reads only its first sections, so the getters do no work for older months. */
+function createLazySection(
+  feedMonth: FeedMonth,
+  createHeader: (feedMonth: FeedMonth) => SectionHeaderProps,
+): ListSection<FeedRow> {
+  return {
+    key: feedMonth.month,
+    get header() {
+      return createHeader(feedMonth);
+    },
+    get items() {
+      return sortNewestFirst(feedMonth.rows);
+    },
+  };
 }
 
-function getEntryType({ kind, row }: FeedEntry): string {
-  return row.deletedAt === null ? kind : 'deleted';
+function getRowKey(row: FeedRow): string {
+  return `${isExpense(row) ? 'expense' : 'settlement'}:${row.id}`;
 }
 
-function renderEntry(entry: FeedEntry): ReactElement {
-  return entry.kind === 'expense' ? (
-    <ExpenseRow expense={entry.row} />
+function renderRow(row: FeedRow): ReactElement {
+  return isExpense(row) ? (
+    <ExpenseRow expense={row} />
   ) : (
-    <SettlementRow settlement={entry.row} />
+    <SettlementRow settlement={row} />
   );
 }
 
 /** Expenses and settlements by month, with each month's total. */
 export function FeedList({
-  entries,
+  months,
   ...listProps
 }: FeedListProps): ReactElement {
   const { t } = useTranslation('money');
   const { formatMonth } = useFormatters();
   const { formatAmount } = useHomeCurrency();
   const { refresh } = useRefresh();
-  const sections = useMemo(
-    () =>
-      groupByMonth(entries).map(({ month, spentMinor, entries: items }) => ({
-        key: month,
-        items,
-        header: {
-          title: formatMonth(month),
-          trailing:
-            spentMinor > 0
-              ? t('feed.spent', { amount: formatAmount(spentMinor) })
-              : undefined,
-        },
-      })),
-    [entries, formatAmount, formatMonth, t],
-  );
+  const sections = useMemo(() => {
+    function createHeader({ month, rows }: FeedMonth): SectionHeaderProps {
+      const spentMinor = sumExpenses(rows);
+      return {
+        title: formatMonth(month),
+        trailing:
+          spentMinor > 0
+            ? t('feed.spent', { amount: formatAmount(spentMinor) })
+            : undefined,
+      };
+    }
+    return months.map((month) => createLazySection(month, createHeader));
+  }, [months, formatAmount, formatMonth, t]);
 
   return (
     <GroupedList
       {...listProps}
       sections={sections}
-      getItemKey={getEntryKey}
-      getItemType={getEntryType}
-      renderItem={renderEntry}
+      getItemKey={getRowKey}
+      getItemType={getRowKind}
+      renderItem={renderRow}
       onRefresh={refresh}
     />
   );

@@ -7,15 +7,15 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { CATEGORIES, CATEGORY_TILES } from '../categories';
-import { ANY, type FeedFilter } from './feed-filter';
+import type { FeedFilter } from './feed-filter';
+import type { FeedMonth } from './feed-months';
 import { FilterChip } from './filter-chip';
 
-const KINDS = [ANY, 'expense', 'settlement', 'deleted'] as const;
+const KINDS = ['expense', 'settlement', 'deleted'] as const;
 
 type FilterChipsProps = {
   filter: FeedFilter;
-  /** The selectable months, as `YYYY-MM`. */
-  months: readonly string[];
+  months: readonly FeedMonth[];
   onChange: (filter: FeedFilter) => void;
 };
 
@@ -34,42 +34,43 @@ export function FilterChips({
     <ChipRow layout="scroll">
       <FilterChip
         label={t('search.month.label')}
+        anyLabel={t('search.month.any')}
         value={filter.month}
-        options={[
-          { value: ANY, label: t('search.month.any') },
-          ...months.map((value) => ({ value, label: formatMonth(value) })),
-        ]}
+        listOptions={() =>
+          months.map(({ month }) => ({
+            value: month,
+            label: formatMonth(month),
+          }))
+        }
         onChange={(month) => onChange({ ...filter, month })}
       />
-      <FilterChip<FeedFilter['category']>
+      <FilterChip
         label={t('search.category.label')}
+        anyLabel={t('search.category.any')}
         value={filter.category}
-        options={[
-          { value: ANY, label: t('search.category.any') },
-          ...CATEGORIES.map((value) => ({
+        listOptions={() =>
+          CATEGORIES.map((value) => ({
             value,
             label: t(`category.${value}`),
             icon: CATEGORY_TILES[value].icon,
-          })),
-        ]}
+          }))
+        }
         onChange={(category) => onChange({ ...filter, category })}
       />
       <FilterChip
         label={t('search.payer.label')}
+        anyLabel={t('search.payer.any')}
         value={filter.payerId}
-        options={[
-          { value: ANY, label: t('search.payer.any') },
-          ...memberOptions,
-        ]}
+        listOptions={() => memberOptions}
         onChange={(payerId) => onChange({ ...filter, payerId })}
       />
       <FilterChip
         label={t('search.kind.label')}
+        anyLabel={t('search.kind.any')}
         value={filter.kind}
-        options={KINDS.map((value) => ({
-          value,
-          label: t(`search.kind.${value}`),
-        }))}
+        listOptions={() =>
+          KINDS.map((value) => ({ value, label: t(`search.kind.${value}`) }))
+        }
         onChange={(kind) => onChange({ ...filter, kind })}
       />
     </ChipRow>

@@ -15,23 +15,23 @@ import { useAddExpenseAction } from '../use-add-expense-action';
 import { EmptyFeed } from './empty-feed';
 import { FeedList } from './feed-list';
 import { MoneyMenu } from './money-menu';
-import { useFeedEntries } from './use-feed-entries';
+import { useFeedMonths } from './use-feed-months';
 
 function MoneyOverview(): ReactElement {
-  const entries = useFeedEntries();
+  const months = useFeedMonths();
   const addExpenseAction = useAddExpenseAction();
-  const hasEntries = entries.length > 0;
+  const hasRows = months.length > 0;
 
   return (
     <>
       <FeedList
-        entries={entries}
-        hasFab={hasEntries}
+        months={months}
+        hasFab={hasRows}
         emptyState={<EmptyFeed />}
         header={
           <>
             <HomeStatus />
-            {hasEntries && (
+            {hasRows && (
               <>
                 <BalanceSummary />
                 <SeriesNotices />
@@ -42,7 +42,7 @@ function MoneyOverview(): ReactElement {
           </>
         }
       />
-      {hasEntries && <Fab {...addExpenseAction} />}
+      {hasRows && <Fab {...addExpenseAction} />}
     </>
   );
 }

@@ -3,29 +3,35 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { HomeStatus } from '@/household/home-status';
+import { useHome, useMembers } from '@/state/hooks/use-home';
 
 import { EmptyFeed } from './empty-feed';
-import type { FeedEntry } from './feed-entries';
 import { filterFeed, type FeedFilter } from './feed-filter';
 import { FeedList } from './feed-list';
-import { useSearchIndex } from './use-search-index';
+import type { FeedMonth } from './feed-months';
+import { createSearchIndex } from './search-index';
 
 type SearchResultsProps = {
-  entries: readonly FeedEntry[];
+  months: readonly FeedMonth[];
   filter: FeedFilter;
   onClear: () => void;
 };
 
 export const SearchResults = memo(function SearchResults({
-  entries,
+  months,
   filter,
   onClear,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation(['money', 'common']);
-  const searchIndex = useSearchIndex(entries);
+  const { all: members } = useMembers();
+  const { currency } = useHome();
+  const searchIndex = useMemo(
+    () => createSearchIndex(members, currency),
+    [members, currency],
+  );
   const matches = useMemo(
-    () => filterFeed(searchIndex, filter),
-    [searchIndex, filter],
+    () => filterFeed(months, filter, searchIndex),
+    [months, filter, searchIndex],
   );
 
   const query = filter.query.trim();
@@ -46,9 +52,9 @@ export const SearchResults = memo(function SearchResults({
 
   return (
     <FeedList
-      entries={matches}
+      months={matches}
       header={<HomeStatus />}
-      emptyState={entries.length === 0 ? <EmptyFeed /> : noMatches}
+      emptyState={months.length === 0 ? <EmptyFeed /> : noMatches}
     />
   );
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,25 +9,20 @@ import { HomeContent } from '@/household/home-content';
 import type { ScreenProps } from '@/navigation/params';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
-import { groupByMonth } from './feed-entries';
 import { EMPTY_FILTER } from './feed-filter';
 import { FilterChips } from './filter-chips';
 import { SearchResults } from './search-results';
-import { useFeedEntries } from './use-feed-entries';
+import { useFeedMonths } from './use-feed-months';
 
 export function SearchScreen({
   route: { params },
 }: ScreenProps<'ExpenseSearch'>): ReactElement {
   const { t } = useTranslation('money');
   const styles = useStyles();
-  const entries = useFeedEntries();
+  const months = useFeedMonths();
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, ...params });
   const paintedFilter = usePaintedValue(filter);
   const clearFilter = useCallback(() => setFilter(EMPTY_FILTER), []);
-  const months = useMemo(
-    () => groupByMonth(entries).map(({ month }) => month),
-    [entries],
-  );
 
   return (
     <Screen title={t('search.title')} leading="back">
@@ -42,7 +37,7 @@ export function SearchScreen({
       </View>
       <HomeContent>
         <SearchResults
-          entries={entries}
+          months={months}
           filter={paintedFilter}
           onClear={clearFilter}
         />

@@ -9,10 +9,10 @@ import { RowValue } from '@/components/row-value';
 import { useFormatters } from '@/i18n/use-formatters';
 
 import { RowCaption } from '../row-caption';
+import { getSettlementDate } from '../settlement/settlement-date';
 import { useHomeCurrency } from '../use-home-currency';
 import { useMemberPhrases } from '../use-member-phrases';
 import { DeletedRow } from './deleted-row';
-import { getSettlementDate } from './feed-entries';
 
 export const SettlementRow = memo(function SettlementRow({
   settlement,

@@ -8,13 +8,13 @@ import { useHome } from '@/state/hooks/use-home';
 import { useApi } from '@/state/hooks/use-session';
 import { useToday } from '@/state/hooks/use-today';
 
-interface Export {
+interface ExportControl {
   isExporting: boolean;
   startExport: () => void;
 }
 
 /** Downloads the home's CSV export and opens the share sheet with it. */
-export function useExport(): Export {
+export function useExport(): ExportControl {
   const { t } = useTranslation('money');
   const api = useApi();
   const { sharing } = useServices();

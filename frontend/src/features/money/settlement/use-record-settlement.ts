@@ -10,10 +10,10 @@ import { useServices } from '@/services/services-context';
 import { useRow, useRows } from '@/state/hooks/use-rows';
 import { useWrites } from '@/state/hooks/use-writes';
 
-import { getSettlementDate } from '../feed/feed-entries';
 import { useHomeCurrency } from '../use-home-currency';
 import { useMemberPhrases } from '../use-member-phrases';
 import { findDuplicateSettlement } from './duplicate-settlement';
+import { getSettlementDate } from './settlement-date';
 
 interface SettlementRecorder {
   /** Whether the home's rows include the settlement. */
