@@ -216,12 +216,12 @@ test('import', async ({ api, openDevice, captureScreen }) => {
   await expect(page.getByText('Who is who')).toBeVisible();
   await captureScreen(page, 'money-import-preview');
 
-  const heldUpload = new Promise<Route>(
+  const interceptedUpload = new Promise<Route>(
     (resolve) => void page.route('**/imports', resolve),
   );
   await getExactButton(page, 'Import').click();
   await captureScreen(page, 'money-import-progress');
-  await (await heldUpload).continue();
+  await (await interceptedUpload).continue();
 
   await expect(page.getByText('Import complete')).toBeVisible();
   await captureScreen(page, 'money-import-result');

@@ -40,7 +40,7 @@ export function DebtSection(): ReactElement | null {
   if (rows.length === 0) return null;
 
   const extraRowCount = rows.length - COLLAPSED_ROW_COUNT;
-  // A toggle takes as much room as a single extra row.
+  // The toggle is as high as one row, so collapsing a single extra row saves nothing.
   const isCollapsible = extraRowCount > 1;
   return (
     <Section

@@ -51,20 +51,21 @@ export function DeletionButton({
     }
   }
 
-  const isDeleted = row.deletedAt !== null;
-  if (isDeleted ? !canChange : !canDelete) return null;
-  return !isDeleted ? (
+  if (row.deletedAt !== null) {
+    return canChange ? (
+      <Button
+        variant="tonal"
+        icon="restore"
+        label={t(`deletion.${collection}.restore`)}
+        onPress={() => void restoreRow()}
+      />
+    ) : null;
+  }
+  return canDelete ? (
     <Button
       variant="dangerText"
       label={t(`deletion.${collection}.delete`)}
       onPress={() => void deleteRow()}
     />
-  ) : (
-    <Button
-      variant="tonal"
-      icon="restore"
-      label={t(`deletion.${collection}.restore`)}
-      onPress={() => void restoreRow()}
-    />
-  );
+  ) : null;
 }

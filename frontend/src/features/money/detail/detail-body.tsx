@@ -68,7 +68,6 @@ export function DetailBody({
           variant="amount"
           align="center"
           color={isDeleted ? 'onSurfaceVariant' : 'onSurface'}
-
           allowFontScaling={amountText.length <= MAX_SCALED_AMOUNT_LENGTH}
           numberOfLines={1}
           adjustsFontSizeToFit

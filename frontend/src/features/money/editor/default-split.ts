@@ -28,7 +28,7 @@ export function createDefaultDraft(
 
 /**
  * Returns `draft` as a default split, or null if it cannot be one. An equal split among all of
- * `memberIds` is the empty list, which also includes those who join later.
+ * `memberIds` is the empty list, which means that the home has no default.
  */
 export function toDefaultSplit(
   draft: SplitDraft,

@@ -1,7 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ComponentProps } from 'react';
-import type { ReactElement, ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import {
+  useController,
+  useForm,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -57,7 +62,7 @@ export function ExpenseForm({
   const { amountFormat: format } = useHomeCurrency();
   const today = useToday();
   const [isReceiptSheetOpen, setIsReceiptSheetOpen] = useState(false);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: initialValues,
     // Building the schema takes milliseconds, and the form renders on every keystroke.
     resolver: zodResolver(
@@ -67,6 +72,7 @@ export function ExpenseForm({
     ),
   });
 
+  const { isDirty } = useFormState({ control });
   const amountText = useWatch({ control, name: 'amount' });
   const amountMinor = parseAmountOrZero(amountText, format);
   const { field: splitField } = useController({ control, name: 'split' });
@@ -84,7 +90,7 @@ export function ExpenseForm({
     <RowEditorScreen
       {...screenProps}
       actions={scheduleKind === 'series' ? [] : [receiptAction]}
-      hasChanges={formState.isDirty}
+      hasChanges={isDirty}
       isDeleted={isDeleted}
       isSubmitDisabled={isSplitBlocking}
       onSubmit={handleSubmit(onSave)}

@@ -22,7 +22,7 @@ type ReceiptFieldProps = {
   onSheetOpenChange: (isOpen: boolean) => void;
 };
 
-/** Takes no room until the expense has a receipt. */
+/** Renders no row until the expense has a receipt. */
 export function ReceiptField({
   control,
   expense,

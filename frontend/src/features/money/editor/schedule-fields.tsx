@@ -35,13 +35,13 @@ function ScheduleNote({
   const { t } = useTranslation('money');
   const { formatDate } = useFormatters();
   const today = useToday();
-  const count = useMemo(
+  const pastCopyCount = useMemo(
     () => countPastCopies(kind, { date, repeatRule }, today),
     [kind, date, repeatRule, today],
   );
 
-  if (count > 0) {
-    const message = t('editor.pastCopies', { count });
+  if (pastCopyCount > 0) {
+    const message = t('editor.pastCopies', { count: pastCopyCount });
     return <Banner tone="warning" icon="history" message={message} />;
   }
   if (repeatRule === 'none' || kind === 'series') return null;

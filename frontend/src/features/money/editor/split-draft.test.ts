@@ -47,7 +47,7 @@ describe('resolveSplit', () => {
     expect(getShareAmounts(draft, 3000)).toEqual([1240, 1760, 0]);
   });
 
-  it('reports an unreadable amount even when the others add up', () => {
+  it('reports an invalid amount even when the others add up', () => {
     const draft = buildDraft({
       method: 'amounts',
       amountTexts: { a: '30', b: 'ten' },
@@ -60,7 +60,7 @@ describe('resolveSplit', () => {
     });
   });
 
-  it('ignores the amount of an unticked member', () => {
+  it('ignores the amount of a deselected member', () => {
     const draft = buildDraft({
       method: 'amounts',
       userIds: ['a'],

@@ -24,7 +24,7 @@ export interface SplitDraft {
   method: 'equal' | 'amounts' | 'weights';
   /** The participants, in join order. */
   userIds: string[];
-  /** By user id. An entry outlives its participant, so that unticking loses no input. */
+  /** By user id. An entry stays when its participant is deselected, so that no input is lost. */
   amountTexts: Record<string, string>;
   weightTexts: Record<string, string>;
 }

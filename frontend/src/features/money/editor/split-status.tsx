@@ -13,7 +13,7 @@ import { useHome } from '@/state/hooks/use-home';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
 import { useHomeCurrency } from '../use-home-currency';
-import { type ResolvedSplit, type SplitDraft } from './split-draft';
+import type { ResolvedSplit, SplitDraft } from './split-draft';
 
 function RemainderBadge({
   remainingMinor,

@@ -88,12 +88,7 @@ export function MonthChart(props: MonthChartProps): ReactElement {
         />
       </View>
       <View accessible aria-live="polite" style={styles.total}>
-        <AppText
-          variant="amount"
-
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatAmount(getTotal(selectedMonth))}
         </AppText>
         <MonthComparison {...props} />

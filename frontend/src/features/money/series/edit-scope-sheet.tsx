@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Expense, ExpenseSeries } from '@/api/types';
-import { ActionSheet } from '@/components/action-sheet';
+import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { useRowPermissions } from '@/household/use-row-permissions';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -29,6 +29,14 @@ export function EditScopeSheet({
   const guardWrite = useWriteGuard();
   const { canDelete } = useRowPermissions(series.createdBy);
   const stopSeries = useStopSeries();
+
+  const stopAction: SheetAction = {
+    icon: 'repeat-off',
+    label: t('series.stop'),
+    description: t('series.stopDescription'),
+    isDestructive: true,
+    onPress: () => void stopSeries(series),
+  };
 
   return (
     <ActionSheet
@@ -57,14 +65,7 @@ export function EditScopeSheet({
               navigation.navigate('SeriesEditor', { seriesId: series.id }),
             ),
         },
-        {
-          icon: 'repeat-off',
-          label: t('series.stop'),
-          description: t('series.stopDescription'),
-          isDestructive: true,
-          isDisabled: !canDelete,
-          onPress: () => void stopSeries(series),
-        },
+        ...(canDelete ? [stopAction] : []),
       ]}
     />
   );

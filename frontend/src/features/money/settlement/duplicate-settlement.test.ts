@@ -20,7 +20,7 @@ describe('findDuplicateSettlement', () => {
     ['has another amount', { amountMinor: 1001 }, false],
     ['has another recipient', { toUserId: CARA }, false],
     ['is deleted', { deletedAt: NOW }, false],
-  ])('judges a settlement that %s', (_case, fields, isDuplicate) => {
+  ])('classifies a settlement that %s', (_case, fields, isDuplicate) => {
     const settlement = buildSettlement({
       ...PAYMENT,
       at: '2027-01-01T12:00:00Z',

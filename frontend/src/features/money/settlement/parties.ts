@@ -8,7 +8,7 @@ export function isParty(parties: Parties, userId: string): boolean {
 
 /**
  * Puts `userId` on one side of a payment. The sides swap if that user is on the other one.
- * `requiredUserId`, if given, takes the other side rather than drop out.
+ * `requiredUserId`, if given, moves to the other side instead of being replaced.
  */
 export function selectParty(
   parties: Parties,

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
@@ -43,20 +43,20 @@ export function SettlementForm({
   const getNetBalance = useNetBalance();
   const { isRecorded, recordSettlement } = useRecordSettlement();
 
-  function getAmountText(
-    forParties: Parties,
-    amountMinor = suggestAmount(forParties, debts, getNetBalance),
-  ): string {
+  function getAmountText(amountMinor: number): string {
     return amountMinor > 0 ? formatAmountInput(amountMinor, amountFormat) : '';
   }
 
-  const initialAmount = getAmountText(initialParties, initialAmountMinor);
-  const { control, formState, handleSubmit, reset, setValue } = useForm({
+  const initialAmount = getAmountText(
+    initialAmountMinor ?? suggestAmount(initialParties, debts, getNetBalance),
+  );
+  const { control, handleSubmit, reset, setValue } = useForm({
     defaultValues: { parties: initialParties, amount: initialAmount },
     resolver: zodResolver(createSettlementSchema(i18n.t, amountFormat)),
   });
   const [parties, amount] = useWatch({ control, name: ['parties', 'amount'] });
-  const isAmountEdited = formState.dirtyFields.amount === true;
+  const { dirtyFields } = useFormState({ control });
+  const isAmountEdited = dirtyFields.amount === true;
   const memberOptions = useMemberOptions(
     all
       .filter(
@@ -72,7 +72,8 @@ export function SettlementForm({
     if (isAmountEdited) {
       setValue('parties', newParties);
     } else {
-      reset({ parties: newParties, amount: getAmountText(newParties) });
+      const suggestedMinor = suggestAmount(newParties, debts, getNetBalance);
+      reset({ parties: newParties, amount: getAmountText(suggestedMinor) });
     }
   }
 
