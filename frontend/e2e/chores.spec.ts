@@ -1,8 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { createChoreHousehold } from './support/chore-household';
+import { test } from './support/chore-fixtures';
 import { createCompletion } from './support/chore-rows';
-import { test } from './support/fixtures';
 import { getButton, getDialogButton } from './support/locators';
 
 function getBinsRow(page: Page): Locator {
@@ -12,15 +11,11 @@ function getBinsRow(page: Page): Locator {
 test.beforeEach(({ setClock }) => setClock('2027-01-12T08:00:00Z'));
 
 test('acceptance check 3: marking a rotating chore done passes the turn and advances a week', async ({
-  api,
-  openDevice,
+  household: { jonas, openTab },
 }) => {
-  const { maya, jonas, home } = await createChoreHousehold(api);
-  const mayaDevice = await openDevice({ user: maya, home });
-  const jonasDevice = await openDevice({ user: jonas, home });
+  const jonasDevice = await openTab('Chores', jonas);
+  const mayaDevice = await openTab('Chores');
   const { page } = mayaDevice;
-  await jonasDevice.openTab('Chores');
-  await mayaDevice.openTab('Chores');
   await getButton(page, 'Add a chore').click();
   await page.getByLabel('What needs doing?').fill('Bins');
   await getButton(page, /^Due/).click();
@@ -42,13 +37,11 @@ test('acceptance check 3: marking a rotating chore done passes the turn and adva
 
 test('acceptance check 4: a chore that requires a photo is completed only with one', async ({
   api,
-  openDevice,
+  household: { maya, home, createChore, openTab },
 }) => {
-  const { maya, home, createChore } = await createChoreHousehold(api);
   await createChore({ photoRequired: true });
-  const device = await openDevice({ user: maya, home });
+  const device = await openTab('Chores');
   const { page } = device;
-  await device.openTab('Chores');
   await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
   await expect(getButton(page, 'Mark done')).toBeDisabled();
 
@@ -66,18 +59,15 @@ test('acceptance check 4: a chore that requires a photo is completed only with o
 
 test('a member who completes out of turn is credited, and the rotation wraps around', async ({
   api,
-  openDevice,
+  household: { maya, jonas, home, createChore, openTab },
 }) => {
-  const { maya, jonas, home, createChore } = await createChoreHousehold(api);
   const priya = await api.createUser('Priya');
   await api.joinHome(priya, home);
   await createChore({
     rotation: [maya.id, jonas.id, priya.id],
     rotationIndex: 2,
   });
-  const device = await openDevice({ user: maya, home });
-  const { page } = device;
-  await device.openTab('Chores');
+  const { page } = await openTab('Chores');
 
   await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
 
@@ -88,13 +78,10 @@ test('a member who completes out of turn is credited, and the rotation wraps aro
 
 test('the toast names who is next, and its Undo restores the turn and the date', async ({
   api,
-  openDevice,
+  household: { maya, home, createChore, openTab },
 }) => {
-  const { maya, home, createChore } = await createChoreHousehold(api);
   await createChore();
-  const device = await openDevice({ user: maya, home });
-  const { page } = device;
-  await device.openTab('Chores');
+  const { page } = await openTab('Chores');
 
   await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
   await expect(page.getByText('Done. Jonas is next: Tue 19 Jan')).toBeVisible();
@@ -107,14 +94,10 @@ test('the toast names who is next, and its Undo restores the turn and the date',
 });
 
 test('skipping moves a long-overdue chore past today and keeps the assignee', async ({
-  api,
-  openDevice,
+  household: { createChore, openTab },
 }) => {
-  const { maya, home, createChore } = await createChoreHousehold(api);
   await createChore({ dueAt: '2026-12-17' });
-  const device = await openDevice({ user: maya, home });
-  const { page } = device;
-  await device.openTab('Chores');
+  const { page } = await openTab('Chores');
   await getBinsRow(page).click();
 
   await getButton(page, 'More actions').click();
@@ -128,14 +111,10 @@ test('skipping moves a long-overdue chore past today and keeps the assignee', as
 });
 
 test('a deleted chore is restored from Recently deleted', async ({
-  api,
-  openDevice,
+  household: { createChore, openTab },
 }) => {
-  const { maya, home, createChore } = await createChoreHousehold(api);
   await createChore();
-  const device = await openDevice({ user: maya, home });
-  const { page } = device;
-  await device.openTab('Chores');
+  const { page } = await openTab('Chores');
   await getBinsRow(page).click();
   await getButton(page, 'More actions').click();
   await getButton(page, 'Delete chore').click();
@@ -149,14 +128,11 @@ test('a deleted chore is restored from Recently deleted', async ({
 
 test('Who did what shows the points and starts a chore with whoever did least', async ({
   api,
-  openDevice,
+  household: { maya, home, createChore, openTab },
 }) => {
-  const { maya, home, createChore } = await createChoreHousehold(api);
   const choreId = await createChore({ difficulty: 3, dueAt: '2027-01-05' });
   await createCompletion(api, maya, home, { choreId, dueAt: '2027-01-05' });
-  const device = await openDevice({ user: maya, home });
-  const { page } = device;
-  await device.openTab('Chores');
+  const { page } = await openTab('Chores');
 
   await getButton(page, 'Who did what').click();
   await expect(page.getByRole('listitem')).toHaveText([
@@ -169,14 +145,11 @@ test('Who did what shows the points and starts a chore with whoever did least', 
 });
 
 test('time away passes the turn on and shows in the calendar', async ({
-  api,
-  openDevice,
+  household: { createChore, openTab },
 }) => {
-  const { maya, home, createChore } = await createChoreHousehold(api);
   await createChore();
-  const device = await openDevice({ user: maya, home });
+  const device = await openTab('Chores');
   const { page } = device;
-  await device.openTab('Chores');
 
   await getButton(page, 'Away').click();
   await getButton(page, 'Add time away').click();
@@ -189,36 +162,35 @@ test('time away passes the turn on and shows in the calendar', async ({
   await expect(getButton(page, /^You’re away/)).toBeVisible();
 });
 
-test('completing a weekly 09:00 chore keeps its time across a daylight-saving change', async ({
-  api,
-  openDevice,
-  setClock,
-}) => {
-  await setClock('2027-03-27T08:30:00Z');
-  const { maya, home, createChore } = await createChoreHousehold(api);
-  await createChore({ dueAt: '2027-03-27T09:00' });
-  const timezoneId = 'Europe/Berlin';
-  const device = await openDevice({ user: maya, home, timezoneId });
-  await device.openTab('Chores');
-  await expect(getBinsRow(device.page)).toBeVisible();
-  // Offline, the date that shows is the one that the app calculated.
-  await device.setAirplaneMode(true);
+test.describe('on the day before a daylight-saving change', () => {
+  test.beforeEach(({ setClock }) => setClock('2027-03-27T08:30:00Z'));
 
-  await device.page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+  test('completing a weekly 09:00 chore keeps its time', async ({
+    openDevice,
+    household: { maya, home, createChore },
+  }) => {
+    await createChore({ dueAt: '2027-03-27T09:00' });
+    const timezoneId = 'Europe/Berlin';
+    const device = await openDevice({ user: maya, home, timezoneId });
+    await device.openTab('Chores');
+    await expect(getBinsRow(device.page)).toBeVisible();
+    // Offline, the date that shows is the one that the app calculated.
+    await device.setAirplaneMode(true);
 
-  await expect(getBinsRow(device.page)).toContainText(/Sat 3 Apr, 0?9:00/);
+    await device.page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+
+    await expect(getBinsRow(device.page)).toContainText(/Sat 3 Apr, 0?9:00/);
+  });
 });
 
 test('one tap adds a new member to the rotations and keeps the current turn', async ({
   api,
-  openDevice,
+  household: { maya, jonas, home, createChore, openTab },
 }) => {
-  const { maya, jonas, home, createChore } = await createChoreHousehold(api);
   await createChore({ rotationIndex: 1 });
   const priya = await api.createUser('Priya');
   await api.joinHome(priya, home);
-  const device = await openDevice({ user: maya, home });
-  await device.openTab('Chores');
+  const device = await openTab('Chores');
   await expect(device.page.getByText('Priya moved in')).toBeVisible();
 
   await getButton(device.page, /^Add$/).click();

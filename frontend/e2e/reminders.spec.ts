@@ -1,13 +1,8 @@
 import { expect } from '@playwright/test';
 
-import type { TestApi } from '../test/test-api';
 import { openSettingsRow } from './support/account-steps';
-import {
-  type ChoreHousehold,
-  createChoreHousehold,
-} from './support/chore-household';
+import { test } from './support/chore-fixtures';
 import type { Device } from './support/device';
-import { test } from './support/fixtures';
 import { getButton, getDialogButton } from './support/locators';
 
 const BINS_REMINDER = 'Bins 2027-01-12T09:00:00.000Z';
@@ -24,25 +19,16 @@ async function enableChoreReminders(device: Device): Promise<void> {
   await expect.poll(() => listReminders(device)).toEqual([BINS_REMINDER]);
 }
 
-async function createHouseholdWithDueChore(
-  api: TestApi,
-): Promise<ChoreHousehold> {
-  const household = await createChoreHousehold(api);
-  await household.createChore({
-    repeatRule: 'none',
-    rotation: [],
-    assigneeId: household.maya.id,
-  });
-  return household;
-}
-
 test.beforeEach(({ setClock }) => setClock('2027-01-12T08:00:00Z'));
+test.beforeEach(({ household: { maya, createChore } }) =>
+  createChore({ repeatRule: 'none', rotation: [], assigneeId: maya.id }),
+);
 
 test('a meeting that a housemate adds gets a reminder', async ({
   api,
   openDevice,
+  household: { maya, jonas, home },
 }) => {
-  const { maya, jonas, home } = await createHouseholdWithDueChore(api);
   const device = await openDevice({ user: maya, home });
   await enableChoreReminders(device);
   await device.page.getByRole('switch', { name: /^House meetings/ }).click();
@@ -63,8 +49,8 @@ test('a meeting that a housemate adds gets a reminder', async ({
 test('a reminder opens its chore after a switch to another home', async ({
   api,
   openDevice,
+  household: { maya, home },
 }) => {
-  const { maya, home } = await createHouseholdWithDueChore(api);
   const otherHome = await api.createHome([maya], { name: 'Cabin' });
   await api.createRow(maya, otherHome, 'chores', {
     title: 'Firewood',
@@ -89,8 +75,10 @@ test('a reminder opens its chore after a switch to another home', async ({
   await expect(page.getByRole('heading', { name: 'Bins' })).toBeVisible();
 });
 
-test('signing out cancels the reminders', async ({ api, openDevice }) => {
-  const { maya, home } = await createHouseholdWithDueChore(api);
+test('signing out cancels the reminders', async ({
+  openDevice,
+  household: { maya, home },
+}) => {
   const device = await openDevice({ user: maya, home });
   await enableChoreReminders(device);
 

@@ -21,7 +21,7 @@ test('announcements', async ({ api, openDevice, captureScreen, setClock }) => {
   });
   await setClock('2027-01-11T18:00:00Z');
   await api.createRow(theo, home, 'announcements', {
-    body: 'My sister is staying over this weekend.\n\nShe’s bringing cake, so be nice 🎂',
+    body: 'My sister is staying over this weekend.\n\nShe’s bringing cake, so be nice.',
   });
   await setClock('2027-01-12T09:00:00Z');
   await page.getByRole('button', { name: 'New announcement' }).click();

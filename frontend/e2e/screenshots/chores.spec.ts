@@ -144,6 +144,7 @@ test('chore detail', async ({ api, openDevice, captureScreen }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Take out the bins/);
+  await expect(page.getByText(/^Done\./)).toBeHidden();
   await captureScreen(page, 'chores-detail-overdue');
 
   await pressButton(page, 'More actions');
