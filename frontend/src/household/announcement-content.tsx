@@ -13,6 +13,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { MemberAvatar } from './member-avatar';
 import { RowStatus } from './row-status';
+import { useCurrentTime } from './use-current-time';
 import { useShortMemberName } from './use-short-member-name';
 
 type AnnouncementContentProps = {
@@ -23,6 +24,23 @@ type AnnouncementContentProps = {
   /** A control at the end of the header. */
   trailing?: ReactNode;
 };
+
+function AnnouncementAge({
+  announcement: { createdAt, editedAt },
+}: Pick<AnnouncementContentProps, 'announcement'>): ReactElement {
+  // `formatTimeAgo` reads the clock, so its result must not be memoized.
+  'use no memo';
+  const { t } = useTranslation('announcements');
+  const { formatTimeAgo } = useFormatters();
+  useCurrentTime();
+  const time = formatTimeAgo(createdAt);
+
+  return (
+    <AppText variant="caption">
+      {editedAt === null ? time : t('edited', { time })}
+    </AppText>
+  );
+}
 
 /** The author, time and text of an announcement, for use inside a `Card`. */
 export function AnnouncementContent({
@@ -35,10 +53,8 @@ export function AnnouncementContent({
   const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { formatTimeAgo } = useFormatters();
   const getMemberName = useShortMemberName();
-  const { id, authorId, body, pinned, createdAt, editedAt } = announcement;
-  const time = formatTimeAgo(createdAt);
+  const { id, authorId, body, pinned } = announcement;
 
   return (
     <View style={styles.content}>
@@ -48,9 +64,7 @@ export function AnnouncementContent({
           <AppText variant="row" numberOfLines={1} style={styles.author}>
             {getMemberName(authorId)}
           </AppText>
-          <AppText variant="caption">
-            {editedAt === null ? time : t('edited', { time })}
-          </AppText>
+          <AnnouncementAge announcement={announcement} />
         </View>
         {isUnread && <Badge label={t('new')} />}
         {pinned && (

@@ -2,17 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { useRows } from '@/state/hooks/use-rows';
-import { StateProvider } from '@/state/state-provider';
 
-import { renderWithProviders } from '../../test/render-with-providers';
+import { renderOnDevice } from '../../test/render-on-device';
 import { buildChore } from '../../test/state/builders';
 import { flushTasks } from '../../test/state/manual-clock';
 import { createTestDevice } from '../../test/state/test-device';
 import { ChoreRow } from './chore-row';
+import { useChoreRowActions } from './use-chore-row-actions';
 
 function ChoreRows(): ReactElement[] {
+  const actions = useChoreRowActions();
   return useRows('chores').map((chore) => (
-    <ChoreRow key={chore.id} chore={chore} />
+    <ChoreRow key={chore.id} chore={chore} actions={actions} />
   ));
 }
 
@@ -20,12 +21,7 @@ it('completes one occurrence of a repeating chore on a double tap', async () => 
   const device = await createTestDevice({
     chores: [buildChore({ repeatRule: 'daily' })],
   });
-  renderWithProviders(
-    <StateProvider manager={device.manager}>
-      <ChoreRows />
-    </StateProvider>,
-  );
-  await act(flushTasks);
+  await renderOnDevice(device, <ChoreRows />);
   const checkbox = screen.getByRole('checkbox');
 
   fireEvent.press(checkbox);

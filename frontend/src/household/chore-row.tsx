@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +8,12 @@ import { ListRow } from '@/components/list-row';
 import { countDaysBetween } from '@/domain/dates';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useToday } from '@/state/hooks/use-today';
-import { useIsLargeText } from '@/theme/use-is-large-text';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import { ChoreMarkers } from './chore-markers';
 import { MemberAvatar } from './member-avatar';
-import { useCompleteChore } from './use-complete-chore';
+import type { ChoreRowActions } from './use-chore-row-actions';
 import { useShortMemberName } from './use-short-member-name';
-import { useWriteGuard } from './use-write-guard';
 
 const CHECKED_DURATION_MS = 600;
 
@@ -23,7 +21,7 @@ const CHECKED_DURATION_MS = 600;
  * Returns whether `choreId` was just checked. A repeating chore keeps its row, where a double tap
  * would complete the next occurrence too. The state holds an id, because lists recycle rows.
  */
-function useBriefCheck(
+function useTransientCheck(
   choreId: string,
 ): [isChecked: boolean, showCheck: () => void] {
   const [checkedId, setCheckedId] = useState<string | null>(null);
@@ -37,44 +35,33 @@ function useBriefCheck(
   return [checkedId === choreId, () => setCheckedId(choreId)];
 }
 
-/** A pending chore. Its checkbox completes it, or opens it when it requires a photo. */
+type ChoreRowProps = { chore: Chore; actions: ChoreRowActions };
+
+/** A pending chore with a checkbox. */
 export const ChoreRow = memo(function ChoreRow({
   chore,
-}: {
-  chore: Chore;
-}): ReactElement {
+  actions: { openChore, markDone },
+}: ChoreRowProps): ReactElement {
   const { t } = useTranslation('chores');
   const { formatRelativeDateTime } = useFormatters();
-  const navigation = useNavigation();
   const getMemberName = useShortMemberName();
-  const guardWrite = useWriteGuard();
-  const completeChore = useCompleteChore();
-  const [isChecked, showCheck] = useBriefCheck(chore.id);
-  const isLargeText = useIsLargeText();
+  const [isChecked, showCheck] = useTransientCheck(chore.id);
+  const isNarrow = useIsNarrow();
   const overdueDayCount = countDaysBetween(chore.dueAt, useToday());
 
-  function openDetail(): void {
-    navigation.navigate('ChoreDetail', { choreId: chore.id });
-  }
-
-  function markDone(): void {
-    if (chore.photoRequired) {
-      openDetail();
-    } else if (!isChecked) {
-      showCheck();
-      void completeChore(chore, null);
-    }
+  function handleCheck(): void {
+    if (!isChecked) markDone(chore, showCheck);
   }
 
   return (
     <ListRow
       title={chore.title}
-      onPress={openDetail}
+      onPress={() => openChore(chore)}
       leadingControl={
         <Checkbox
           label={t('row.markDone', { title: chore.title })}
           isChecked={isChecked}
-          onChange={() => guardWrite(markDone)}
+          onChange={handleCheck}
         />
       }
       subtitle={
@@ -92,7 +79,7 @@ export const ChoreRow = memo(function ChoreRow({
           <ChoreMarkers chore={chore} />
         </>
       }
-      trailing={!isLargeText && <MemberAvatar userId={chore.assigneeId} />}
+      trailing={!isNarrow && <MemberAvatar userId={chore.assigneeId} />}
     />
   );
 });

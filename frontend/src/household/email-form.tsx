@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form-text-field';
@@ -20,11 +20,11 @@ export function useEmailForm(
 ): EmailForm {
   const { t } = useTranslation(['account', 'errors']);
   const getErrorMessage = useErrorMessage();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createEmailSchema(t)),
     defaultValues: { email: '' },
   });
-  const { isSubmitting } = formState;
+  const { isSubmitting } = useFormState({ control });
 
   const submitValues = handleSubmit(({ email }) =>
     onSubmit(email).catch((error: unknown) =>

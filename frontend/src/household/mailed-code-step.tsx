@@ -32,11 +32,11 @@ export function MailedCodeStep({
     incompleteMessage: t('code.incomplete'),
     onSubmit: onVerify,
   });
-  const resending = useMutation({
+  const resendMutation = useMutation({
     mutationFn: onResend,
     onError: toast.showError,
     onSuccess() {
-      form.clear();
+      form.clearCode();
       restartCountdown();
       toast.showMessage(t('code.resent'));
     },
@@ -70,8 +70,8 @@ export function MailedCodeStep({
             : t('code.resend')
         }
         isDisabled={remainingSeconds > 0}
-        isLoading={resending.isPending}
-        onPress={() => resending.mutate()}
+        isLoading={resendMutation.isPending}
+        onPress={() => resendMutation.mutate()}
       />
     </StepScreen>
   );

@@ -47,13 +47,13 @@ describe('createNewestFirstSorter', () => {
 
   it('reads a logarithmic number of instants for one changed row', () => {
     const rows = buildAscendingRows(1000);
-    const readInstant = jest.fn(getInstant);
-    const sortRows = createNewestFirstSorter(readInstant);
+    const getInstantSpy = jest.fn(getInstant);
+    const sortRows = createNewestFirstSorter(getInstantSpy);
     sortRows(rows);
-    readInstant.mockClear();
+    getInstantSpy.mockClear();
 
     sortRows([NOON, ...rows.slice(1)]);
 
-    expect(readInstant.mock.calls.length).toBeLessThanOrEqual(11);
+    expect(getInstantSpy.mock.calls.length).toBeLessThanOrEqual(11);
   });
 });

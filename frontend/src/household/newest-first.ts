@@ -15,6 +15,16 @@ function listChangedIndexes<Row>(
   return indexes;
 }
 
+export function sortNewestFirst<Row>(
+  rows: readonly Row[],
+  getInstant: (row: Row) => string,
+): Row[] {
+  return rows
+    .map((row) => ({ row, time: Date.parse(getInstant(row)) }))
+    .sort((left, right) => right.time - left.time)
+    .map(({ row }) => row);
+}
+
 /**
  * Returns a function that sorts rows by `getInstant`, newest first. It moves only the rows that
  * differ from those at the same index in its previous call.
@@ -27,13 +37,6 @@ export function createNewestFirstSorter<Row extends object>(
 
   function getTime(row: Row | undefined): number {
     return row ? Date.parse(getInstant(row)) : -Infinity;
-  }
-
-  function sortAllRows(rows: readonly Row[]): Row[] {
-    return rows
-      .map((row) => ({ row, time: getTime(row) }))
-      .sort((left, right) => right.time - left.time)
-      .map(({ row }) => row);
   }
 
   function findInsertionIndex(rows: readonly Row[], time: number): number {
@@ -65,7 +68,7 @@ export function createNewestFirstSorter<Row extends object>(
     const indexes = listChangedIndexes(previousRows, rows);
     sortedRows =
       indexes.length > MAX_INCREMENTAL_CHANGE_COUNT
-        ? sortAllRows(rows)
+        ? sortNewestFirst(rows, getInstant)
         : moveChangedRows(rows, indexes);
     previousRows = rows;
     return sortedRows;

@@ -23,7 +23,7 @@ interface CodeForm {
   };
   isSubmitting: boolean;
   submit: () => void;
-  clear: () => void;
+  clearCode: () => void;
 }
 
 export function useCodeForm({
@@ -63,6 +63,6 @@ export function useCodeForm({
     },
     isSubmitting: isPending,
     submit: () => submitCode(code),
-    clear: () => changeCode(''),
+    clearCode: () => changeCode(''),
   };
 }

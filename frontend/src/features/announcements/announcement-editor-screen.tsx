@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Announcement } from '@/api/types';
@@ -14,15 +12,12 @@ import { getChangedFields } from '@/domain/changed-fields';
 import { LIMITS } from '@/domain/limits';
 import { MissingRowScreen } from '@/household/missing-row-screen';
 import { RowEditorScreen } from '@/household/row-editor-screen';
+import { useRowForm } from '@/household/use-row-form';
 import type { ScreenProps } from '@/navigation/params';
 import { useHome } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
-import { useWrites } from '@/state/hooks/use-writes';
 
-import {
-  type AnnouncementFields,
-  createAnnouncementSchema,
-} from './announcement-schema';
+import { createAnnouncementSchema } from './announcement-schema';
 
 function AnnouncementForm({
   announcement,
@@ -31,43 +26,30 @@ function AnnouncementForm({
   announcement: Announcement | undefined;
 }): ReactElement {
   const { t } = useTranslation('announcements');
-  const navigation = useNavigation();
   const home = useHome();
-  const { enqueue, generateId } = useWrites();
-  const [original] = useState<AnnouncementFields>({
-    body: announcement?.body ?? '',
-    pinned: announcement?.pinned ?? false,
+  const { form, editorProps } = useRowForm({
+    row: announcement,
+    schema: createAnnouncementSchema(t),
+    getInitialValues: () => ({
+      body: announcement?.body ?? '',
+      pinned: announcement?.pinned ?? false,
+    }),
+    toCreateWrite: (id, values) => ({
+      type: 'createAnnouncement',
+      body: { id, ...values },
+    }),
+    toUpdateWrite(id, original, edited) {
+      const body = getChangedFields(original, edited);
+      return body && { type: 'updateAnnouncement', id, body };
+    },
   });
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: original,
-    resolver: zodResolver(createAnnouncementSchema(t)),
-  });
-  const isDeleted = Boolean(announcement?.deletedAt);
-
-  async function saveAnnouncement(fields: AnnouncementFields): Promise<void> {
-    const changedFields = getChangedFields(original, fields);
-    if (!announcement) {
-      await enqueue({
-        type: 'createAnnouncement',
-        body: { id: generateId(), ...fields },
-      });
-    } else if (changedFields) {
-      await enqueue({
-        type: 'updateAnnouncement',
-        id: announcement.id,
-        body: changedFields,
-      });
-    }
-    navigation.goBack();
-  }
+  const { control } = form;
 
   return (
     <RowEditorScreen
+      {...editorProps}
       title={t(announcement ? 'editor.editTitle' : 'compose')}
-      hasChanges={formState.isDirty}
       submitLabel={announcement ? undefined : t('editor.post')}
-      isDeleted={isDeleted}
-      onSubmit={handleSubmit(saveAnnouncement)}
       footer={
         <AppText variant="caption" align="center">
           {announcement

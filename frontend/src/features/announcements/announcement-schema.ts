@@ -5,7 +5,7 @@ import type { Announcement } from '@/api/types';
 import { LIMITS } from '@/domain/limits';
 import { countCodePoints } from '@/domain/text';
 
-export type AnnouncementFields = Pick<Announcement, 'body' | 'pinned'>;
+type AnnouncementFields = Pick<Announcement, 'body' | 'pinned'>;
 
 export function createAnnouncementSchema(
   t: TFunction<'announcements'>,

@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Absence } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
 import { getDayOfMonth, type PlainDate } from '@/domain/dates';
 import { useFormatters } from '@/i18n/use-formatters';
-import { useToday } from '@/state/hooks/use-today';
 import type { ColorName } from '@/theme/colors';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { useTheme } from '@/theme/use-theme';
@@ -15,7 +14,10 @@ import type { CalendarEntry } from './calendar-entries';
 
 type DayCellProps = {
   date: PlainDate;
+  /** The accessible name. */
+  label: string;
   entries?: readonly CalendarEntry[];
+  isToday: boolean;
   isSelected: boolean;
   onSelect: (date: PlainDate) => void;
 };
@@ -35,18 +37,12 @@ function getNumberColor(isSelected: boolean, isToday: boolean): ColorName {
 /** The tint behind a date on which a member is away. Consecutive dates join into one shape. */
 function AbsenceBand({
   date,
-  entries,
+  absences,
 }: {
   date: PlainDate;
-  entries: readonly CalendarEntry[];
-}): ReactElement | null {
+  absences: readonly Absence[];
+}): ReactElement {
   const styles = useStyles();
-  const absences = entries.flatMap((entry) =>
-    entry.kind === 'absence' ? [entry.absence] : [],
-  );
-
-  if (absences.length === 0) return null;
-
   const isFirst = absences.every(({ startDate }) => startDate === date);
   const isLast = absences.every(({ endDate }) => endDate === date);
   return (
@@ -62,34 +58,32 @@ function AbsenceBand({
 
 export const DayCell = memo(function DayCell({
   date,
+  label,
   entries = [],
+  isToday,
   isSelected,
   onSelect,
 }: DayCellProps): ReactElement {
-  const { t } = useTranslation('calendar');
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
-  const today = useToday();
 
-  const kinds = DOT_KINDS.filter((kind) =>
+  const absences = entries.flatMap((entry) =>
+    entry.kind === 'absence' ? [entry.absence] : [],
+  );
+  const dotKinds = DOT_KINDS.filter((kind) =>
     entries.some((entry) => entry.kind === kind),
   );
-  const isToday = date === today;
-  const dateText = formatDate(date, 'long');
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t('month.day', {
-        date: isToday ? t('month.today', { date: dateText }) : dateText,
-        count: entries.length,
-      })}
+      aria-label={label}
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <AbsenceBand date={date} entries={entries} />
+      {absences.length > 0 && <AbsenceBand date={date} absences={absences} />}
       <View
         style={[
           styles.circle,
@@ -105,14 +99,19 @@ export const DayCell = memo(function DayCell({
           {formatNumber(getDayOfMonth(date))}
         </AppText>
       </View>
-      <View style={styles.dots}>
-        {kinds.map((kind) => (
-          <View
-            key={kind}
-            style={[styles.dot, { backgroundColor: colors[DOT_COLORS[kind]] }]}
-          />
-        ))}
-      </View>
+      {dotKinds.length > 0 && (
+        <View style={styles.dots}>
+          {dotKinds.map((kind) => (
+            <View
+              key={kind}
+              style={[
+                styles.dot,
+                { backgroundColor: colors[DOT_COLORS[kind]] },
+              ]}
+            />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -156,6 +155,6 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   },
   today: { backgroundColor: colors.primaryContainer },
   selected: { backgroundColor: colors.primary },
-  dots: { height: DOT_SIZE, flexDirection: 'row', gap: spacing.xxs },
+  dots: { flexDirection: 'row', gap: spacing.xxs },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.full },
 }));

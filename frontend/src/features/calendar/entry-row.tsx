@@ -13,6 +13,7 @@ import {
   isOverdue,
 } from '@/domain/dates';
 import { ChoreMarkers } from '@/household/chore-markers';
+import { EVENT_ICONS } from '@/household/event-icons';
 import { MemberAvatar } from '@/household/member-avatar';
 import { RowStatus } from '@/household/row-status';
 import { useShortMemberName } from '@/household/use-short-member-name';
@@ -22,7 +23,6 @@ import { useToday } from '@/state/hooks/use-today';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import { type CalendarEntry, getEventRange } from './calendar-entries';
-import { EVENT_ICONS } from './event-types';
 
 type EntryProps<Kind extends CalendarEntry['kind']> = {
   entry: Extract<CalendarEntry, { kind: Kind }>;
@@ -43,8 +43,9 @@ function EventEntryRow({
     if (firstDate === lastDate) {
       return formatTimeRange(startAt, `${date}T${getTimePart(endAt)}`);
     }
-    if (date === firstDate)
+    if (date === firstDate) {
       return t('entry.from', { time: formatTime(startAt) });
+    }
     return date === getDatePart(endAt)
       ? t('entry.until', { time: formatTime(endAt) })
       : t('entry.allDay');

@@ -14,7 +14,6 @@ import { getDatePart } from '@/domain/dates';
 import { DeletedNotice } from '@/household/deleted-notice';
 import { DetailHeading } from '@/household/detail-heading';
 import { HomeStatus } from '@/household/home-status';
-import { MemberAvatar } from '@/household/member-avatar';
 import { MissingRowScreen } from '@/household/missing-row-screen';
 import { RowStatus } from '@/household/row-status';
 import { useMemberName } from '@/household/use-member-name';
@@ -51,7 +50,7 @@ function EventFieldRows({ event }: { event: CalendarEvent }): ReactElement {
         />
       )}
       <ListRow
-        leading={<MemberAvatar userId={createdBy} />}
+        leading={<IconTile icon="account-outline" />}
         title={
           isOwnEvent ? t('detail.addedByYou') : t('detail.addedBy', { name })
         }

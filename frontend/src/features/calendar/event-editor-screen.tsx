@@ -1,65 +1,57 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { CalendarEvent } from '@/api/types';
 import { FormTextField } from '@/components/form-text-field';
 import { SegmentedSwitch } from '@/components/segmented-switch';
+import type { PlainDate } from '@/domain/dates';
 import { LIMITS } from '@/domain/limits';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { RowEditorScreen } from '@/household/row-editor-screen';
+import { useRowForm } from '@/household/use-row-form';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow } from '@/state/hooks/use-rows';
 import { useToday } from '@/state/hooks/use-today';
-import { useWrites } from '@/state/hooks/use-writes';
 
 import {
   createEventPatch,
   createEventSchema,
   createNewEventValues,
-  type EventValues,
+  EVENT_TYPES,
   toEventFields,
   toEventValues,
 } from './event-form';
 import { EventTimeFields } from './event-time-fields';
-import { EVENT_TYPES } from './event-types';
 
-export function EventEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'EventEditor'>): ReactElement {
+type EventFormProps = {
+  /** Undefined for a new event, which starts on `date`. */
+  event: CalendarEvent | undefined;
+  date: PlainDate;
+};
+
+function EventForm({ event, date }: EventFormProps): ReactElement {
   const { t, i18n } = useTranslation('calendar');
-  const { enqueue, generateId } = useWrites();
-  const today = useToday();
-  const { eventId, date = today } = route.params ?? {};
-  const event = useRow('events', eventId);
-  const isDeleted = Boolean(event?.deletedAt);
-
-  const [initialValues] = useState(() =>
-    event ? toEventValues(event) : createNewEventValues(date, new Date()),
-  );
-  const form = useForm({
-    defaultValues: initialValues,
-    resolver: zodResolver(createEventSchema(i18n.t)),
+  const { form, editorProps } = useRowForm({
+    row: event,
+    schema: createEventSchema(i18n.t),
+    getInitialValues: () =>
+      event ? toEventValues(event) : createNewEventValues(date, new Date()),
+    toCreateWrite: (id, values) => ({
+      type: 'createEvent',
+      body: { id, ...toEventFields(values) },
+    }),
+    toUpdateWrite(id, original, edited) {
+      const body = createEventPatch(original, edited);
+      return body && { type: 'updateEvent', id, body };
+    },
   });
   const { control } = form;
 
-  async function saveEvent(values: EventValues): Promise<void> {
-    if (event) {
-      const body = createEventPatch(initialValues, values);
-      if (body) await enqueue({ type: 'updateEvent', id: event.id, body });
-    } else {
-      const body = { id: generateId(), ...toEventFields(values) };
-      await enqueue({ type: 'createEvent', body });
-    }
-    navigation.goBack();
-  }
-
   return (
     <RowEditorScreen
+      {...editorProps}
       title={event ? t('editor.editTitle') : t('editor.createTitle')}
-      hasChanges={form.formState.isDirty}
-      isDeleted={isDeleted}
-      onSubmit={form.handleSubmit(saveEvent)}
     >
       <FormTextField
         control={control}
@@ -104,4 +96,18 @@ export function EventEditorScreen({
       />
     </RowEditorScreen>
   );
+}
+
+export function EventEditorScreen({
+  route,
+}: ScreenProps<'EventEditor'>): ReactElement {
+  const { t } = useTranslation('calendar');
+  const today = useToday();
+  const { eventId, date } = route.params ?? {};
+  const event = useRow('events', eventId);
+
+  if (eventId !== undefined && !event) {
+    return <MissingRowScreen title={t('editor.editTitle')} leading="close" />;
+  }
+  return <EventForm event={event} date={date ?? today} />;
 }

@@ -14,7 +14,7 @@ import {
 import { LIMITS } from '@/domain/limits';
 import { createTextSchema } from '@/household/text-schema';
 
-import { EVENT_TYPES } from './event-types';
+export const EVENT_TYPES = ['event', 'meeting'] as const;
 
 const DEFAULT_HOUR = 19;
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;

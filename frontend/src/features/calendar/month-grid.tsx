@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { addCalendarDays, type PlainDate } from '@/domain/dates';
 import { useFormatters } from '@/i18n/use-formatters';
+import { useToday } from '@/state/hooks/use-today';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
 import type { EntriesByDate } from './calendar-entries';
@@ -24,8 +26,18 @@ export function MonthGrid({
   entriesByDate,
   onSelect,
 }: MonthSelection): ReactElement {
-  const { firstWeekday, formatWeekday } = useFormatters();
+  const { t } = useTranslation('calendar');
+  const { firstWeekday, formatDate, formatWeekday } = useFormatters();
   const styles = useStyles();
+  const today = useToday();
+
+  function describeDay(date: PlainDate): string {
+    const dateText = formatDate(date, 'long');
+    const name =
+      date === today ? t('month.today', { date: dateText }) : dateText;
+    const count = entriesByDate.get(date)?.length;
+    return count ? t('month.day', { date: name, count }) : name;
+  }
 
   return (
     <>
@@ -54,6 +66,8 @@ export function MonthGrid({
               <DayCell
                 key={date}
                 date={date}
+                label={describeDay(date)}
+                isToday={date === today}
                 entries={entriesByDate.get(date)}
                 isSelected={date === selectedDate}
                 onSelect={onSelect}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
@@ -27,7 +27,7 @@ export function AbsenceEditorScreen({
   const { enqueue, generateId } = useWrites();
   const memberOptions = useMemberOptions();
   const today = useToday();
-  const { control, handleSubmit, formState, trigger } = useForm({
+  const { control, handleSubmit, trigger } = useForm({
     mode: 'onChange',
     resolver: zodResolver(createAbsenceSchema(t)),
     defaultValues: {
@@ -36,6 +36,7 @@ export function AbsenceEditorScreen({
       endDate: addCalendarDays(today, DEFAULT_DAY_COUNT - 1),
     },
   });
+  const { isDirty, errors } = useFormState({ control });
   const { field: member } = useController({ control, name: 'userId' });
   const { field: start } = useController({ control, name: 'startDate' });
   const { field: end } = useController({ control, name: 'endDate' });
@@ -55,7 +56,7 @@ export function AbsenceEditorScreen({
   return (
     <RowEditorScreen
       title={t('away.editorTitle')}
-      hasChanges={formState.isDirty}
+      hasChanges={isDirty}
       onSubmit={handleSubmit(saveAbsence)}
     >
       {isAdmin && (
@@ -68,7 +69,7 @@ export function AbsenceEditorScreen({
           />
         </FieldGroup>
       )}
-      <FieldGroup error={formState.errors.endDate?.message}>
+      <FieldGroup error={errors.endDate?.message}>
         <DateField
           label={t('away.startDate')}
           value={start.value}

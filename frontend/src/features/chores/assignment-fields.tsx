@@ -7,6 +7,7 @@ import { FieldGroup } from '@/components/picker-field';
 import { Section } from '@/components/section';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { SelectField } from '@/components/select-field';
+import type { PlainDate } from '@/domain/dates';
 import { isAbsent } from '@/domain/rotation';
 import { MemberAvatar } from '@/household/member-avatar';
 import { useMemberName } from '@/household/use-member-name';
@@ -16,11 +17,43 @@ import { useRows } from '@/state/hooks/use-rows';
 
 import { type ChoreValues, isRotating, startRotationAt } from './chore-form';
 import { RotationField } from './rotation-field';
-import { useAssigneeSuggestion } from './use-workload';
+import { useAssigneeSuggestion, useWorkloadSummary } from './use-workload';
 
 const ASSIGNMENTS = ['single', 'rotating'] as const;
 /** Options cannot have the value null. */
 const UNASSIGNED = '';
+
+type SuggestionBannerProps = {
+  candidateIds: readonly string[];
+  dueDate: PlainDate;
+  selectedId: string | null | undefined;
+  actionLabel: string;
+  onAccept: (userId: string) => void;
+};
+
+/** Suggests the candidate with the fewest points, unless that is `selectedId`. */
+function SuggestionBanner({
+  candidateIds,
+  dueDate,
+  selectedId,
+  actionLabel,
+  onAccept,
+}: SuggestionBannerProps): ReactElement | null {
+  const summary = useWorkloadSummary();
+  const suggestion = useAssigneeSuggestion(summary, candidateIds, dueDate);
+
+  if (!suggestion || suggestion.userId === selectedId) return null;
+  return (
+    <Banner
+      icon="scale-balance"
+      message={suggestion.reason}
+      action={{
+        label: actionLabel,
+        onPress: () => onAccept(suggestion.userId),
+      }}
+    />
+  );
+}
 
 type AssignmentFieldsProps = {
   control: Control<ChoreValues>;
@@ -50,10 +83,6 @@ export function AssignmentFields({
 
   const hasRotation = isRotating({ assignment: assignment.value, repeatRule });
   const firstId = hasRotation ? rotation.value[0] : assignee.value;
-  const suggestion = useAssigneeSuggestion(
-    hasRotation ? rotation.value : memberOptions.map(({ value }) => value),
-    dueDate,
-  );
 
   function setFirstAssignee(userId: string): void {
     assignee.onChange(userId);
@@ -109,16 +138,21 @@ export function AssignmentFields({
           }
         />
       ) : null}
-      {isNew && suggestion && suggestion.userId !== firstId && (
-        <Banner
-          icon="scale-balance"
-          message={suggestion.reason}
-          action={{
-            label: hasRotation
+      {isNew && (
+        <SuggestionBanner
+          candidateIds={
+            hasRotation
+              ? rotation.value
+              : memberOptions.map(({ value }) => value)
+          }
+          dueDate={dueDate}
+          selectedId={firstId}
+          actionLabel={
+            hasRotation
               ? t('editor.startWithSuggested')
-              : t('editor.assignSuggested'),
-            onPress: () => setFirstAssignee(suggestion.userId),
-          }}
+              : t('editor.assignSuggested')
+          }
+          onAccept={setFirstAssignee}
         />
       )}
     </Section>

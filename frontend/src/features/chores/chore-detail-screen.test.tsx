@@ -1,9 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { Stack } from '@/navigation/stack';
-import { StateProvider } from '@/state/state-provider';
 
-import { renderWithProviders } from '../../../test/render-with-providers';
+import {
+  createStack,
+  pressAndFlush,
+  renderOnDevice,
+} from '../../../test/render-on-device';
 import {
   ANA,
   BEN,
@@ -24,24 +27,17 @@ const CHORE = buildChore({ repeatRule: 'weekly', rotation: [ANA, BEN] });
 
 async function renderDetail(rows: ChangedRows = {}): Promise<TestDevice> {
   const device = await createTestDevice({ chores: [CHORE], ...rows });
-  renderWithProviders(
-    <StateProvider manager={device.manager}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen
-          name="ChoreDetail"
-          component={ChoreDetailScreen}
-          initialParams={{ choreId: CHORE.id }}
-        />
-      </Stack.Navigator>
-    </StateProvider>,
+  await renderOnDevice(
+    device,
+    createStack(
+      <Stack.Screen
+        name="ChoreDetail"
+        component={ChoreDetailScreen}
+        initialParams={{ choreId: CHORE.id }}
+      />,
+    ),
   );
-  await act(flushTasks);
   return device;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushTasks);
 }
 
 it('offers a member no edit, skip, delete or undo on the chore of another', async () => {
@@ -60,7 +56,7 @@ it('offers a member no edit, skip, delete or undo on the chore of another', asyn
 it('does not offer to complete the next occurrence right after Mark done', async () => {
   await renderDetail();
 
-  await pressButton('Mark done');
+  await pressAndFlush('button', 'Mark done');
 
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
 });
@@ -74,8 +70,8 @@ it('undoes only the latest completion from the history', async () => {
   const latest = buildCompletion({ choreId: CHORE.id, dueAt: '2027-01-04' });
   const device = await renderDetail({ choreCompletions: [earlier, latest] });
 
-  await pressButton('Undo this completion');
-  await pressButton('Undo');
+  await pressAndFlush('button', 'Undo this completion');
+  await pressAndFlush('button', 'Undo');
 
   expect(device.getQueuedWrites()).toEqual([
     { type: 'undoChoreCompletion', choreId: CHORE.id, id: latest.id },
@@ -100,7 +96,7 @@ it('queues no completion while the home is read-only', async () => {
   device.server.access = { ...device.server.access, expiresAt };
   await act(() => device.store.refresh());
 
-  await pressButton('Mark done');
+  await pressAndFlush('button', 'Mark done');
 
   expect(screen.getByText('This home is read-only')).toBeOnTheScreen();
   expect(device.getQueuedWrites()).toEqual([]);

@@ -15,13 +15,14 @@ import { DeletedNotice } from '@/household/deleted-notice';
 import { DetailHeading } from '@/household/detail-heading';
 import { HomeStatus } from '@/household/home-status';
 import { MissingRowScreen } from '@/household/missing-row-screen';
-import { createNewestFirstSorter } from '@/household/newest-first';
+import { sortNewestFirst } from '@/household/newest-first';
 import { RowStatus } from '@/household/row-status';
 import { useRowActions } from '@/household/use-row-actions';
 import { useRowPermissions } from '@/household/use-row-permissions';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow, useRows } from '@/state/hooks/use-rows';
 import { useRefresh } from '@/state/hooks/use-sync-status';
+import { useToday } from '@/state/hooks/use-today';
 
 import { ChoreChips } from './chore-chips';
 import { CompletionFooter } from './completion-footer';
@@ -36,12 +37,14 @@ function isOpenChore({ status, deletedAt }: Chore): boolean {
 
 function useHistory(choreId: string): readonly ChoreCompletion[] {
   const completions = useRows('choreCompletions');
-  return useMemo(() => {
-    const sortNewestFirst = createNewestFirstSorter(getDoneAt);
-    return sortNewestFirst(
-      completions.filter((row) => row.choreId === choreId),
-    );
-  }, [choreId, completions]);
+  return useMemo(
+    () =>
+      sortNewestFirst(
+        completions.filter((row) => row.choreId === choreId),
+        getDoneAt,
+      ),
+    [choreId, completions],
+  );
 }
 
 function ChoreBody({
@@ -73,7 +76,6 @@ function ChoreBody({
           <RowStatus collection="chores" id={chore.id} />
           {skip?.isBehind && (
             <Banner
-              tone="neutral"
               icon="skip-next-outline"
               message={t('skip.behind', { date: skip.date })}
               action={{ label: t('skip.confirm'), onPress: skip.skipChore }}
@@ -111,6 +113,8 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactElement {
   const { deleteWithUndo } = useRowActions();
   const { canChange, canDelete } = useRowPermissions(chore.createdBy);
   const skip = useSkipChore(chore);
+  // As a key, it renews memoized text such as "Today" after midnight.
+  const today = useToday();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isLive = chore.deletedAt === null;
 
@@ -161,7 +165,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactElement {
       actions={headerActions}
       footer={isOpenChore(chore) && <CompletionFooter chore={chore} />}
     >
-      <ChoreBody chore={chore} skip={skip} />
+      <ChoreBody key={today} chore={chore} skip={skip} />
       <ActionSheet
         title={chore.title}
         actions={menuActions}

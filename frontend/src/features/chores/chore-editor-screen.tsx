@@ -1,25 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Chore } from '@/api/types';
 import { FormTextField } from '@/components/form-text-field';
 import { IconTile } from '@/components/icon-tile';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { SwitchRow } from '@/components/switch-row';
+import type { PlainDate } from '@/domain/dates';
 import { LIMITS } from '@/domain/limits';
+import { MissingRowScreen } from '@/household/missing-row-screen';
 import { RowEditorScreen } from '@/household/row-editor-screen';
+import { useRowForm } from '@/household/use-row-form';
+import type { ChorePrefill } from '@/navigation/chores-params';
 import type { ScreenProps } from '@/navigation/params';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRow } from '@/state/hooks/use-rows';
 import { useToday } from '@/state/hooks/use-today';
-import { useWrites } from '@/state/hooks/use-writes';
 
 import { AssignmentFields } from './assignment-fields';
 import {
-  type ChoreValues,
   createChorePatch,
   createChoreSchema,
   createNewChoreValues,
@@ -29,53 +31,46 @@ import {
 } from './chore-form';
 import { ScheduleFields } from './schedule-fields';
 
-export function ChoreEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'ChoreEditor'>): ReactElement {
+type ChoreFormProps = {
+  /** Undefined for a new chore, which starts from `dueDate` and `prefill`. */
+  chore: Chore | undefined;
+  dueDate: PlainDate;
+  prefill: ChorePrefill | undefined;
+};
+
+function ChoreForm({ chore, dueDate, prefill }: ChoreFormProps): ReactElement {
   const { t, i18n } = useTranslation(['chores', 'common']);
   const { myId, current } = useMembers();
-  const { enqueue, generateId } = useWrites();
-  const today = useToday();
-  const { choreId, dueDate = today, prefill } = route.params ?? {};
-  const chore = useRow('chores', choreId);
-  const isDeleted = Boolean(chore?.deletedAt);
-
-  const [initialValues] = useState(() => {
-    const memberIds = current.map(({ userId }) => userId);
-    return chore
-      ? toChoreValues(chore, memberIds)
-      : createNewChoreValues({ dueDate, myId, memberIds }, prefill);
+  const memberIds = current.map(({ userId }) => userId);
+  const { form, editorProps } = useRowForm({
+    row: chore,
+    schema: createChoreSchema(i18n.t),
+    getInitialValues: () =>
+      chore
+        ? toChoreValues(chore, memberIds)
+        : createNewChoreValues({ dueDate, myId, memberIds }, prefill),
+    toCreateWrite: (id, values) => ({
+      type: 'createChore',
+      body: { id, ...toChoreFields(values) },
+    }),
+    toUpdateWrite(id, original, edited) {
+      const body = createChorePatch(original, edited);
+      return body && { type: 'updateChore', id, body };
+    },
   });
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: initialValues,
-    resolver: zodResolver(createChoreSchema(i18n.t)),
-  });
-
-  async function saveChore(values: ChoreValues): Promise<void> {
-    if (chore) {
-      const body = createChorePatch(initialValues, values);
-      if (body) await enqueue({ type: 'updateChore', id: chore.id, body });
-    } else {
-      const body = { id: generateId(), ...toChoreFields(values) };
-      await enqueue({ type: 'createChore', body });
-    }
-    navigation.goBack();
-  }
+  const { control } = form;
 
   return (
     <RowEditorScreen
+      {...editorProps}
       title={chore ? t('editor.editTitle') : t('editor.createTitle')}
-      hasChanges={formState.isDirty}
-      isDeleted={isDeleted}
-      onSubmit={handleSubmit(saveChore)}
     >
       <FormTextField
         control={control}
         name="title"
         label={t('editor.title')}
         limit={LIMITS.title}
-        autoFocus={initialValues.title === ''}
+        autoFocus={!chore && !prefill?.title}
         returnKeyType="done"
       />
       <FormTextField
@@ -121,5 +116,21 @@ export function ChoreEditorScreen({
         />
       </RowGroup>
     </RowEditorScreen>
+  );
+}
+
+export function ChoreEditorScreen({
+  route,
+}: ScreenProps<'ChoreEditor'>): ReactElement {
+  const { t } = useTranslation('chores');
+  const today = useToday();
+  const { choreId, dueDate, prefill } = route.params ?? {};
+  const chore = useRow('chores', choreId);
+
+  if (choreId !== undefined && !chore) {
+    return <MissingRowScreen title={t('editor.editTitle')} leading="close" />;
+  }
+  return (
+    <ChoreForm chore={chore} dueDate={dueDate ?? today} prefill={prefill} />
   );
 }

@@ -5,6 +5,7 @@ import type { Chore } from '@/api/types';
 import { EmptyState } from '@/components/empty-state';
 import { GroupedList, type ListSection } from '@/components/grouped-list';
 import { ChoreRow } from '@/household/chore-row';
+import { useChoreRowActions } from '@/household/use-chore-row-actions';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRows } from '@/state/hooks/use-rows';
@@ -21,6 +22,7 @@ export function PendingList({ header, scope }: ChoreListProps): ReactElement {
   const { firstWeekday } = useFormatters();
   const { myId } = useMembers();
   const { refresh } = useRefresh();
+  const rowActions = useChoreRowActions();
   const chores = useRows('chores');
   const today = useToday();
 
@@ -47,7 +49,7 @@ export function PendingList({ header, scope }: ChoreListProps): ReactElement {
       header={header}
       sections={sections}
       getItemKey={(chore) => chore.id}
-      renderItem={(chore) => <ChoreRow chore={chore} />}
+      renderItem={(chore) => <ChoreRow chore={chore} actions={rowActions} />}
       footer={<DeletedChores />}
       onRefresh={refresh}
       emptyState={

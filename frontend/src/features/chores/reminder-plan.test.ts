@@ -51,11 +51,14 @@ describe('planReminders', () => {
     expect(listTimes(plan)).toEqual([expectedTime]);
   });
 
-  it('omits completed chores and those of other members', () => {
-    const chores = [
-      buildChore({ status: 'completed' }),
-      buildChore({ assigneeId: BEN }),
-    ];
+  it('omits a completed chore', () => {
+    const chores = [buildChore({ status: 'completed' })];
+
+    expect(createPlan({ chores })).toEqual([]);
+  });
+
+  it("omits another member's chore", () => {
+    const chores = [buildChore({ assigneeId: BEN })];
 
     expect(createPlan({ chores })).toEqual([]);
   });
@@ -75,10 +78,14 @@ describe('planReminders', () => {
     expect(listTimes(plan)).toEqual(['2027-02-08T09:00']);
   });
 
-  it('plans a meeting 30 minutes ahead, and no other event', () => {
-    const events = [buildEvent(), buildEvent({ type: 'event' })];
+  it('plans a meeting 30 minutes ahead', () => {
+    const events = [buildEvent()];
 
     expect(listTimes(createPlan({ events }))).toEqual([`${TODAY}T18:30`]);
+  });
+
+  it('omits an event that is not a meeting', () => {
+    expect(createPlan({ events: [buildEvent({ type: 'event' })] })).toEqual([]);
   });
 });
 

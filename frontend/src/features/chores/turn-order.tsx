@@ -23,7 +23,8 @@ import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
 const MIN_TURN_COUNT = 4;
-const NAME_WIDTH = 72;
+const NAME_WIDTH = 64;
+const CHEVRON_SIZE = 18;
 
 function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
   const { t } = useTranslation(['chores', 'common']);
@@ -48,11 +49,7 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[
-          styles.strip,
-          isNarrow && styles.narrowStrip,
-          isLargeText && styles.largeStrip,
-        ]}
+        contentContainerStyle={[styles.strip, isLargeText && styles.largeStrip]}
       >
         {turns.map(({ dueAt, assigneeId }, index) => {
           const name = getMemberName(assigneeId);
@@ -61,7 +58,7 @@ function TurnStrip({ turns }: { turns: readonly ChoreTurn[] }): ReactElement {
             <Fragment key={dueAt}>
               {index > 0 && !isNarrow && (
                 <View style={styles.chevron}>
-                  <Icon name="chevron-right" size={18} />
+                  <Icon name="chevron-right" size={CHEVRON_SIZE} />
                 </View>
               )}
               <View
@@ -147,14 +144,24 @@ export function TurnOrder({ chore }: { chore: Chore }): ReactElement {
   );
 }
 
-const AVATAR_SLOT_SIZE = 58;
+const AVATAR_SLOT_HEIGHT = 58;
+/** Four turns of this width fit the narrowest phone. */
+const MIN_TURN_WIDTH = 70;
 
 const useStyles = createStylesHook(({ spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
-  strip: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.md },
-  narrowStrip: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  strip: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.md,
+  },
   largeStrip: { gap: spacing.xl, paddingHorizontal: spacing.lg },
-  turn: { minWidth: AVATAR_SLOT_SIZE, alignItems: 'center' },
-  avatar: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },
-  chevron: { height: AVATAR_SLOT_SIZE, justifyContent: 'center' },
+  turn: { minWidth: MIN_TURN_WIDTH, alignItems: 'center' },
+  avatar: { height: AVATAR_SLOT_HEIGHT, justifyContent: 'center' },
+  // The negative margin makes a chevron overlap its two turns and take no width.
+  chevron: {
+    height: AVATAR_SLOT_HEIGHT,
+    justifyContent: 'center',
+    marginHorizontal: -CHEVRON_SIZE / 2,
+  },
 }));

@@ -26,6 +26,7 @@ export function useWorkloadSummary(): WorkloadSummary {
 
 /** Returns which of `candidateIds` should start a chore that is due on `date`, and why. */
 export function useAssigneeSuggestion(
+  summary: WorkloadSummary,
   candidateIds: readonly string[],
   date: PlainDate,
 ): { userId: string; reason: string } | null {
@@ -33,7 +34,6 @@ export function useAssigneeSuggestion(
   const { myId, sortByJoinOrder } = useMembers();
   const getMemberName = useMemberName();
   const absences = useRows('absences');
-  const summary = useWorkloadSummary();
   const pointsByMember = useMemo(() => sumPointsByMember(summary), [summary]);
 
   const userId = suggestAssignee(

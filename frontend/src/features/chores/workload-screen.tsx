@@ -52,6 +52,12 @@ function PointsChart({ summary }: { summary: WorkloadSummary }): ReactElement {
       };
     })
     .sort((left, right) => right.value - left.value);
+  const count = workloads.flatMap(({ completions }) => completions).length;
+  const firstMonth = workloads.at(-1)?.month;
+  const title =
+    monthIndex === ALL_MONTHS && firstMonth
+      ? t('workload.choreCountSince', { count, month: formatMonth(firstMonth) })
+      : t('workload.choreCount', { count });
   const monthOptions = summary.map(({ month }, index) => ({
     value: index,
     label: formatMonth(month, 'short'),
@@ -68,11 +74,7 @@ function PointsChart({ summary }: { summary: WorkloadSummary }): ReactElement {
         value={monthIndex}
         onChange={setMonthIndex}
       />
-      <Section
-        title={t('workload.choreCount', {
-          count: workloads.flatMap(({ completions }) => completions).length,
-        })}
-      >
+      <Section title={title}>
         <Card>
           <HorizontalBarChart bars={bars} />
         </Card>
@@ -84,11 +86,16 @@ function PointsChart({ summary }: { summary: WorkloadSummary }): ReactElement {
   );
 }
 
-function SuggestionSection(): ReactElement | null {
+function SuggestionSection({
+  summary,
+}: {
+  summary: WorkloadSummary;
+}): ReactElement | null {
   const { t } = useTranslation('chores');
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
   const suggestion = useAssigneeSuggestion(
+    summary,
     useMembers().current.map(({ userId }) => userId),
     useToday(),
   );
@@ -128,7 +135,7 @@ export function WorkloadScreen({
           {summary.some(({ completions }) => completions.length > 0) ? (
             <>
               <PointsChart summary={summary} />
-              <SuggestionSection />
+              <SuggestionSection summary={summary} />
             </>
           ) : (
             <EmptyState

@@ -10,6 +10,7 @@ import { HomeStatus } from '@/household/home-status';
 import { useAnnouncements } from '@/household/use-announcements';
 import { useHome } from '@/state/hooks/use-home';
 import { useRefresh } from '@/state/hooks/use-sync-status';
+import { useToday } from '@/state/hooks/use-today';
 
 import { AccessWarning } from './access-warning';
 import { DueChores } from './due-chores';
@@ -26,6 +27,8 @@ export function DashboardScreen(): ReactElement {
   const home = useHome();
   const { refresh } = useRefresh();
   const { announcements, unread } = useAnnouncements();
+  // As a key, it renews memoized text such as "Today" after midnight.
+  const today = useToday();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
   const [latestAnnouncement] = announcements;
   const hasUnread = unread.length > 0;
@@ -59,7 +62,7 @@ export function DashboardScreen(): ReactElement {
           <AccessWarning />
           <BalanceSummary hasAction />
           <GettingStarted />
-          <DueChores />
+          <DueChores key={today} />
           <TilePair>
             <ShoppingTile />
             <EventTile />

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { ChoreRow } from '@/household/chore-row';
+import { useChoreRowActions } from '@/household/use-chore-row-actions';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 import { useRows } from '@/state/hooks/use-rows';
@@ -18,6 +19,7 @@ export function DueChores(): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatRelativeDate } = useFormatters();
   const navigation = useNavigation();
+  const rowActions = useChoreRowActions();
   const chores = useRows('chores');
   const today = useToday();
   const { myId } = useMembers();
@@ -37,7 +39,7 @@ export function DueChores(): ReactElement {
     >
       <RowGroup>
         {listedChores.map((chore) => (
-          <ChoreRow key={chore.id} chore={chore} />
+          <ChoreRow key={chore.id} chore={chore} actions={rowActions} />
         ))}
         {omittedCount > 0 && (
           <ListRow

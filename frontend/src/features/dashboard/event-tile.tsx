@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDatePart, toPlainDate } from '@/domain/dates';
-import { findNextEvent } from '@/household/next-event';
+import { EVENT_ICONS } from '@/household/event-icons';
+import { useCurrentTime } from '@/household/use-current-time';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useRows } from '@/state/hooks/use-rows';
 
+import { findNextEvent } from './next-event';
 import { Tile } from './tile';
-import { useCurrentTime } from './use-current-time';
 
 export function EventTile(): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -36,7 +37,7 @@ export function EventTile(): ReactElement {
       : formatRelativeDateTime(startAt);
   return (
     <Tile
-      icon={type === 'meeting' ? 'account-group' : 'calendar-star'}
+      icon={EVENT_ICONS[type]}
       tone="primary"
       title={title}
       caption={location ? t('event.withLocation', { time, location }) : time}

@@ -11,8 +11,6 @@ import { Section } from '@/components/section';
 import { AnnouncementContent } from '@/household/announcement-content';
 import { PushPermissionCard } from '@/household/push-permission-card';
 
-import { useCurrentTime } from './use-current-time';
-
 const MAX_LINE_COUNT = 4;
 
 type LatestAnnouncementProps = {
@@ -26,8 +24,6 @@ export function LatestAnnouncement({
 }: LatestAnnouncementProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
-  // Keeps the post's age, such as "5 min ago", current.
-  useCurrentTime();
 
   function openFeed(announcementId?: string): void {
     navigation.navigate('Announcements', { announcementId });

@@ -15,7 +15,7 @@ import { createStylesHook } from '@/theme/create-styles-hook';
 const COLLECTION_ICONS: Record<Collection, IconName> = {
   chores: 'broom',
   choreCompletions: 'broom',
-  absences: 'airplane',
+  absences: 'umbrella-beach-outline',
   expenses: 'wallet-outline',
   expenseSeries: 'wallet-outline',
   settlements: 'wallet-outline',

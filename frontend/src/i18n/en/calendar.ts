@@ -8,7 +8,6 @@ export const calendar = {
     previous: 'Previous month',
     next: 'Next month',
     today: 'Today, {{date}}',
-    day_zero: '{{date}}',
     day_one: '{{date}}, {{count}} entry',
     day_other: '{{date}}, {{count}} entries',
     emptyDay: 'Nothing planned',

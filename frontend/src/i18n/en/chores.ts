@@ -159,6 +159,8 @@ export const chores = {
     points_other: '{{count}} points',
     choreCount_one: '{{count}} chore done',
     choreCount_other: '{{count}} chores done',
+    choreCountSince_one: '{{count}} chore done since {{month}}',
+    choreCountSince_other: '{{count}} chores done since {{month}}',
     legend: 'Easy chores earn 1 point, medium 2 and hard 3.',
     emptyTitle: 'No points yet',
     emptyMessage: 'Mark a chore done, and you’ll see how the work is shared.',

@@ -1,4 +1,4 @@
-import { buildEvent, TODAY } from '../../test/state/builders';
+import { buildEvent, TODAY } from '../../../test/state/builders';
 import { findNextEvent } from './next-event';
 
 describe('findNextEvent', () => {

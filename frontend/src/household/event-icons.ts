@@ -1,8 +1,6 @@
 import type { EventType } from '@/api/types';
 import type { IconName } from '@/components/icon';
 
-export const EVENT_TYPES = ['event', 'meeting'] as const;
-
 export const EVENT_ICONS: Record<EventType, IconName> = {
   event: 'calendar-star',
   meeting: 'account-group',
