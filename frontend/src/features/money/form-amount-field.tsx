@@ -21,18 +21,21 @@ export function FormAmountField<Values extends FieldValues, Output>({
 }: FormAmountFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation('money');
   const { currency } = useHome();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <AmountField
       {...inputProps}
-      ref={field.ref}
+      ref={ref}
       label={t('amount.label')}
       currency={currency}
-      value={field.value}
+      value={value}
       error={fieldState.error?.message}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onChangeText={onChange}
+      onBlur={onBlur}
     />
   );
 }

@@ -74,8 +74,8 @@ export function ExpenseForm({
 
   const { isDirty } = useFormState({ control });
   const amountText = useWatch({ control, name: 'amount' });
-  const amountMinor = parseAmountOrZero(amountText, format);
   const { field: splitField } = useController({ control, name: 'split' });
+  const amountMinor = parseAmountOrZero(amountText, format);
   const split = resolveSplit(splitField.value, amountMinor, format);
   // Without a valid amount, Save stays enabled so that pressing it shows the amount's error.
   const isSplitBlocking = split.validationError !== null && amountMinor > 0;

@@ -3,6 +3,7 @@ import { normalizeSearchText } from '@/i18n/normalize-search-text';
 
 import { isExpense, type FeedRow } from './feed-months';
 
+const CURRENCY_SYMBOL = /\p{Sc}/gu;
 /** The separator in `1.250`, but not that in `12.50`. */
 const GROUP_SEPARATOR = /(\d)\.(?=\d{3})/g;
 
@@ -40,6 +41,7 @@ export function createSearchIndex(
   return {
     createMatcher(query) {
       const words = normalizeFeedText(query)
+        .replace(CURRENCY_SYMBOL, '')
         .split(' ')
         .filter((word) => word !== '')
         .map((word) => ({
@@ -59,9 +61,7 @@ export function createSearchIndex(
   };
 }
 
-/** Makes `12,40`, `12.40` and `€12.40` equal. */
+/** Makes `12,40` and `12.40` equal. */
 function normalizeFeedText(text: string): string {
-  return normalizeSearchText(text)
-    .replace(/\p{Sc}/gu, '')
-    .replace(/,/g, '.');
+  return normalizeSearchText(text).replace(/,/g, '.');
 }
