@@ -70,6 +70,23 @@ describe('with the editor of a new expense open', () => {
     expect(screen.getByRole('radio', { name: 'Groceries' })).toBeChecked();
   });
 
+  it('still lists a participant who leaves the home', async () => {
+    const { home, priya } = household;
+    await screen.findByRole('checkbox', { name: 'Priya' });
+    await pressButton(/^Paid by, /);
+    await screen.findByRole('radio', { name: 'Priya' });
+
+    await api.sendRequest(priya, 'POST', `/homes/${home.id}/leave`, {});
+
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: 'Priya' })).toBeNull(),
+    );
+    await pressRadio('You');
+    expect(
+      await screen.findByRole('checkbox', { name: 'Priya' }),
+    ).toBeChecked();
+  });
+
   it('asks before discarding a typed amount', async () => {
     await enterText('Amount', '9');
 

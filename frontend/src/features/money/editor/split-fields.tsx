@@ -6,6 +6,7 @@ import { Chip, ChipRow } from '@/components/chip';
 import { RowGroup } from '@/components/row-group';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { sumShares } from '@/domain/split';
+import { useMembers } from '@/state/hooks/use-home';
 
 import { useHomeCurrency } from '../use-home-currency';
 import { DefaultSplitControl } from './default-split-control';
@@ -77,6 +78,9 @@ function CustomSplitTools({
 export function SplitFields(props: SplitFieldsProps): ReactElement {
   const { memberIds, draft, split, onChange } = props;
   const { t } = useTranslation('money');
+  const { sortByJoinOrder } = useMembers();
+  // A participant who leaves the home during the edit still has a share, and so needs a row.
+  const listedUserIds = sortByJoinOrder([...memberIds, ...draft.userIds]);
 
   return (
     <>
@@ -95,7 +99,7 @@ export function SplitFields(props: SplitFieldsProps): ReactElement {
       />
       {split.splitMode === 'custom' && <CustomSplitTools {...props} />}
       <RowGroup>
-        {memberIds.map((userId) => (
+        {listedUserIds.map((userId) => (
           <ParticipantRow
             key={userId}
             userId={userId}
