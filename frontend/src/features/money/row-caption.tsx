@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { RowStatus } from '@/household/row-status';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 type RowCaptionProps = {
-  /** A narrow row wraps between the parts rather than inside one. */
+  /** Separated by a dot, or on a line each on a narrow screen. */
   parts: readonly [string, string];
   collection: 'expenses' | 'settlements' | 'expenseSeries';
   id: string;
@@ -18,11 +19,15 @@ export function RowCaption({
   ...rowReference
 }: RowCaptionProps): ReactElement {
   const { t } = useTranslation('money');
+  const isNarrow = useIsNarrow();
 
   return (
     <>
-      <AppText variant="caption" style={styles.part}>
-        {t('withSeparator', { text: firstPart })}
+      <AppText
+        variant="caption"
+        style={isNarrow ? styles.fullLine : styles.part}
+      >
+        {isNarrow ? firstPart : t('withSeparator', { text: firstPart })}
       </AppText>
       <AppText variant="caption" style={styles.part}>
         {secondPart}
@@ -32,4 +37,7 @@ export function RowCaption({
   );
 }
 
-const styles = StyleSheet.create({ part: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  part: { flexShrink: 1 },
+  fullLine: { width: '100%' },
+});

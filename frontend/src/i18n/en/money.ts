@@ -6,6 +6,7 @@ export const money = {
   deleted: 'Deleted',
   youInSentence: 'you',
   payment: '{{from}} paid {{to}}',
+  paidBy: 'Paid by {{name}}',
   withSeparator: '{{text}} ·',
   addExpense: 'Add an expense',
   summary: {
@@ -202,7 +203,6 @@ export const money = {
     nextDate: 'Next on',
     upNext: '{{title}} is next, on {{date}}',
     next: 'Next on {{date}}',
-    payer: 'Paid by {{name}}',
     upcoming: 'Coming up',
     paused: 'Paused',
     needsReview: 'Needs review',

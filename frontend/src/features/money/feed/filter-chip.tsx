@@ -14,6 +14,8 @@ type FilterChipProps<Value extends string> = {
   anyLabel: string;
   /** Returns the other options. It is not called while the filter is inactive and its sheet closed. */
   listOptions: () => Option<Value>[];
+  /** Shown in place of the selected option's label while the filter is active. */
+  activeLabel?: string;
   value: Value | typeof ANY;
   onChange: (value: Value | typeof ANY) => void;
 };
@@ -23,6 +25,7 @@ export function FilterChip<Value extends string>({
   label,
   anyLabel,
   listOptions,
+  activeLabel,
   value,
   onChange,
 }: FilterChipProps<Value>): ReactElement {
@@ -39,7 +42,7 @@ export function FilterChip<Value extends string>({
   return (
     <>
       <Chip
-        label={isActive ? valueLabel : label}
+        label={isActive ? (activeLabel ?? valueLabel) : label}
         accessibilityLabel={t('field.labelWithValue', {
           label,
           value: valueLabel,

@@ -7,6 +7,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { CATEGORIES, CATEGORY_TILES } from '../categories';
+import { useMemberPhrases } from '../use-member-phrases';
 import type { FeedFilter } from './feed-filter';
 import type { FeedMonth } from './feed-months';
 import { FilterChip } from './filter-chip';
@@ -26,6 +27,7 @@ export function FilterChips({
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation('money');
   const { formatMonth } = useFormatters();
+  const { getInlineName } = useMemberPhrases();
   const memberOptions = useMemberOptions(
     useMembers().all.map((member) => member.userId),
   );
@@ -60,6 +62,7 @@ export function FilterChips({
       <FilterChip
         label={t('search.payer.label')}
         anyLabel={t('search.payer.any')}
+        activeLabel={t('paidBy', { name: getInlineName(filter.payerId) })}
         value={filter.payerId}
         listOptions={() => memberOptions}
         onChange={(payerId) => onChange({ ...filter, payerId })}

@@ -8,6 +8,7 @@ import { usePaintedValue } from '@/components/use-painted-value';
 import { HomeContent } from '@/household/home-content';
 import type { ScreenProps } from '@/navigation/params';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { EMPTY_FILTER } from './feed-filter';
 import { FilterChips } from './filter-chips';
@@ -19,6 +20,7 @@ export function SearchScreen({
 }: ScreenProps<'ExpenseSearch'>): ReactElement {
   const { t } = useTranslation('money');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const months = useFeedMonths();
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, ...params });
   const paintedFilter = usePaintedValue(filter);
@@ -28,7 +30,7 @@ export function SearchScreen({
     <Screen title={t('search.title')} leading="back">
       <View style={styles.controls}>
         <SearchField
-          label={t('search.field')}
+          label={t(isLargeText ? 'search.title' : 'search.field')}
           value={filter.query}
           autoFocus={params === undefined}
           onChangeText={(text) => setFilter({ ...filter, query: text })}

@@ -48,7 +48,7 @@ export function SeriesRow({ series }: { series: ExpenseSeries }): ReactElement {
             id={series.id}
             parts={[
               t('series.next', { date: formatDate(series.nextRunOn, 'short') }),
-              t('series.payer', { name: getInlineName(series.payerId) }),
+              t('paidBy', { name: getInlineName(series.payerId) }),
             ]}
           />
         )
