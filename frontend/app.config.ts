@@ -154,6 +154,7 @@ export default function createConfig(): ExpoConfig {
       })),
     },
     plugins: listPlugins(),
+    experiments: { reactCompiler: true },
     extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   };
 }

@@ -21,6 +21,20 @@ function createNativeProject(platform) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     preset: `jest-expo/${platform}`,
+    // The preset's transform, with the React Compiler that app.config.ts turns on for Metro.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: {
+            name: 'metro',
+            bundler: 'jest',
+            platform,
+            supportsReactCompiler: true,
+          },
+        },
+      ],
+    },
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [

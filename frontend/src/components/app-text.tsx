@@ -23,7 +23,7 @@ type AppTextProps = TextProps & {
 
 export function AppText({
   variant = 'body',
-  color = variant === 'caption' ? 'onSurfaceVariant' : 'onSurface',
+  color,
   weight,
   align,
   isTabular = false,
@@ -33,6 +33,7 @@ export function AppText({
   const { colors } = useTheme();
   const styles = useStyles();
   const maxFontScale = use(MaxFontScaleContext);
+  const defaultColor = variant === 'caption' ? 'onSurfaceVariant' : 'onSurface';
 
   return (
     <Text
@@ -44,7 +45,7 @@ export function AppText({
       style={[
         styles.text,
         styles[variant],
-        { color: colors[color] },
+        { color: colors[color ?? defaultColor] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         align && { textAlign: align },
         isTabular && styles.tabular,

@@ -22,6 +22,7 @@ type ChipProps = {
   /** Makes the chip a toggle with this state. */
   isSelected?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
+  /** The colors of a chip that is not selected. */
   tone?: Tone;
   accessibilityLabel?: string;
 };
@@ -32,15 +33,15 @@ export function Chip({
   trailing,
   onPress,
   isSelected,
-  role = isSelected === undefined ? 'button' : 'checkbox',
-  tone = isSelected ? 'primary' : undefined,
-  accessibilityLabel = label,
+  role,
+  tone,
+  accessibilityLabel,
 }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
-  const tint = tone && tones[tone];
+  const tint = isSelected ? tones.primary : tone && tones[tone];
   const foreground = tint?.foreground ?? colors.onSurface;
   const visibleIcon = isSelected ? 'check' : icon;
   const content = (
@@ -67,8 +68,8 @@ export function Chip({
   }
   return (
     <Touchable
-      role={role}
-      aria-label={accessibilityLabel}
+      role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
+      aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.label}

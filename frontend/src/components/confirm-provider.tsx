@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -16,7 +16,7 @@ const ConfirmContext = createContext<Confirm | null>(null);
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
-  const confirm = useCallback<Confirm>((options) => {
+  function openDialog(options: ConfirmOptions): Promise<boolean> {
     Keyboard.dismiss();
     return new Promise((resolve) => {
       setRequest((previousRequest) => {
@@ -25,7 +25,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
         return { options, resolve };
       });
     });
-  }, []);
+  }
 
   function resolveRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);
@@ -33,7 +33,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={openDialog}>
       {children}
       {request && (
         <ConfirmDialog {...request.options} onResult={resolveRequest} />

@@ -88,10 +88,9 @@ export function EditorScreen({
       await command();
     } catch (error) {
       toast.showError(error);
-    } finally {
-      isCommandRunning.current = false;
-      setIsSubmitting(false);
     }
+    isCommandRunning.current = false;
+    setIsSubmitting(false);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -71,10 +71,7 @@ export function GroupedList<Item>({
   const styles = useStyles();
   const scrollProps = useScrollProps(scrollOptions);
   const [entryLimit, setEntryLimit] = useState(INITIAL_ENTRY_LIMIT);
-  const entries = useMemo(
-    () => flattenSections(sections, getItemKey, entryLimit),
-    [sections, getItemKey, entryLimit],
-  );
+  const entries = flattenSections(sections, getItemKey, entryLimit);
 
   function raiseEntryLimit(): void {
     if (entries.length === entryLimit) setEntryLimit(entryLimit * 2);

@@ -35,6 +35,7 @@ export function PickerField({
   const { t } = useTranslation();
   const styles = useStyles();
   const visibleText = valueText ?? placeholder ?? t('field.notSet');
+  const hasClearButton = onClear !== undefined && valueText !== undefined;
   const isMuted = valueText === undefined || isDisabled;
 
   return (
@@ -46,7 +47,7 @@ export function PickerField({
           Keyboard.dismiss();
           onPress();
         }}
-        style={styles.target}
+        style={[styles.target, !hasClearButton && styles.growing]}
       >
         <AppText variant="caption">{label}</AppText>
         <View style={styles.valueLine}>
@@ -63,7 +64,7 @@ export function PickerField({
           />
         </View>
       </Touchable>
-      {onClear && valueText !== undefined && (
+      {hasClearButton && (
         <IconButton
           icon="close"
           color="onSurfaceVariant"
@@ -105,8 +106,8 @@ const useStyles = createStylesHook(({ spacing, size }) => ({
     alignItems: 'center',
   },
   fullWidth: { minWidth: '100%' },
+  growing: { flexGrow: 1 },
   target: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: size.row,
     padding: spacing.sm,

@@ -10,6 +10,9 @@ import { Button } from './button';
 import { ProgressBar } from './progress-bar';
 import { Touchable } from './touchable';
 
+/** A longer value does not fit one line of a small phone in the `amount` variant. */
+const MAX_FULL_SIZE_LENGTH = 13;
+
 type SummaryCardProps = {
   label: string;
   value: string;
@@ -38,9 +41,8 @@ export function SummaryCard({
       <AppText
         variant="amount"
         color="onSummary"
-
         allowFontScaling={value.length <= MAX_SCALED_AMOUNT_LENGTH}
-        style={value.length > 13 && styles.longValue}
+        style={value.length > MAX_FULL_SIZE_LENGTH && styles.longValue}
       >
         {value}
       </AppText>

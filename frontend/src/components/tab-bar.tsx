@@ -41,6 +41,9 @@ export function TabBar({
             role="tab"
             aria-label={title}
             aria-selected={isFocused}
+            // The label hardly grows with the text size, so iOS enlarges it on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={selectTab}
             style={styles.tab}
           >

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -40,25 +39,23 @@ export function useToast(): ToastApi {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
 
-  return useMemo(() => {
-    function showError(error: unknown): void {
-      showToast({
-        message: typeof error === 'string' ? error : getErrorMessage(error),
-        isError: true,
-      });
-    }
+  function showError(error: unknown): void {
+    showToast({
+      message: typeof error === 'string' ? error : getErrorMessage(error),
+      isError: true,
+    });
+  }
 
-    return {
-      showError,
-      showMessage: (message, action) => showToast({ message, action }),
-      showUndo: (message, onUndo) =>
-        showToast({
-          message,
-          action: {
-            label: t('undo'),
-            onPress: () => void Promise.resolve(onUndo()).catch(showError),
-          },
-        }),
-    };
-  }, [t, getErrorMessage]);
+  return {
+    showError,
+    showMessage: (message, action) => showToast({ message, action }),
+    showUndo: (message, onUndo) =>
+      showToast({
+        message,
+        action: {
+          label: t('undo'),
+          onPress: () => void Promise.resolve(onUndo()).catch(showError),
+        },
+      }),
+  };
 }

@@ -4,7 +4,6 @@ import {
   Fragment,
   type PropsWithChildren,
   type ReactElement,
-  useMemo,
   useState,
 } from 'react';
 
@@ -36,8 +35,7 @@ export function StackNavigator({
   screenGroups,
   children,
 }: StackNavigatorProps): ReactElement {
-  const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationTheme = createNavigationTheme(useTheme());
   const [isReady, setIsReady] = useState(false);
 
   function handleReady(): void {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
@@ -33,11 +33,11 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
     const { name, quantity, category, urgent } = item;
     return { name, quantity, category, urgent };
   });
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: original,
     resolver: zodResolver(createItemSchema(i18n.t, isNameInUse)),
   });
-  const isDeleted = item.deletedAt !== null;
+  const { isDirty } = useFormState({ control });
 
   function isNameInUse(name: string): boolean {
     const isRenamed = getItemKey(name) !== getItemKey(original.name);
@@ -57,8 +57,8 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
   return (
     <RowEditorScreen
       title={t('editor.title')}
-      hasChanges={formState.isDirty}
-      isDeleted={isDeleted}
+      hasChanges={isDirty}
+      isDeleted={item.deletedAt !== null}
       onSubmit={handleSubmit(saveItem)}
     >
       <FormTextField

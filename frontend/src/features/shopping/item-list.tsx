@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
@@ -49,20 +49,16 @@ export function ItemList({
     true,
   );
 
-  const pendingSections = useMemo(
-    () =>
-      groupPendingItems(pending).map(
-        ({ key, items }, index): ListSection<ShoppingItem> => ({
-          key,
-          items,
-          header: {
-            title: t(key === 'urgent' ? key : `categories.${key}`),
-            tone: key === 'urgent' ? 'error' : undefined,
-            trailing: index === 0 && <LiveIndicator />,
-          },
-        }),
-      ),
-    [pending, t],
+  const pendingSections = groupPendingItems(pending).map(
+    ({ key, items }, index): ListSection<ShoppingItem> => ({
+      key,
+      items,
+      header: {
+        title: t(key === 'urgent' ? key : `categories.${key}`),
+        tone: key === 'urgent' ? 'error' : undefined,
+        trailing: index === 0 && <LiveIndicator />,
+      },
+    }),
   );
   const purchasedSection: ListSection<ShoppingItem> = {
     key: 'purchased',
@@ -86,7 +82,7 @@ export function ItemList({
       }
       getItemKey={getItemId}
       renderItem={(item) => (
-        <ItemRow item={item} actions={actions} onOpenMenu={onOpenMenu} />
+        <ItemRow itemId={item.id} actions={actions} onOpenMenu={onOpenMenu} />
       )}
       onRefresh={refresh}
       emptyState={emptyState}

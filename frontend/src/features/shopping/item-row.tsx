@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ShoppingItem } from '@/api/types';
 import { Badge } from '@/components/badge';
 import { CheckIndicator } from '@/components/checkbox';
 import { Icon } from '@/components/icon';
@@ -10,6 +9,7 @@ import { SwipeRow } from '@/components/swipe-row';
 import { Touchable } from '@/components/touchable';
 import { MemberAvatar } from '@/household/member-avatar';
 import { RowStatus } from '@/household/row-status';
+import { useRow } from '@/state/hooks/use-rows';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useIsNarrow } from '@/theme/use-is-narrow';
@@ -20,21 +20,25 @@ import type { ItemActions } from './use-item-actions';
 const COUNT_PATTERN = /^[x×]? ?(\d+)$/i;
 
 type ItemRowProps = {
-  item: ShoppingItem;
+  itemId: string;
   actions: ItemActions;
   onOpenMenu: (itemId: string) => void;
 };
 
+/** Reads its own item, so that it shows a tick while the list still holds its order. */
 export const ItemRow = memo(function ItemRow({
-  item,
+  itemId,
   actions,
   onOpenMenu,
-}: ItemRowProps): ReactElement {
+}: ItemRowProps): ReactElement | null {
   const { t } = useTranslation('shopping');
   const { colors } = useTheme();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
+  const item = useRow('shoppingItems', itemId);
+  if (!item) return null;
+
   const isPurchased = item.status === 'purchased';
   // Large text leaves no room for the marker, and the section's title already says "Urgent".
   const hasUrgentMarker = item.urgent && !isPurchased && !isLargeText;

@@ -1,15 +1,8 @@
-import {
-  memo,
-  type ReactElement,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
-import type { ShoppingCategory } from '@/api/types';
+import type { ShoppingCategory, ShoppingItem } from '@/api/types';
 import { ChipRow } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { TextField } from '@/components/text-field';
@@ -26,8 +19,7 @@ import {
 } from './item-history';
 import { parseQuickAdd, type ParsedItem } from './parse-quick-add';
 import { SuggestionChip } from './suggestion-chip';
-import { useAddItem } from './use-add-item';
-import type { ShoppingItems } from './use-shopping-items';
+import type { AddItem } from './use-add-item';
 
 interface Draft {
   text: string;
@@ -38,7 +30,11 @@ interface Draft {
 
 const EMPTY_DRAFT: Draft = { text: '', isFlagged: false, category: null };
 
-type QuickAddBarProps = { items: ShoppingItems };
+type QuickAddBarProps = {
+  /** Ordered newest first. */
+  items: readonly ShoppingItem[];
+  onAdd: AddItem;
+};
 
 function useLengthError({ name, quantity }: ParsedItem): string | undefined {
   const { t } = useTranslation('shopping');
@@ -52,22 +48,16 @@ function useLengthError({ name, quantity }: ParsedItem): string | undefined {
   return undefined;
 }
 
-const QuickAddForm = memo(function QuickAddForm({
-  items,
-}: QuickAddBarProps): ReactElement {
+export function QuickAddBar({ items, onAdd }: QuickAddBarProps): ReactElement {
   const { t } = useTranslation('shopping');
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const input = useRef<TextInput>(null);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
-  const storeItem = useAddItem(items.pending);
 
-  const history = useMemo(() => createItemHistory(items.all), [items]);
+  const history = useMemo(() => createItemHistory(items), [items]);
   const parsedItem = parseQuickAdd(draft.text);
-  const suggestions = useMemo(
-    () => listSuggestions(history, parsedItem.name),
-    [history, parsedItem.name],
-  );
+  const suggestions = listSuggestions(history, parsedItem.name);
   const error = useLengthError(parsedItem);
   const hasName = parsedItem.name !== '';
   const urgent = draft.isFlagged || parsedItem.urgent;
@@ -79,7 +69,7 @@ const QuickAddForm = memo(function QuickAddForm({
   async function addItem(name: string): Promise<void> {
     setDraft(EMPTY_DRAFT);
     const category = getCategory(name);
-    if (!(await storeItem({ ...parsedItem, name, urgent, category }))) {
+    if (!(await onAdd({ ...parsedItem, name, urgent, category }))) {
       setDraft(draft);
     }
   }
@@ -145,11 +135,6 @@ const QuickAddForm = memo(function QuickAddForm({
       />
     </>
   );
-});
-
-/** The suggestions read every item, so they follow a tick only after it has painted. */
-export function QuickAddBar({ items }: QuickAddBarProps): ReactElement {
-  return <QuickAddForm items={useDeferredValue(items)} />;
 }
 
 const useStyles = createStylesHook(() => ({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
+import { useHeldValue } from '@/components/use-held-value';
 import { HomeContent } from '@/household/home-content';
 import { useRowMenu } from '@/household/use-row-menu';
 import { useWriteGuard } from '@/household/use-write-guard';
@@ -20,7 +21,8 @@ import { useShoppingItems } from './use-shopping-items';
 export function ShoppingScreen(): ReactElement {
   const { t } = useTranslation();
   const items = useShoppingItems();
-  const actions = useItemActions(items.pending);
+  const [listedItems, holdOrder] = useHeldValue(items);
+  const actions = useItemActions(items.pending, holdOrder);
   const addItem = useAddItem(items.pending);
   const guardWrite = useWriteGuard();
   const { isReadOnly } = useAccess();
@@ -36,12 +38,13 @@ export function ShoppingScreen(): ReactElement {
     <Screen
       title={t('tabs.shopping')}
       footer={
-        status === 'ready' && !isReadOnly && <QuickAddBar items={items} />
+        status === 'ready' &&
+        !isReadOnly && <QuickAddBar items={listedItems.all} onAdd={addItem} />
       }
     >
       <HomeContent>
         <ItemList
-          items={items}
+          items={listedItems}
           actions={actions}
           onOpenMenu={menu.openMenu}
           emptyState={<EmptyList onAdd={addItemIfAllowed} />}

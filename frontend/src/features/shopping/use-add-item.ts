@@ -15,7 +15,7 @@ import type { ParsedItem } from './parse-quick-add';
 export type NewItem = ParsedItem & { category: ShoppingCategory };
 
 /** Resolves to false if the write could not be stored. */
-type AddItem = (item: NewItem) => Promise<boolean>;
+export type AddItem = (item: NewItem) => Promise<boolean>;
 
 /** Returns a function that adds an item, or updates the one of `pendingItems` that has its name. */
 export function useAddItem(pendingItems: readonly ShoppingItem[]): AddItem {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
@@ -25,6 +25,7 @@ export interface ItemActions {
 /** The result keeps its identity when an item changes, so memoized rows can take it as a prop. */
 export function useItemActions(
   pendingItems: readonly ShoppingItem[],
+  onToggleStatus: () => void,
 ): ItemActions {
   const { t } = useTranslation(['shopping', 'common']);
   const navigation = useNavigation();
@@ -40,58 +41,46 @@ export function useItemActions(
     latestPendingItems.current = pendingItems;
   }, [pendingItems]);
 
-  return useMemo(
-    () => ({
-      canDelete: ({ addedBy }) => canDelete(addedBy),
-      deleteItem: ({ id, name }) =>
-        void deleteWithUndo('shoppingItems', id, t('deleted', { name })),
-      toggleStatus: ({ id, name, purchaseId }) =>
-        guardWrite(() => {
-          if (
-            purchaseId !== null &&
-            findItemByName(latestPendingItems.current, name)
-          ) {
-            return toast.showMessage(t('quickAdd.duplicate', { name }));
-          }
-          haptics.playSelection();
-          return tryEnqueue({
-            type: 'setShoppingItemStatus',
-            id,
-            body:
-              purchaseId === null
-                ? { status: 'purchased', purchaseId: generateId() }
-                : { status: 'pending', purchaseId },
-          });
+  return {
+    canDelete: ({ addedBy }) => canDelete(addedBy),
+    deleteItem: ({ id, name }) =>
+      void deleteWithUndo('shoppingItems', id, t('deleted', { name })),
+    toggleStatus: ({ id, name, purchaseId }) =>
+      guardWrite(() => {
+        if (
+          purchaseId !== null &&
+          findItemByName(latestPendingItems.current, name)
+        ) {
+          return toast.showMessage(t('quickAdd.duplicate', { name }));
+        }
+        haptics.playSelection();
+        onToggleStatus();
+        return tryEnqueue({
+          type: 'setShoppingItemStatus',
+          id,
+          body:
+            purchaseId === null
+              ? { status: 'purchased', purchaseId: generateId() }
+              : { status: 'pending', purchaseId },
+        });
+      }),
+    toggleUrgent: ({ id, urgent }) =>
+      guardWrite(() =>
+        tryEnqueue({
+          type: 'updateShoppingItem',
+          id,
+          body: { urgent: !urgent },
         }),
-      toggleUrgent: ({ id, urgent }) =>
-        guardWrite(() =>
-          tryEnqueue({
-            type: 'updateShoppingItem',
-            id,
-            body: { urgent: !urgent },
-          }),
-        ),
-      openEditor: ({ id }) =>
-        guardWrite(() =>
-          navigation.navigate('ShoppingItemEditor', { itemId: id }),
-        ),
-      openExpenseEditor: (items) =>
-        guardWrite(() =>
-          navigation.navigate('ExpenseEditor', {
-            prefill: createExpensePrefill(items, t),
-          }),
-        ),
-    }),
-    [
-      canDelete,
-      deleteWithUndo,
-      generateId,
-      guardWrite,
-      haptics,
-      navigation,
-      t,
-      toast,
-      tryEnqueue,
-    ],
-  );
+      ),
+    openEditor: ({ id }) =>
+      guardWrite(() =>
+        navigation.navigate('ShoppingItemEditor', { itemId: id }),
+      ),
+    openExpenseEditor: (items) =>
+      guardWrite(() =>
+        navigation.navigate('ExpenseEditor', {
+          prefill: createExpensePrefill(items, t),
+        }),
+      ),
+  };
 }

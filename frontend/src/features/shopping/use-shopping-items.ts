@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { ShoppingItem } from '@/api/types';
 import { useNewestRows } from '@/household/use-newest-rows';
 
@@ -15,12 +13,9 @@ export interface ShoppingItems {
 export function useShoppingItems(): ShoppingItems {
   const all = useNewestRows('shoppingItems', getSortInstant);
 
-  return useMemo(
-    () => ({
-      all,
-      pending: all.filter(({ status }) => status === 'pending'),
-      purchased: all.filter(({ status }) => status === 'purchased'),
-    }),
-    [all],
-  );
+  return {
+    all,
+    pending: all.filter(({ status }) => status === 'pending'),
+    purchased: all.filter(({ status }) => status === 'purchased'),
+  };
 }
