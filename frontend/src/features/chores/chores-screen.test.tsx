@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { pressAndFlush, renderOnDevice } from '../../../test/render-on-device';
 import { buildChore, buildCompletion, NOW } from '../../../test/state/builders';
+import { flushTasks } from '../../../test/state/manual-clock';
 import { createTestDevice } from '../../../test/state/test-device';
 import { ChoresScreen } from './chores-screen';
 
@@ -21,7 +22,9 @@ it('dates a completion "Yesterday" once midnight has passed', async () => {
   expect(screen.getByText('You · Today')).toBeOnTheScreen();
 
   jest.setSystemTime(Date.parse(NOW) + DAY_MS);
-  await act(() => device.clock.advanceTime(DAY_MS));
+  device.clock.time += DAY_MS;
+  act(() => device.connectivity.enterForeground());
+  await act(flushTasks);
 
   expect(screen.getByText('You · Yesterday')).toBeOnTheScreen();
 });
