@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits for the control to render, and presses it. */
 export async function pressControl(
-  role: 'button' | 'checkbox' | 'tab',
+  role: 'button' | 'checkbox' | 'radio' | 'tab',
   name: string | RegExp,
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));

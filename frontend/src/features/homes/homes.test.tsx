@@ -3,7 +3,11 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/render-app';
 import { TestApi } from '../../../test/test-api';
-import { enterText, pressButton } from '../../../test/user-actions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../test/user-actions';
 
 // Unlike a phone, a browser reports no currency, so Playwright cannot cover the default.
 jest.mock('expo-localization', () => ({
@@ -56,6 +60,19 @@ it('shares the invite link', async () => {
   expect(sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining(`${devServerUrl}/join/${home.inviteCode}`),
   );
+});
+
+it('opens Membership after an admin chooses Whole Home', async () => {
+  const user = await api.createUser('Maya');
+  await renderApp({ user, home: await api.createHome([user]) });
+  await pressButton('Home settings');
+  await pressButton(/Housemate/);
+
+  await pressControl('radio', /Whole Home/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Membership' }),
+  ).toBeOnTheScreen();
 });
 
 it('deletes the home when its sole member leaves', async () => {

@@ -61,6 +61,12 @@ export function PlanRow(): ReactElement {
     navigation.navigate('Membership');
   }
 
+  async function savePlanType(planType: PlanType): Promise<void> {
+    await patchHome({ planType });
+    // Whole Home covers nobody until a membership is bought or assigned.
+    if (planType === 'wholeHome' && navigation.isFocused()) openMembership();
+  }
+
   function selectPlanType(planType: PlanType): void {
     setIsSheetVisible(false);
     if (planType === home.planType) return;
@@ -73,7 +79,7 @@ export function PlanRow(): ReactElement {
     runCommand({
       confirmation:
         coverage.kind === 'covered' ? endOfCoverageWarning : undefined,
-      execute: () => patchHome({ planType }),
+      execute: () => savePlanType(planType),
     });
   }
 
