@@ -19,12 +19,10 @@ import {
 } from '@/state/hooks/use-writes';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
+import { ClosingDebtSection } from './closing-debt-section';
 import { createLeavePlan } from './leave-plan';
-import {
-  ClosingDebtSection,
-  SuccessorSection,
-  UnsentWritesBanner,
-} from './leave-requirements';
+import { SuccessorSection } from './successor-section';
+import { UnsentWritesBanner } from './unsent-writes-banner';
 import { useAdminRequests } from './use-admin-requests';
 
 /** Shows everything that would make the server refuse, each with its resolution. */

@@ -29,7 +29,7 @@ export const homes = {
   },
   join: {
     title: 'Join with code',
-    message: 'Ask a housemate for the 6-character code in their Home settings.',
+    message: 'Ask a housemate for the invite code in their Home settings.',
     invitedTitle: 'You’ve been invited',
     invitedMessage:
       'Join the home with this code. Its members will see your name and photo.',
@@ -70,8 +70,7 @@ export const homes = {
     qrCode: 'QR code',
     qrTitle: 'Scan to join',
     qrLabel: 'QR code of the invite link',
-    qrHint:
-      'Your housemate points their phone’s camera here to join {{homeName}}.',
+    qrHint: 'A housemate can scan this with their camera to join {{homeName}}.',
     regenerate: 'New code',
     regenerateTitle: 'Make a new code?',
     regenerateMessage:
@@ -111,7 +110,7 @@ export const homes = {
     title: 'Plan',
     housemate: 'Housemate',
     wholeHome: 'Whole Home',
-    housemateHint: 'Everyone has their own membership',
+    housemateHint: 'Everyone needs their own membership',
     wholeHomeHint: 'One membership covers everyone',
     covered: '{{name}} covers everyone until {{date}}',
     coveredByMe: 'You cover everyone until {{date}}',
@@ -131,10 +130,12 @@ export const homes = {
       'You’ll be taken off its rotations and repeating bills. What you added stays, and you can rejoin with the invite code.',
     soleMessage:
       'You’re the only member, so leaving deletes this home with all its chores, expenses and photos.',
-    coverage: 'Your Whole Home membership will stop covering this home.',
+    coverage:
+      'Your Whole Home membership stops covering this home, but keeps renewing. Cancel it under Membership, or move it to another home.',
     unsentTitle_one: '{{count}} change hasn’t been sent',
     unsentTitle_other: '{{count}} changes haven’t been sent',
-    unsentMessage: 'Let them sync, or discard them.',
+    unsentMessage_one: 'Send or discard it before you leave.',
+    unsentMessage_other: 'Send or discard them before you leave.',
     discardTitle: 'Discard unsent changes?',
     discardMessage: 'Nobody else will see them. This can’t be undone.',
     successorTitle: 'Choose a new admin',
@@ -142,8 +143,10 @@ export const homes = {
     balanceTitle: 'Settle your balance',
     youPay: 'You pay {{name}}',
     paysYou: '{{name}} pays you',
-    balanceHint:
-      'Leaving records these as paid. Hallway doesn’t move money, so sort them out together first.',
+    balanceHint_one:
+      'Leaving records this as paid. Hallway doesn’t move money, so make sure it’s paid first.',
+    balanceHint_other:
+      'Leaving records these as paid. Hallway doesn’t move money, so make sure they’re paid first.',
     leave: {
       action: 'Leave home',
       message: 'You’ll need the invite code to come back.',
