@@ -19,6 +19,7 @@ import {
   usePendingInviteCode,
 } from '@/state/hooks/use-session';
 import { createStylesHook } from '@/theme/create-styles-hook';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { AppleSignInButton } from './apple-sign-in-button';
 import { sendSignInCode } from './send-sign-in-code';
@@ -30,11 +31,12 @@ function WelcomeHeader(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isLargeText = useIsLargeText();
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <View style={styles.header}>
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isLargeText && (
         <Illustration name="house" size={isTall ? 220 : 128} />
       )}
       <AppText role="heading" variant="display">
