@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
-import { useConfirm } from '@/components/confirm-provider';
 import { IconTile } from '@/components/icon-tile';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
@@ -12,44 +10,7 @@ import { useToast } from '@/components/use-toast';
 import { useServices } from '@/services/services-context';
 import { usePreference } from '@/state/hooks/use-preference';
 
-interface ReminderPermission {
-  isDenied: boolean;
-  /** Resolves to whether the permission is granted, and explains a refusal. */
-  requestPermission: () => Promise<boolean>;
-}
-
-function useReminderPermission(): ReminderPermission {
-  const { t } = useTranslation('account');
-  const confirm = useConfirm();
-  const { connectivity, openSettings, reminders } = useServices();
-  const { data: status, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => reminders.getPermissionStatus(),
-  });
-
-  // The permission changes in the system settings, while the app is in the background.
-  useEffect(
-    () => connectivity.onForeground(() => void refetch()),
-    [connectivity, refetch],
-  );
-
-  async function requestPermission(): Promise<boolean> {
-    const isGranted = (await reminders.requestPermission()) === 'granted';
-    await refetch();
-    if (isGranted) return true;
-
-    const shouldOpenSettings = await confirm({
-      title: t('reminders.deniedTitle'),
-      message: t('reminders.deniedMessage'),
-      confirmLabel: t('reminders.openSettings'),
-      cancelLabel: t('reminders.notNow'),
-    });
-    if (shouldOpenSettings) await openSettings();
-    return false;
-  }
-
-  return { isDenied: status === 'denied', requestPermission };
-}
+import { useReminderPermission } from './use-reminder-permission';
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation('account');
