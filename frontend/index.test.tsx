@@ -44,11 +44,11 @@ beforeEach(async () => {
   const [rootComponent] =
     jest.mocked(registerRootComponent).mock.lastCall ?? [];
   render(createElement(rootComponent ?? 'View'));
-  await screen.findByRole('heading', { name: 'Hallway' }, { timeout: 30_000 });
+  await screen.findByText('Sign in with Apple', {}, { timeout: 30_000 });
 });
 
-it("starts on Welcome with the device's sign-in button", async () => {
-  expect(await screen.findByText('Sign in with Apple')).toBeOnTheScreen();
+it('starts on Welcome with the device services', () => {
+  expect(screen.getByRole('heading', { name: 'Hallway' })).toBeOnTheScreen();
 });
 
 it('offers no test login', () => {

@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { createHousehold, type Household } from '../test/household';
 import { openSettingsRow, signUp } from './support/account-steps';
 import { test } from './support/fixtures';
 import { getButton, getDialogButton } from './support/locators';
@@ -113,28 +114,35 @@ test('the last admin settles, names a successor and leaves', async ({
   );
 });
 
-test('leaving waits until an unsent change is discarded', async ({
-  api,
-  openDevice,
-}) => {
-  const maya = await api.createUser('Maya');
-  const jonas = await api.createUser('Jonas');
-  const home = await api.createHome([maya, jonas]);
-  const device = await openDevice({ user: jonas, home });
-  const { page } = device;
-  await page.route('**/shopping-items', (route) => route.abort());
-  await device.openTab('Shopping');
-  await getButton(page, 'Add Milk').click();
-  await device.openTab('Home');
-  await openSettingsRow(page, 'Leave home');
-  await expect(page.getByText('1 change hasn’t been sent')).toBeVisible();
-  await expect(getButton(page, 'Leave home')).toBeDisabled();
+test.describe('with an unsent change', () => {
+  let household: Household;
+  let page: Page;
 
-  await getButton(page, 'Discard').click();
-  await getDialogButton(page, 'Discard').click();
-  await getButton(page, 'Leave home').click();
-  await getDialogButton(page, 'Leave').click();
+  test.beforeEach(async ({ api, openDevice }) => {
+    household = await createHousehold(api);
+    const { jonas, home } = household;
+    const device = await openDevice({ user: jonas, home });
+    page = device.page;
+    await page.route('**/shopping-items', (route) => route.abort());
+    await device.openTab('Shopping');
+    await getButton(page, 'Add Milk').click();
+    await device.openTab('Home');
+    await openSettingsRow(page, 'Leave home');
+  });
 
-  await expect(page.getByText('No homes yet')).toBeVisible();
-  expect((await api.fetchRows(maya, home)).shoppingItems).toBeUndefined();
+  test('leaving is disabled', async () => {
+    await expect(page.getByText('1 change hasn’t been sent')).toBeVisible();
+    await expect(getButton(page, 'Leave home')).toBeDisabled();
+  });
+
+  test('a member discards the change and leaves', async ({ api }) => {
+    await getButton(page, 'Discard').click();
+    await getDialogButton(page, 'Discard').click();
+    await getButton(page, 'Leave home').click();
+    await getDialogButton(page, 'Leave').click();
+
+    await expect(page.getByText('No homes yet')).toBeVisible();
+    const { maya, home } = household;
+    expect((await api.fetchRows(maya, home)).shoppingItems).toBeUndefined();
+  });
 });
