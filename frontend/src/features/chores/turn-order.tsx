@@ -146,7 +146,7 @@ export function TurnOrder({ chore }: { chore: Chore }): ReactElement {
 
 const AVATAR_SLOT_HEIGHT = 58;
 /** Four turns of this width fit the narrowest phone. */
-const MIN_TURN_WIDTH = 70;
+const MIN_TURN_WIDTH = 68;
 
 const useStyles = createStylesHook(({ spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
@@ -154,6 +154,7 @@ const useStyles = createStylesHook(({ spacing }) => ({
     flexGrow: 1,
     justifyContent: 'space-evenly',
     paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
   },
   largeStrip: { gap: spacing.xl, paddingHorizontal: spacing.lg },
   turn: { minWidth: MIN_TURN_WIDTH, alignItems: 'center' },

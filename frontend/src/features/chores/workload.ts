@@ -12,7 +12,7 @@ import { getMonthStartTime } from './completion-history';
 
 const MONTH_COUNT = 4;
 
-export interface MonthlyWorkload {
+interface MonthlyWorkload {
   /** `YYYY-MM` on the device's calendar. */
   month: string;
   /** At most one for each chore, occurrence and member. */
