@@ -8,14 +8,13 @@ const CURRENCY_SYMBOL = /\p{Sc}/gu;
 const GROUP_SEPARATOR = /(\d)\.(?=\d{3})/g;
 
 export interface SearchIndex {
+  /** Indexes `rows` in advance. A matcher indexes any other row when it first reads it. */
+  addRows: (rows: readonly FeedRow[]) => void;
   /** Returns a predicate for the rows that contain every word of `query`. */
   createMatcher: (query: string) => (row: FeedRow) => boolean;
 }
 
-/**
- * Indexes a row by its title, its amount and the names of those who paid or were paid. Each row is
- * indexed once, by the first query that reads it.
- */
+/** Indexes each row once, by its title, its amount and the names of those who paid or were paid. */
 export function createSearchIndex(
   members: readonly { userId: string; displayName: string }[],
   currency: string,
@@ -29,7 +28,10 @@ export function createSearchIndex(
   );
   const textsByRow = new WeakMap<FeedRow, string>();
 
-  function indexRow(row: FeedRow): string {
+  function getIndexedText(row: FeedRow): string {
+    const indexedText = textsByRow.get(row);
+    if (indexedText !== undefined) return indexedText;
+
     const terms = isExpense(row)
       ? [normalizeFeedText(row.title), namesByUserId.get(row.payerId)]
       : [namesByUserId.get(row.fromUserId), namesByUserId.get(row.toUserId)];
@@ -39,6 +41,7 @@ export function createSearchIndex(
   }
 
   return {
+    addRows: (rows) => rows.forEach(getIndexedText),
     createMatcher(query) {
       const words = normalizeFeedText(query)
         .replace(CURRENCY_SYMBOL, '')
@@ -51,10 +54,11 @@ export function createSearchIndex(
       if (words.length === 0) return () => true;
 
       return (row) => {
-        const text = textsByRow.get(row) ?? indexRow(row);
+        const text = getIndexedText(row);
         return words.every(
           ({ typed, ungrouped }) =>
-            text.includes(typed) || text.includes(ungrouped),
+            text.includes(typed) ||
+            (ungrouped !== typed && text.includes(ungrouped)),
         );
       };
     },

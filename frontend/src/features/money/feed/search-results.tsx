@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { HomeStatus } from '@/household/home-status';
-import { useHome, useMembers } from '@/state/hooks/use-home';
 
 import { EmptyFeed } from './empty-feed';
 import { filterFeed, type FeedFilter } from './feed-filter';
 import { FeedList } from './feed-list';
 import type { FeedMonth } from './feed-months';
-import { createSearchIndex } from './search-index';
+import { useSearchIndex } from './use-search-index';
 
 type SearchResultsProps = {
   months: readonly FeedMonth[];
@@ -23,12 +22,7 @@ export const SearchResults = memo(function SearchResults({
   onClear,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation(['money', 'common']);
-  const { all: members } = useMembers();
-  const { currency } = useHome();
-  const searchIndex = useMemo(
-    () => createSearchIndex(members, currency),
-    [members, currency],
-  );
+  const searchIndex = useSearchIndex(months);
   const matches = useMemo(
     () => filterFeed(months, filter, searchIndex),
     [months, filter, searchIndex],
