@@ -1,7 +1,7 @@
-import type { LedgerExpense, LedgerSettlement } from '@/domain/balances';
+import type { Expense, Settlement } from '@/api/types';
 import { calculateBalances } from '@/domain/balances';
 
-export type LedgerRow = LedgerExpense | LedgerSettlement;
+export type LedgerRow = Expense | Settlement;
 
 export interface NetChange {
   userId: string;
