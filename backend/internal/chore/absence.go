@@ -36,10 +36,10 @@ func (s *Service) CreateAbsence(ctx context.Context, actor changefeed.Actor, inp
 			StartDate: input.StartDate,
 			EndDate:   input.EndDate,
 		}
-		if err := changefeed.Insert(tx, absence); err != nil {
+		if err := passTurnsDuring(tx, absence); err != nil {
 			return err
 		}
-		return passTurnsDuring(tx, absence)
+		return changefeed.Insert(tx, absence)
 	})
 }
 
@@ -48,11 +48,12 @@ func (s *Service) DeleteAbsence(ctx context.Context, actor changefeed.Actor, id 
 	return changefeed.Delete[database.Absence](ctx, s.Feed, actor, id)
 }
 
-// RestoreAbsence undoes a delete.
+// RestoreAbsence undoes a delete, and passes on turns as CreateAbsence does.
 func (s *Service) RestoreAbsence(ctx context.Context, actor changefeed.Actor, id uuid.UUID) (*database.ChangeSet, error) {
-	return changefeed.Restore[database.Absence](ctx, s.Feed, actor, id, nil)
+	return changefeed.Restore(ctx, s.Feed, actor, id, passTurnsDuring)
 }
 
+// passTurnsDuring reassigns the turns that fall in absence, which is about to be stored or restored.
 func passTurnsDuring(tx *changefeed.Tx, absence *database.Absence) error {
 	var chores []*database.Chore
 	err := tx.Scope().Where("deleted_at IS NULL AND status = ? AND rotation <> '[]'", database.ChorePending).
@@ -65,6 +66,7 @@ func passTurnsDuring(tx *changefeed.Tx, absence *database.Absence) error {
 	if err != nil {
 		return err
 	}
+	absences = append(absences, domain.Absence{UserID: absence.UserID, StartDate: absence.StartDate, EndDate: absence.EndDate})
 	for _, chore := range chores {
 		chore.AssignTurn(chore.RotationIndex, absences)
 		if err := tx.Update(chore); err != nil {

@@ -96,6 +96,18 @@ func TestPassedTurnStaysPassedAfterTheAbsenceIsDeleted(t *testing.T) {
 	assertTurn(t, h, "2027-01-12", h.Ben)
 }
 
+func TestRestoredAbsencePassesOnATurnInItsRange(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	absencePath := addAbsence(h, h.Ana, "2027-01-10", "2027-01-20")
+	h.Ana.Delete(absencePath).RequireSuccess()
+	addChore(h, nil)
+
+	h.Ana.Post(absencePath+"/restore", nil).RequireSuccess()
+
+	assertTurn(t, h, "2027-01-12", h.Ben)
+}
+
 func TestOnlyAnAdminRecordsAnAbsenceForSomeoneElse(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)

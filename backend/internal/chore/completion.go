@@ -40,7 +40,7 @@ func (s *Service) Complete(ctx context.Context, actor changefeed.Actor, choreID 
 		if completion.Advanced {
 			err = advanceChore(tx, chore)
 		} else {
-			err = copyFirstCompletion(tx, completion)
+			err = addToOccurrence(tx, completion)
 		}
 		if err != nil {
 			return err
@@ -101,22 +101,31 @@ func advanceChore(tx *changefeed.Tx, chore *database.Chore) error {
 	return tx.Update(chore)
 }
 
-// copyFirstCompletion lets a further completion reopen its occurrence if it is the last to be undone.
-func copyFirstCompletion(tx *changefeed.Tx, completion *database.ChoreCompletion) error {
-	siblings, err := listOccurrenceCompletions(tx, completion)
-	if len(siblings) > 0 {
-		completion.Advanced, completion.AssigneeID = siblings[0].Advanced, siblings[0].AssigneeID
+// addToOccurrence prepares a further completion of an occurrence. Only the earliest one has Advanced,
+// so that occurrences keep their order however late an offline completion is made or arrives.
+func addToOccurrence(tx *changefeed.Tx, completion *database.ChoreCompletion) error {
+	first, err := findFirstCompletion(tx, completion.ChoreID, completion.DueAt)
+	if err != nil || first == nil {
+		return err
 	}
-	return err
+	completion.AssigneeID = first.AssigneeID
+	if !first.Advanced || !completion.DoneAt.Before(first.DoneAt) {
+		return nil
+	}
+	completion.Advanced, first.Advanced = true, false
+	return tx.Update(first)
 }
 
-// listOccurrenceCompletions returns the live completions of the occurrence of completion, oldest first.
-func listOccurrenceCompletions(tx *changefeed.Tx, completion *database.ChoreCompletion) ([]database.ChoreCompletion, error) {
-	var completions []database.ChoreCompletion
-	err := tx.Scope().Where("chore_id = ? AND due_at = ? AND deleted_at IS NULL", completion.ChoreID, completion.DueAt).
-		Order("done_at").Find(&completions).Error
-	if err != nil {
-		return nil, fmt.Errorf("list the completions of chore %s at %s: %w", completion.ChoreID, completion.DueAt, err)
+// findFirstCompletion returns the earliest live completion of the occurrence at dueAt, or nil.
+func findFirstCompletion(tx *changefeed.Tx, choreID uuid.UUID, dueAt domain.WallClock) (*database.ChoreCompletion, error) {
+	var first database.ChoreCompletion
+	result := tx.Scope().Where("chore_id = ? AND due_at = ? AND deleted_at IS NULL", choreID, dueAt).
+		Order("done_at, advanced DESC").Limit(1).Find(&first)
+	if result.Error != nil {
+		return nil, fmt.Errorf("find the first completion of chore %s at %s: %w", choreID, dueAt, result.Error)
 	}
-	return completions, nil
+	if result.RowsAffected == 0 {
+		return nil, nil
+	}
+	return &first, nil
 }

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -17,8 +18,17 @@ import (
 
 // completeChore completes the occurrence at dueAt and returns the route of the completion.
 func completeChore(user *apitest.User, chorePath, dueAt string) string {
+	return postCompletion(user, chorePath, apitest.Object{"dueAt": dueAt})
+}
+
+// completeChoreAt is completeChore for a completion that was queued at doneAt.
+func completeChoreAt(user *apitest.User, chorePath, dueAt string, doneAt time.Time) string {
+	return postCompletion(user, chorePath, apitest.Object{"dueAt": dueAt, "doneAt": doneAt})
+}
+
+func postCompletion(user *apitest.User, chorePath string, fields apitest.Object) string {
 	id := uuid.New()
-	user.Post(chorePath+"/completions", apitest.Object{"id": id, "dueAt": dueAt}).RequireSuccess()
+	user.Post(chorePath+"/completions", apitest.Merge(apitest.Object{"id": id}, fields)).RequireSuccess()
 	return fmt.Sprintf("%s/completions/%s", chorePath, id)
 }
 
@@ -52,7 +62,7 @@ func TestCompletionAdvancesTheDueDate(t *testing.T) {
 	}
 }
 
-func TestCompletionByAnotherMemberWrapsTheRotation(t *testing.T) {
+func TestCompletionWrapsTheRotation(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 	path := addChore(h, apitest.Object{"rotationIndex": 2})
@@ -60,6 +70,15 @@ func TestCompletionByAnotherMemberWrapsTheRotation(t *testing.T) {
 	completeChore(h.Ana, path, "2027-01-12")
 
 	assertTurn(t, h, "2027-01-19", h.Ana)
+}
+
+func TestCompletionRecordsItsAuthorAndTheAssignee(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path := addChore(h, apitest.Object{"rotationIndex": 2})
+
+	completeChore(h.Ana, path, "2027-01-12")
+
 	completion := listCompletions(h)[0]
 	assert.Equal(t, h.Ana.ID, completion.DoneBy)
 	assert.Equal(t, &h.Cleo.ID, completion.AssigneeID)
@@ -137,7 +156,7 @@ func TestFutureDoneAtIsCappedAtTheServerTime(t *testing.T) {
 	h := apitest.NewHousehold(t)
 	path := addChore(h, nil)
 
-	h.Ana.Post(path+"/completions", apitest.Object{"id": uuid.New(), "dueAt": "2027-01-12", "doneAt": "2030-01-01T00:00:00Z"}).RequireSuccess()
+	completeChoreAt(h.Ana, path, "2027-01-12", h.Clock.Now().Add(time.Hour))
 
 	assert.Equal(t, h.Clock.Now(), listCompletions(h)[0].DoneAt)
 }
@@ -180,14 +199,20 @@ func TestCompletionRefusesThePhotoOfAnotherHome(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 	path, ref := addChore(h, nil), h.Ana.UploadPhoto(h.Ana.CreateHome())
-	completionPath := completeChore(h.Ana, path, "2027-01-12")
 
-	created := h.Ana.Post(path+"/completions", apitest.Object{"id": uuid.New(), "dueAt": "2027-01-19", "photoRef": ref})
-	attached := h.Ana.Patch(completionPath, apitest.Object{"photoRef": ref})
+	response := h.Ana.Post(path+"/completions", apitest.Object{"id": uuid.New(), "dueAt": "2027-01-12", "photoRef": ref})
 
-	created.RequireError(http.StatusUnprocessableEntity, domain.CodePhotoNotFound)
-	attached.RequireError(http.StatusUnprocessableEntity, domain.CodePhotoNotFound)
-	assert.Len(t, listCompletions(h), 1)
+	response.RequireError(http.StatusUnprocessableEntity, domain.CodePhotoNotFound)
+}
+
+func TestAttachingThePhotoOfAnotherHomeIsRefused(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	completionPath := completeChore(h.Ana, addChore(h, nil), "2027-01-12")
+
+	response := h.Ana.Patch(completionPath, apitest.Object{"photoRef": h.Ana.UploadPhoto(h.Ana.CreateHome())})
+
+	response.RequireError(http.StatusUnprocessableEntity, domain.CodePhotoNotFound)
 }
 
 func TestAttachingAPhotoNeedsTheAuthorOrAnAdmin(t *testing.T) {

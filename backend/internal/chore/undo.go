@@ -26,18 +26,31 @@ func (s *Service) UndoCompletion(ctx context.Context, actor changefeed.Actor, ch
 			return err
 		}
 		completion.MarkDeleted(tx.Now, tx.UserID)
-		if err := tx.Update(completion); err != nil || !completion.Advanced || chore.IsDeleted() {
+		if err := tx.Update(completion); err != nil || !completion.Advanced {
 			return err
 		}
-		return reopenOccurrence(tx, chore, completion)
+		remaining, err := findFirstCompletion(tx, choreID, completion.DueAt)
+		if err != nil {
+			return err
+		}
+		if remaining == nil {
+			return reopenOccurrence(tx, chore, completion)
+		}
+		remaining.Advanced, remaining.AssigneeID = true, completion.AssigneeID
+		return tx.Update(remaining)
 	})
 }
 
 func reopenOccurrence(tx *changefeed.Tx, chore *database.Chore, undone *database.ChoreCompletion) error {
-	if siblings, err := listOccurrenceCompletions(tx, undone); err != nil || len(siblings) > 0 {
-		return err
+	if chore.IsDeleted() {
+		return nil
 	}
-	chore.Status, chore.DueAt = database.ChorePending, undone.DueAt
+	// Finishing a chore moves neither its date nor its turn, and both may have been edited meanwhile.
+	if chore.Status == database.ChoreCompleted {
+		chore.Status = database.ChorePending
+		return tx.Update(chore)
+	}
+	chore.DueAt = undone.DueAt
 	if undone.AssigneeID != nil {
 		if rotationIndex := slices.Index(chore.Rotation, *undone.AssigneeID); rotationIndex >= 0 {
 			chore.AssignTurn(rotationIndex, nil)

@@ -3,6 +3,7 @@ package chore_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -101,6 +102,44 @@ func TestOnlyTheLatestOccurrenceCanBeUndone(t *testing.T) {
 	response := h.Ana.Delete(earlierPath)
 
 	response.RequireError(http.StatusConflict, domain.CodeNotLatestCompletion)
+}
+
+func TestLateCompletionOfAnEarlierOccurrenceDoesNotBlockUndo(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path, now := addChore(h, nil), h.Clock.Now()
+	completeChoreAt(h.Ana, path, "2027-01-12", now.Add(-3*time.Hour))
+	latestPath := completeChoreAt(h.Ben, path, "2027-01-19", now.Add(-2*time.Hour))
+	completeChoreAt(h.Cleo, path, "2027-01-12", now.Add(-time.Hour))
+
+	h.Ben.Delete(latestPath).RequireSuccess()
+
+	assertTurn(t, h, "2027-01-19", h.Ben)
+}
+
+func TestSecondOfTwoOfflineCompletionsIsTheLatest(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path, now := addChore(h, nil), h.Clock.Now()
+	completeChoreAt(h.Ana, path, "2027-01-12", now.Add(-time.Hour))
+	completeChoreAt(h.Cleo, path, "2027-01-12", now.Add(-3*time.Hour))
+	latestPath := completeChoreAt(h.Cleo, path, "2027-01-19", now.Add(-2*time.Hour))
+
+	h.Cleo.Delete(latestPath).RequireSuccess()
+
+	assertTurn(t, h, "2027-01-19", h.Ben)
+}
+
+func TestUndoKeepsTheEditedDateOfAOneTimeChore(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path := addChore(h, apitest.Object{"repeatRule": "none"})
+	h.Ben.Patch(path, apitest.Object{"dueAt": "2027-01-20"}).RequireSuccess()
+	completionPath := completeChore(h.Cleo, path, "2027-01-12")
+
+	h.Cleo.Delete(completionPath).RequireSuccess()
+
+	assertTurn(t, h, "2027-01-20", h.Ana)
 }
 
 func TestUndoNeedsTheAuthorOrAnAdmin(t *testing.T) {

@@ -23,25 +23,26 @@ export const completeChore: WriteDefinition<'completeChore'> = {
     if (chore?.deletedAt !== null || draft.findRow('choreCompletions', body.id))
       return;
 
-    const advances =
-      chore.status === 'pending' &&
-      (chore.repeatRule === 'none' || chore.dueAt === body.dueAt);
-    const first = advances
-      ? undefined
-      : findCompletion(draft, choreId, body.dueAt);
-    draft.insertRow('choreCompletions', {
+    const completion: ChoreCompletion = {
       photoPending: false,
       ...body,
       choreId,
       doneBy: userId,
       doneAt: createdAt,
       difficulty: chore.difficulty,
-      assigneeId: (first ?? chore).assigneeId,
-      advanced: first?.advanced ?? advances,
+      assigneeId: chore.assigneeId,
+      advanced:
+        chore.status === 'pending' &&
+        (chore.repeatRule === 'none' || chore.dueAt === body.dueAt),
       photoRef: null,
       deletedAt: null,
-    });
-    if (advances) draft.setRow('chores', advanceChore(draft, chore));
+    };
+    if (completion.advanced) {
+      draft.setRow('choreCompletions', completion);
+      draft.setRow('chores', advanceChore(draft, chore));
+    } else {
+      addToOccurrence(draft, completion);
+    }
   },
 };
 
@@ -59,12 +60,18 @@ export const undoChoreCompletion: WriteDefinition<'undoChoreCompletion'> = {
     if (completion?.deletedAt !== null) return;
 
     draft.setRow('choreCompletions', { ...completion, deletedAt: createdAt });
-    if (
-      completion.advanced &&
-      !findCompletion(draft, choreId, completion.dueAt)
-    ) {
+    if (!completion.advanced) return;
+
+    const remaining = findFirstCompletion(draft, completion);
+    if (remaining) {
+      draft.setRow('choreCompletions', {
+        ...remaining,
+        advanced: true,
+        assigneeId: completion.assigneeId,
+      });
+    } else {
       draft.updateRow('chores', choreId, (chore) =>
-        restoreTurn(chore, completion),
+        reopenOccurrence(chore, completion),
       );
     }
   },
@@ -88,16 +95,35 @@ export const attachCompletionPhoto: WriteDefinition<'attachCompletionPhoto'> = {
   },
 };
 
-function findCompletion(
+/** Adds a further completion of an occurrence. Only the earliest one has `advanced`. */
+function addToOccurrence(draft: HomeDraft, completion: ChoreCompletion): void {
+  const first = findFirstCompletion(draft, completion);
+  const replacesFirst =
+    first?.advanced === true && compareDoneAt(completion, first) < 0;
+  if (replacesFirst) {
+    draft.setRow('choreCompletions', { ...first, advanced: false });
+  }
+  draft.setRow('choreCompletions', {
+    ...completion,
+    assigneeId: (first ?? completion).assigneeId,
+    advanced: replacesFirst,
+  });
+}
+
+function findFirstCompletion(
   draft: HomeDraft,
-  choreId: string,
-  dueAt: string,
+  { choreId, dueAt }: ChoreCompletion,
 ): ChoreCompletion | undefined {
-  return draft.filterRows(
-    'choreCompletions',
-    (completion) =>
-      completion.dueAt === dueAt && completion.choreId === choreId,
-  )[0];
+  return draft
+    .filterRows(
+      'choreCompletions',
+      (row) => row.dueAt === dueAt && row.choreId === choreId,
+    )
+    .sort(compareDoneAt)[0];
+}
+
+function compareDoneAt(left: ChoreCompletion, right: ChoreCompletion): number {
+  return Date.parse(left.doneAt) - Date.parse(right.doneAt);
 }
 
 function advanceChore(draft: HomeDraft, chore: Chore): Chore {
@@ -107,15 +133,16 @@ function advanceChore(draft: HomeDraft, chore: Chore): Chore {
   return { ...chore, ...getNextTurn(chore, schedule, absences) };
 }
 
-function restoreTurn(
+function reopenOccurrence(
   chore: Chore,
   { dueAt, assigneeId }: ChoreCompletion,
 ): Partial<Chore> {
+  // Finishing a chore moves neither its date nor its turn.
+  if (chore.status === 'completed') return { status: 'pending' };
   const rotationIndex = chore.rotation.findIndex(
     (userId) => userId === assigneeId,
   );
   return {
-    status: 'pending',
     dueAt,
     ...(rotationIndex >= 0 && { rotationIndex, assigneeId }),
   };

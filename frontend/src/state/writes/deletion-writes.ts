@@ -1,4 +1,5 @@
 import type { HomeDraft } from '../rows/home-draft';
+import { passTurnsDuring } from './absence-writes';
 import type { RestorableCollection, WriteOf } from './write';
 import {
   createParams,
@@ -32,7 +33,12 @@ export const restoreRow: WriteDefinition<'restoreRow'> = {
     request.client.POST(`${ROW_PATHS[collection]}/restore`, {
       params: createParams(request, { id }),
     }),
-  applyToDraft: setDeletion,
+  applyToDraft(draft, write, context) {
+    const absence =
+      write.collection === 'absences' && draft.findRow('absences', write.id);
+    setDeletion(draft, write, context);
+    if (absence && absence.deletedAt !== null) passTurnsDuring(draft, absence);
+  },
 };
 
 function setDeletion(
