@@ -46,7 +46,13 @@ export function assertIdempotentReducer(
   const reapplied = createHomeView(view.confirmed, [entry], view.members.myId);
   const subject = `a second application of ${JSON.stringify(entry.write)}`;
   assertEqual(reapplied.home, view.home, subject);
-  assertEqual(reapplied.tables, view.tables, subject);
+  for (const collection of COLLECTIONS) {
+    assertEqual(
+      reapplied.tables[collection].rows,
+      view.tables[collection].rows,
+      subject,
+    );
+  }
 }
 
 /** Like `assert.deepEqual`, with `subject` before the difference. */

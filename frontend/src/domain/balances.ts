@@ -17,11 +17,16 @@ export interface LedgerExpense {
   deletedAt?: string | null;
 }
 
-export interface LedgerSettlement {
+interface LedgerSettlement {
   fromUserId: string;
   toUserId: string;
   amountMinor: number;
   deletedAt?: string | null;
+}
+
+export interface Ledger {
+  expenses: readonly LedgerExpense[];
+  settlements: readonly LedgerSettlement[];
 }
 
 /**
@@ -33,27 +38,25 @@ export function calculateBalances(
   expenses: readonly LedgerExpense[],
   settlements: readonly LedgerSettlement[],
 ): Balance[] {
+  return adjustBalances(userIds.map(createZeroBalance), {
+    removed: { expenses: [], settlements: [] },
+    added: { expenses, settlements },
+  });
+}
+
+/** Returns `balances` without the `removed` rows and with the `added` ones. An edit is one of each. */
+export function adjustBalances(
+  balances: readonly Balance[],
+  { removed, added }: { removed: Ledger; added: Ledger },
+): Balance[] {
   // Property keys are interned, whereas a Map compares each id character by character.
-  const balances: Record<string, Balance> = Object.create(null);
-  function getBalance(userId: string): Balance {
-    return (balances[userId] ??= createZeroBalance(userId));
-  }
-  userIds.forEach(getBalance);
+  const balancesById: Record<string, Balance> = Object.create(null);
+  for (const balance of balances) balancesById[balance.userId] = { ...balance };
 
-  for (const expense of expenses) {
-    if (expense.deletedAt) continue;
-    getBalance(expense.payerId).paidMinor += expense.amountMinor;
-    for (const share of expense.shares) {
-      getBalance(share.userId).shareMinor += share.shareMinor;
-    }
-  }
-  for (const settlement of settlements) {
-    if (settlement.deletedAt) continue;
-    getBalance(settlement.fromUserId).sentMinor += settlement.amountMinor;
-    getBalance(settlement.toUserId).receivedMinor += settlement.amountMinor;
-  }
+  addLedger(balancesById, removed, -1);
+  addLedger(balancesById, added, 1);
 
-  return Object.values(balances).map((balance) => ({
+  return Object.values(balancesById).map((balance) => ({
     ...balance,
     netMinor:
       balance.paidMinor -
@@ -72,4 +75,27 @@ export function createZeroBalance(userId: string): Balance {
     receivedMinor: 0,
     netMinor: 0,
   };
+}
+
+function addLedger(
+  balancesById: Record<string, Balance>,
+  { expenses, settlements }: Ledger,
+  sign: 1 | -1,
+): void {
+  function getBalance(userId: string): Balance {
+    return (balancesById[userId] ??= createZeroBalance(userId));
+  }
+
+  for (const { payerId, amountMinor, shares, deletedAt } of expenses) {
+    if (deletedAt) continue;
+    getBalance(payerId).paidMinor += sign * amountMinor;
+    for (const { userId, shareMinor } of shares) {
+      getBalance(userId).shareMinor += sign * shareMinor;
+    }
+  }
+  for (const { fromUserId, toUserId, amountMinor, deletedAt } of settlements) {
+    if (deletedAt) continue;
+    getBalance(fromUserId).sentMinor += sign * amountMinor;
+    getBalance(toUserId).receivedMinor += sign * amountMinor;
+  }
 }

@@ -10,7 +10,7 @@ export type ChangedRows = Omit<
   'epoch' | 'fromVersion' | 'toVersion' | 'hasMore' | 'access'
 >;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   query: URLSearchParams;

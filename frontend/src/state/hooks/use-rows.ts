@@ -1,7 +1,13 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useHomeStore } from '../contexts';
-import { findRow, type Collection, type Rows, type Table } from '../rows/table';
+import {
+  findRow,
+  listLiveRows,
+  type Collection,
+  type Rows,
+  type Table,
+} from '../rows/table';
 import type { HomeSnapshot } from '../sync/home-store';
 import type { RowStatus } from '../writes/queue-summary';
 import { getRowKey } from '../writes/write-definition';
@@ -16,17 +22,13 @@ type RowReader = <C extends Collection>(
 export function useRows<C extends Collection>(
   collection: C,
 ): readonly Rows[C][] {
-  const rows = useRowsWithDeleted(collection);
-  return useMemo(() => rows.filter((row) => row.deletedAt === null), [rows]);
+  return listLiveRows(useTable(collection));
 }
 
 export function useRowsWithDeleted<C extends Collection>(
   collection: C,
 ): readonly Rows[C][] {
-  return useSelector(
-    useHomeStore().snapshot,
-    (snapshot) => getTable(snapshot, collection).rows,
-  );
+  return useTable(collection).rows;
 }
 
 /** Returns the row, also if it is deleted. */
@@ -53,6 +55,12 @@ export function useRowReader(): RowReader {
   return useCallback(
     (collection, id) => findRow(getTable(snapshot.get(), collection), id),
     [snapshot],
+  );
+}
+
+function useTable<C extends Collection>(collection: C): Table<Rows[C]> {
+  return useSelector(useHomeStore().snapshot, (snapshot) =>
+    getTable(snapshot, collection),
   );
 }
 

@@ -72,7 +72,13 @@ export class HomeDraft {
     }
   }
 
-  getChangedRows<C extends Collection>(collection: C): Map<string, Rows[C]> {
+  listChangedRows(collection: Collection): AnyRow[] {
+    return [...this.getChangedRows(collection).values()];
+  }
+
+  private getChangedRows<C extends Collection>(
+    collection: C,
+  ): Map<string, Rows[C]> {
     const changedRows = this.changes.get(collection) ?? new Map();
     this.changes.set(collection, changedRows);
     return changedRows as Map<string, Rows[C]>;

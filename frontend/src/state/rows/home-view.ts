@@ -6,15 +6,19 @@ import { isDeepEqual } from '@/domain/equality';
 import type { QueueEntry } from '../writes/queue-entry';
 import { applyWrite } from '../writes/write-definitions';
 import type { ConfirmedHome } from './confirmed-home';
-import { createHomeBalances, type HomeBalances } from './home-balances';
+import {
+  createHomeBalances,
+  updateHomeBalances,
+  type HomeBalances,
+} from './home-balances';
 import { HomeDraft } from './home-draft';
 import { createHomeMembers, type HomeMembers } from './home-members';
 import {
   createTables,
   findRow,
-  hasSameRows,
   upsertRows,
   type AnyRow,
+  type Collection,
   type Table,
   type Tables,
 } from './table';
@@ -22,6 +26,8 @@ import {
 /** What screens render: the confirmed rows with the queued writes applied on top. */
 export interface HomeView {
   confirmed: ConfirmedHome;
+  /** What the queued writes change. */
+  draft: HomeDraft;
   home: Home;
   members: HomeMembers;
   tables: Tables;
@@ -41,48 +47,50 @@ export function createHomeView(
   }
 
   const tables = createTables((collection) =>
-    mergeTable(
-      confirmed.tables[collection],
-      [...draft.getChangedRows(collection).values()],
-      previous?.tables[collection],
-    ),
+    mergeTable(collection, confirmed, draft, previous),
   );
   const members =
     previous?.confirmed.members === confirmed.members
       ? previous.members
       : createHomeMembers(confirmed.members, userId);
-  const hasSameLedger =
-    previous?.members === members &&
-    previous.tables.expenses === tables.expenses &&
-    previous.tables.settlements === tables.settlements;
 
   return {
     confirmed,
+    draft,
     home: replaceEqualDeep(previous?.home, draft.home),
     members,
     tables,
-    balances: hasSameLedger
-      ? previous.balances
-      : replaceEqualDeep(
-          previous?.balances,
-          createHomeBalances(members, tables),
-        ),
+    balances:
+      previous?.members === members
+        ? updateHomeBalances(previous.balances, previous.tables, tables)
+        : replaceEqualDeep(
+            previous?.balances,
+            createHomeBalances(members, tables),
+          ),
   };
 }
 
 function mergeTable(
-  confirmedTable: Table<AnyRow>,
-  changedRows: readonly AnyRow[],
-  previousTable: Table<AnyRow> | undefined,
+  collection: Collection,
+  confirmed: ConfirmedHome,
+  draft: HomeDraft,
+  previous: HomeView | undefined,
 ): Table<AnyRow> {
-  if (!previousTable) return upsertRows(confirmedTable, changedRows);
+  const confirmedTable: Table<AnyRow> = confirmed.tables[collection];
+  const changedRows = draft.listChangedRows(collection);
+  if (!previous) return upsertRows(confirmedTable, changedRows);
 
-  const table = upsertRows(
+  const previousTable: Table<AnyRow> = previous.tables[collection];
+  const hasSameInputs =
+    previous.confirmed.tables[collection] === confirmedTable &&
+    isDeepEqual(previous.draft.listChangedRows(collection), changedRows);
+  if (hasSameInputs) return previousTable;
+
+  return upsertRows(
     confirmedTable,
     changedRows.map((row) => {
       const previousRow = findRow(previousTable, row.id);
       return previousRow && isDeepEqual(previousRow, row) ? previousRow : row;
     }),
   );
-  return hasSameRows(table.rows, previousTable.rows) ? previousTable : table;
 }

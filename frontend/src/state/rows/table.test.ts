@@ -1,5 +1,11 @@
-import { buildItem } from '../../../test/state/builders';
-import { compactTable, createTable, findRow, upsertRows } from './table';
+import { buildItem, NOW } from '../../../test/state/builders';
+import {
+  compactTable,
+  createTable,
+  findRow,
+  listLiveRows,
+  upsertRows,
+} from './table';
 
 const MILK = buildItem();
 const RICE = buildItem({ name: 'Rice' });
@@ -32,4 +38,19 @@ it('finds every row after compaction', () => {
 
   expect(table.appendedIndexById.size).toBe(0);
   expect(rows.map(({ id }) => findRow(table, id))).toEqual(rows);
+});
+
+it('shares the live rows between readers', () => {
+  const table = createTable([MILK, { ...RICE, deletedAt: NOW }]);
+
+  expect(listLiveRows(table)).toBe(listLiveRows(table));
+});
+
+it('omits a row that was deleted after the live rows were read', () => {
+  const table = createTable([MILK, RICE]);
+  listLiveRows(table);
+
+  const updated = upsertRows(table, [{ ...RICE, deletedAt: NOW }]);
+
+  expect(listLiveRows(updated)).toEqual([MILK]);
 });

@@ -34,6 +34,8 @@ export interface Table<Row> {
   readonly indexById: ReadonlyMap<string, number>;
   /** The rows that were appended after `indexById` was built. */
   readonly appendedIndexById: ReadonlyMap<string, number>;
+  /** The memoized result of `listLiveRows`. */
+  liveRows?: readonly Row[];
 }
 
 export type Tables = { readonly [C in Collection]: Table<Rows[C]> };
@@ -64,16 +66,22 @@ export function createTables(
 export function createTable<Row extends AnyRow>(
   rows: readonly Row[],
 ): Table<Row> {
-  return {
-    rows,
-    indexById: new Map(rows.map((row, index) => [row.id, index])),
-    appendedIndexById: new Map(),
-  };
+  const indexById = new Map<string, number>();
+  rows.forEach((row, index) => indexById.set(row.id, index));
+  return { rows, indexById, appendedIndexById: new Map() };
 }
 
 export function findRow<Row>(table: Table<Row>, id: string): Row | undefined {
   const index = table.indexById.get(id) ?? table.appendedIndexById.get(id);
   return index === undefined ? undefined : table.rows[index];
+}
+
+/** Returns the rows that are not deleted. All readers of `table` share one pass and one array. */
+export function listLiveRows<Row extends AnyRow>(
+  table: Table<Row>,
+): readonly Row[] {
+  table.liveRows ??= table.rows.filter((row) => row.deletedAt === null);
+  return table.liveRows;
 }
 
 /** Returns `table` with `changedRows` replaced or appended, or `table` itself if none differs. */
@@ -106,14 +114,16 @@ export function compactTable<Row extends AnyRow>(
     : table;
 }
 
-/** Compares rows by identity. */
-export function hasSameRows(
+/** Returns the indexes at which `left` and `right` differ by identity, or only one has a row. */
+export function listChangedIndexes(
   left: readonly AnyRow[],
   right: readonly AnyRow[],
-): boolean {
-  return (
-    left === right ||
-    (left.length === right.length &&
-      left.every((row, index) => row === right[index]))
-  );
+): number[] {
+  const indexes: number[] = [];
+  if (left === right) return indexes;
+  const rowCount = Math.max(left.length, right.length);
+  for (let index = 0; index < rowCount; index++) {
+    if (left[index] !== right[index]) indexes.push(index);
+  }
+  return indexes;
 }

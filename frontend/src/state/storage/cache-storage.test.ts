@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   buildCompletion,
   buildExpense,
@@ -67,6 +69,34 @@ it('removes the chunk that a save replaces', async () => {
   await flushTasks();
 
   expect(device.storage.findKeys('/shoppingItems/')).toHaveLength(1);
+});
+
+it('stores exactly the rows of a new epoch that has fewer', async () => {
+  const device = await createTestDevice({
+    shoppingItems: createRows(250, buildItem),
+  });
+  device.server.epoch = randomUUID();
+  device.server.versions = [{ shoppingItems: [RICE] }];
+  await device.store.refresh();
+
+  await restartOffline(device);
+
+  expect(device.getRows('shoppingItems')).toEqual([RICE]);
+});
+
+it('reads the chunks of a small home in one call', async () => {
+  const device = await createTestDevice({
+    shoppingItems: [MILK],
+    expenses: [buildExpense()],
+  });
+  const multiGet = jest.spyOn(device.storage, 'multiGet');
+
+  await restartOffline(device);
+
+  expect(multiGet).toHaveBeenCalledWith([
+    expect.stringContaining('/expenses/'),
+    expect.stringContaining('/shoppingItems/'),
+  ]);
 });
 
 describe('when the app stops between the chunks and the manifest', () => {

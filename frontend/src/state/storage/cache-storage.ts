@@ -3,7 +3,7 @@ import {
   COLLECTIONS,
   createTable,
   createTables,
-  hasSameRows,
+  listChangedIndexes,
   type AnyRow,
   type Collection,
 } from '../rows/table';
@@ -25,7 +25,12 @@ interface Manifest extends Omit<ConfirmedHome, 'tables'> {
   chunkGenerations: Partial<Record<Collection, number[]>>;
 }
 
-type Chunk = readonly [key: string, rows: readonly AnyRow[]];
+interface SavePlan {
+  manifest: Manifest;
+  changedChunks: [key: string, rows: readonly AnyRow[]][];
+  /** The chunks that only the previous manifest lists. */
+  replacedKeys: string[];
+}
 
 /**
  * Stores a confirmed home in chunks. A save writes the changed chunks under new keys and then
@@ -45,7 +50,12 @@ export class CacheStorage {
   /** Removes what an interrupted save or an unreadable cache left. Must not overlap `saveHome`. */
   async removeUnusedKeys(): Promise<void> {
     const usedKeys = new Set(
-      this.stored ? [MANIFEST_KEY, ...listChunkKeys(this.stored.manifest)] : [],
+      this.stored
+        ? [
+            MANIFEST_KEY,
+            ...listChunks(this.stored.manifest).map(({ key }) => key),
+          ]
+        : [],
     );
     const keys = await this.storage.listKeys();
     await this.storage.removeKeys(keys.filter((key) => !usedKeys.has(key)));
@@ -54,7 +64,7 @@ export class CacheStorage {
   /** Calls must not overlap. */
   async saveHome(home: ConfirmedHome): Promise<void> {
     if (home === this.stored?.home) return;
-    const { manifest, changedChunks } = this.planSave(home);
+    const { manifest, changedChunks, replacedKeys } = this.planSave(home);
     try {
       for (const chunks of splitArray(changedChunks, CHUNKS_PER_CALL)) {
         await this.storage.writeValues(chunks);
@@ -66,34 +76,29 @@ export class CacheStorage {
       throw error;
     }
 
-    const previousKeys = this.stored ? listChunkKeys(this.stored.manifest) : [];
     this.stored = { home, manifest };
-    const currentKeys = new Set(listChunkKeys(manifest));
-    await this.storage.removeKeys(
-      previousKeys.filter((key) => !currentKeys.has(key)),
-    );
+    await this.storage.removeKeys(replacedKeys);
   }
 
   private async readStored(): Promise<CacheStorage['stored']> {
     const manifest = await this.storage.readValue<Manifest>(MANIFEST_KEY);
     if (manifest?.formatVersion !== CACHE_FORMAT_VERSION) return null;
 
-    const rowsByCollection = new Map<Collection, AnyRow[]>();
-    for (const collection of COLLECTIONS) {
-      const rows: AnyRow[] = [];
-      const chunkKeys = listChunkKeys(manifest, [collection]);
-      for (const keys of splitArray(chunkKeys, CHUNKS_PER_CALL)) {
-        for (const chunk of await this.storage.readValues<AnyRow[]>(keys)) {
-          if (!chunk) return null;
-          rows.push(...chunk);
-        }
+    const rowsByCollection: Partial<Record<Collection, AnyRow[]>> = {};
+    for (const chunks of splitArray(listChunks(manifest), CHUNKS_PER_CALL)) {
+      const values = await this.storage.readValues<AnyRow[]>(
+        chunks.map(({ key }) => key),
+      );
+      for (const [index, { collection }] of chunks.entries()) {
+        const rows = values[index];
+        if (!rows) return null;
+        (rowsByCollection[collection] ??= []).push(...rows);
       }
-      rowsByCollection.set(collection, rows);
     }
 
     const { epoch, version, access, home, members } = manifest;
     const tables = createTables((collection) =>
-      createTable(rowsByCollection.get(collection) ?? []),
+      createTable(rowsByCollection[collection] ?? []),
     );
     return {
       manifest,
@@ -101,44 +106,55 @@ export class CacheStorage {
     };
   }
 
-  private planSave({ tables, ...header }: ConfirmedHome): {
-    manifest: Manifest;
-    changedChunks: Chunk[];
-  } {
+  private planSave({ tables, ...header }: ConfirmedHome): SavePlan {
     const generation = (this.stored?.manifest.generation ?? 0) + 1;
     const chunkGenerations: Manifest['chunkGenerations'] = {};
-    const changedChunks: Chunk[] = [];
+    const changedChunks: SavePlan['changedChunks'] = [];
+    const replacedKeys: string[] = [];
 
     for (const collection of COLLECTIONS) {
+      const { rows } = tables[collection];
       const storedRows = this.stored?.home.tables[collection].rows ?? [];
       const storedGenerations =
         this.stored?.manifest.chunkGenerations[collection] ?? [];
-      if (tables[collection].rows === storedRows) {
-        chunkGenerations[collection] = storedGenerations;
-        continue;
-      }
+      // A new epoch can have fewer rows.
+      const chunkCount = Math.ceil(rows.length / ROWS_PER_CHUNK);
+      const generations = storedGenerations.slice(0, chunkCount);
 
-      const storedChunks = splitArray<AnyRow>(storedRows, ROWS_PER_CHUNK);
-      const chunks = splitArray<AnyRow>(
-        tables[collection].rows,
-        ROWS_PER_CHUNK,
-      );
-      chunkGenerations[collection] = chunks.map((rows, index) => {
+      for (const index of listChangedChunkIndexes(storedRows, rows)) {
         const storedGeneration = storedGenerations[index];
-        if (storedGeneration && hasSameRows(rows, storedChunks[index] ?? [])) {
-          return storedGeneration;
+        if (storedGeneration) {
+          replacedKeys.push(getChunkKey(collection, index, storedGeneration));
         }
-        changedChunks.push([getChunkKey(collection, index, generation), rows]);
-        return generation;
-      });
+        if (index < chunkCount) {
+          generations[index] = generation;
+          changedChunks.push([
+            getChunkKey(collection, index, generation),
+            rows.slice(index * ROWS_PER_CHUNK, (index + 1) * ROWS_PER_CHUNK),
+          ]);
+        }
+      }
+      chunkGenerations[collection] = generations;
     }
 
     const formatVersion = CACHE_FORMAT_VERSION;
     return {
       manifest: { ...header, formatVersion, generation, chunkGenerations },
       changedChunks,
+      replacedKeys,
     };
   }
+}
+
+function listChangedChunkIndexes(
+  storedRows: readonly AnyRow[],
+  rows: readonly AnyRow[],
+): Set<number> {
+  return new Set(
+    listChangedIndexes(storedRows, rows).map((rowIndex) =>
+      Math.floor(rowIndex / ROWS_PER_CHUNK),
+    ),
+  );
 }
 
 function getChunkKey(
@@ -149,14 +165,14 @@ function getChunkKey(
   return `${collection}/${index}.${generation}`;
 }
 
-function listChunkKeys(
+function listChunks(
   manifest: Manifest,
-  collections = COLLECTIONS,
-): string[] {
-  return collections.flatMap((collection) =>
-    (manifest.chunkGenerations[collection] ?? []).map((generation, index) =>
-      getChunkKey(collection, index, generation),
-    ),
+): { collection: Collection; key: string }[] {
+  return COLLECTIONS.flatMap((collection) =>
+    (manifest.chunkGenerations[collection] ?? []).map((generation, index) => ({
+      collection,
+      key: getChunkKey(collection, index, generation),
+    })),
   );
 }
 
