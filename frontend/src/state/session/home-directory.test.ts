@@ -106,6 +106,23 @@ describe('removal from a home', () => {
       { homeName: 'Flat 2', unsentCount: 1 },
     ]);
   });
+
+  it('counts the unsent writes when the list arrives before the queue is read', async () => {
+    const device = await createTestDevice();
+    await device.enqueue(ADD_RICE);
+    device.server.homes = [];
+    const getAllKeys = device.storage.getAllKeys.bind(device.storage);
+    jest
+      .spyOn(device.storage, 'getAllKeys')
+      .mockImplementationOnce(() => flushTasks().then(getAllKeys));
+
+    await device.restart();
+    await flushTasks();
+
+    expect(device.session.account.get().removedHomeNotices).toEqual([
+      { homeName: 'Flat 2', unsentCount: 1 },
+    ]);
+  });
 });
 
 describe('leaveHome', () => {

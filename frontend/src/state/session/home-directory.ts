@@ -22,6 +22,8 @@ export class HomeDirectory {
   private readonly refreshTask = new CoalescingTask(() => this.loadList());
   /** Counts joins and removals, to detect a list response that predates one. */
   private revision = 0;
+  /** Resolves once the queues that were stored at the start are loaded. */
+  private queuesLoaded = Promise.resolve();
   private isClosed = false;
 
   constructor(
@@ -33,7 +35,9 @@ export class HomeDirectory {
   /** Opens the selected home and every home with unsent writes. */
   openStores(): void {
     this.selectHome(this.account.get().selectedHomeId);
-    runInBackground(this.openHomesWithWrites(), this.context.crashReporter);
+    const opening = this.openHomesWithWrites();
+    runInBackground(opening, this.context.crashReporter);
+    this.queuesLoaded = opening.catch(() => undefined);
   }
 
   resumeStores(): void {
@@ -128,14 +132,22 @@ export class HomeDirectory {
   }
 
   private async openHomesWithWrites(): Promise<void> {
+    const homeIds = new Set<string>();
     for (const key of await this.storage.listKeys()) {
       const [homeId = '', scope] = key.split('/');
-      if (scope === 'queue' && !this.stores.has(homeId))
-        this.openStore(homeId)?.resumeSync();
+      if (scope === 'queue') homeIds.add(homeId);
     }
+    await Promise.all(
+      [...homeIds].map((homeId) => {
+        if (!this.stores.has(homeId)) this.openStore(homeId)?.resumeSync();
+        return this.stores.get(homeId)?.waitUntilLoaded();
+      }),
+    );
   }
 
   private async loadList(): Promise<void> {
+    // Removing a home counts its unsent writes and deletes their photos, so it needs the queue.
+    await this.queuesLoaded;
     let homes: Home[];
     let revision: number;
     try {

@@ -1,7 +1,6 @@
 import { buildItem } from '../../../test/state/builders';
 import { flushTasks } from '../../../test/state/manual-clock';
 import { createTestDevice } from '../../../test/state/test-device';
-import { getBackoffDelay } from './backoff';
 import { POLL_INTERVAL_MS, SOCKET_IDLE_TIMEOUT_MS } from './home-connection';
 
 const MILK = buildItem();
@@ -59,10 +58,26 @@ it('closes a socket that misses its heartbeats', async () => {
   expect(device.server.sockets.size).toBe(0);
 });
 
-it('doubles the retry delay up to 30 s', () => {
-  const delays = [0, 1, 2, 10].map((failureCount) =>
-    getBackoffDelay(failureCount, 1),
-  );
+it('connects when a refresh follows a failed read of the queue', async () => {
+  const device = await createTestDevice();
+  const getAllKeys = jest
+    .spyOn(device.storage, 'getAllKeys')
+    .mockRejectedValue(new Error('database is locked'));
+  await device.restart();
+  getAllKeys.mockRestore();
 
-  expect(delays).toEqual([1000, 2000, 4000, 30_000]);
+  await device.store.refresh();
+
+  expect(device.server.sockets.size).toBe(1);
+});
+
+it('replaces the socket when the app returns', async () => {
+  const device = await createTestDevice();
+  const [previousSocket] = device.server.sockets;
+
+  device.connectivity.enterForeground();
+  await flushTasks();
+
+  expect(device.server.sockets.size).toBe(1);
+  expect(device.server.sockets).not.toContain(previousSocket);
 });

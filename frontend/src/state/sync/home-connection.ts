@@ -16,6 +16,8 @@ export const SOCKET_IDLE_TIMEOUT_MS = 60_000;
  */
 export class HomeConnection {
   private socket: Socket | null = null;
+  private isOpen = false;
+  /** Whether the current socket has delivered a message. */
   private isLive = false;
   private failureCount = 0;
   /** The idle timeout while there is a socket, and the reconnect delay otherwise. */
@@ -28,15 +30,17 @@ export class HomeConnection {
     private readonly replica: HomeReplica,
   ) {}
 
-  /** Replaces any existing socket, which the system may have cut while the app was suspended. */
+  /** Does nothing if the connection is open. */
   openConnection(): void {
-    this.closeConnection();
+    if (this.isOpen) return;
+    this.isOpen = true;
     this.failureCount = 0;
     this.openSocket();
     this.schedulePoll();
   }
 
   closeConnection(): void {
+    this.isOpen = false;
     this.cancelPoll?.();
     this.closeSocket();
   }

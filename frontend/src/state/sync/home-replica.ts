@@ -100,15 +100,18 @@ export class HomeReplica {
 
   /** Ignores a known change set, applies one that starts at the cursor, and otherwise syncs. */
   async receiveChangeSet(changeSet: ChangeSet): Promise<void> {
+    if (!this.tryApplyChangeSet(changeSet)) await this.syncRows();
+  }
+
+  /** Returns whether the confirmed rows now include `changeSet`. If not, only a sync can add it. */
+  tryApplyChangeSet(changeSet: ChangeSet): boolean {
     const { confirmed } = this;
-    if (includesChangeSet(confirmed, changeSet)) return;
+    if (includesChangeSet(confirmed, changeSet)) return true;
     // A sync replaces the confirmed rows when it ends, so they must not change while it runs.
     const isSyncing = this.syncTask.isRunning || this.partial !== null;
-    if (isSyncing || !canApplyChangeSet(confirmed, changeSet)) {
-      await this.syncRows();
-    } else {
-      this.commitHome(applyChangeSet(confirmed, changeSet));
-    }
+    if (isSyncing || !canApplyChangeSet(confirmed, changeSet)) return false;
+    this.commitHome(applyChangeSet(confirmed, changeSet));
+    return true;
   }
 
   /** Resolves once the confirmed rows at the time of this call are stored. */

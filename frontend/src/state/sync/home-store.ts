@@ -76,7 +76,8 @@ export class HomeStore {
     this.queue = new WriteQueue(
       context,
       new QueueStorage(storage.createChild('queue')),
-      () => this.replica.saveCache(),
+      // The queue loads before the cache, which an earlier save would replace with an empty home.
+      () => this.waitUntilLoaded().then(() => this.replica.saveCache()),
     );
     this.sender = new WriteSender(context, home.id, this.queue, this.replica);
     this.uploader = new PhotoUploader(context, home.id, this.queue);
@@ -93,7 +94,9 @@ export class HomeStore {
 
   /** Reconnects, syncs and sends without waiting for any backoff. */
   resumeSync(): void {
-    this.runInBackground(this.connectAndRefresh());
+    // The system may have cut the socket while the app was suspended.
+    this.connection.closeConnection();
+    this.runInBackground(this.refreshIfInUse());
   }
 
   /** Resolves once the stored queue and cache are in the snapshot. */
@@ -104,6 +107,7 @@ export class HomeStore {
   /** Rejects when the sync fails. */
   async refresh(): Promise<void> {
     await this.waitUntilLoaded();
+    if (this.isOnScreen && !this.isClosed) this.connection.openConnection();
     this.startWorkers();
     await this.replica.syncRows();
   }
@@ -188,9 +192,8 @@ export class HomeStore {
     this.isLoaded = true;
   }
 
-  private async connectAndRefresh(): Promise<void> {
+  private async refreshIfInUse(): Promise<void> {
     await this.waitUntilLoaded();
-    if (this.isOnScreen && !this.isClosed) this.connection.openConnection();
     if (this.isOnScreen || this.queue.entries.get().length > 0)
       await this.refresh();
   }

@@ -122,19 +122,31 @@ it('uploads a waiting photo after a restart', async () => {
   ]);
 });
 
-it('repeats a refused upload only on retry', async () => {
-  const device = await createTestDevice({ expenses: [EXPENSE] });
-  failUploads(device, () => createErrorResponse(422, 'invalid_photo'));
-  await addReceipt(device);
-  acceptRequests(device);
-  await device.clock.advanceTime(30_000);
-  const bodiesBeforeRetry = getWriteBodies(device);
+describe('a refused upload', () => {
+  async function createDeviceWithRefusedUpload(): Promise<TestDevice> {
+    const device = await createTestDevice({ expenses: [EXPENSE] });
+    failUploads(device, () => createErrorResponse(422, 'invalid_photo'));
+    await addReceipt(device);
+    acceptRequests(device);
+    return device;
+  }
 
-  device.store.uploader.retryUploads(() => true);
-  await flushTasks();
+  it('is not repeated automatically', async () => {
+    const device = await createDeviceWithRefusedUpload();
 
-  expect(bodiesBeforeRetry).toHaveLength(1);
-  expect(getWriteBodies(device).at(-1)).toEqual({ receiptRef: 'ref-1' });
+    await device.clock.advanceTime(30_000);
+
+    expect(getWriteBodies(device)).toEqual([{ receiptPending: true }]);
+  });
+
+  it('is repeated on retry', async () => {
+    const device = await createDeviceWithRefusedUpload();
+
+    device.store.uploader.retryUploads(() => true);
+    await flushTasks();
+
+    expect(getWriteBodies(device).at(-1)).toEqual({ receiptRef: 'ref-1' });
+  });
 });
 
 it('uploads again when the server no longer has the ref', async () => {

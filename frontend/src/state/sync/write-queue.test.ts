@@ -1,5 +1,6 @@
-import { buildItem } from '../../../test/state/builders';
+import { buildExpense, buildItem } from '../../../test/state/builders';
 import { flushTasks } from '../../../test/state/manual-clock';
+import { createErrorResponse } from '../../../test/state/stub-server';
 import {
   createTestDevice,
   type TestDevice,
@@ -36,17 +37,70 @@ it('ignores an undefined field of an edit', async () => {
   expect(device.getRows('shoppingItems')).toEqual([{ ...RICE, urgent: true }]);
 });
 
-it('keeps and reports an entry that it cannot read', async () => {
-  const device = await createTestDevice();
-  await device.enqueue(ADD_RICE);
-  const [key = ''] = device.storage.findKeys('/queue/');
-  await device.storage.multiSet([[key, '{"formatVersion":99}']]);
+it('sends a write that follows one whose reducer throws', async () => {
+  const expense = buildExpense({ date: 'invalid' });
+  const device = await createTestDevice({ expenses: [expense] });
+  await expect(
+    device.enqueue({
+      type: 'updateExpense',
+      id: expense.id,
+      body: { repeatRule: 'monthly' },
+    }),
+  ).rejects.toThrow('Invalid time value');
 
+  await device.enqueue(ADD_RICE);
+
+  expect(device.server.getWrites()[0]?.body).toMatchObject({ name: 'Rice' });
+});
+
+it('keeps the cache when a rejected write is retried while the cache loads', async () => {
+  const device = await createTestDevice({ shoppingItems: [RICE] });
+  device.server.onWrite(() => createErrorResponse(403, 'forbidden'));
+  await device.enqueue({ type: 'updateHome', body: { name: 'Maple House' } });
+  await device.setOnline(false);
+  const multiGet = device.storage.multiGet.bind(device.storage);
+  const spy = jest
+    .spyOn(device.storage, 'multiGet')
+    .mockImplementation((keys) =>
+      keys.some((key) => key.includes('/cache/'))
+        ? new Promise(() => undefined)
+        : multiGet(keys),
+    );
   await device.restart();
-  await device.enqueue(ADD_RICE);
 
-  expect(device.storage.values.get(key)).toBe('{"formatVersion":99}');
-  expect(device.reportedErrors).toHaveLength(1);
+  device.store.retryRejected(1);
+  await flushTasks();
+  spy.mockRestore();
+  await device.restart();
+
+  expect(device.getRows('shoppingItems')).toEqual([RICE]);
+});
+
+describe('an unreadable entry', () => {
+  const UNREADABLE_ENTRY = '{"formatVersion":99}';
+
+  async function createDeviceWithUnreadableEntry(): Promise<TestDevice> {
+    const device = await createTestDevice();
+    await device.enqueue(ADD_RICE);
+    const [key = ''] = device.storage.findKeys('/queue/');
+    await device.storage.multiSet([[key, UNREADABLE_ENTRY]]);
+    await device.restart();
+    return device;
+  }
+
+  it('is reported', async () => {
+    const device = await createDeviceWithUnreadableEntry();
+
+    expect(device.reportedErrors).toHaveLength(1);
+  });
+
+  it('is not overwritten by a new write', async () => {
+    const device = await createDeviceWithUnreadableEntry();
+
+    await device.enqueue(ADD_RICE);
+
+    expect([...device.storage.values.values()]).toContain(UNREADABLE_ENTRY);
+  });
 });
 
 describe('on a full disk', () => {
@@ -59,7 +113,7 @@ describe('on a full disk', () => {
     });
   });
 
-  it('neither shows nor sends the rejected write', async () => {
+  it('withdraws the rejected write', async () => {
     const device = await createTestDevice();
     fillDisk(device);
 

@@ -53,8 +53,9 @@ export class WriteQueue {
       stage: 'queued',
       rejection: null,
     }));
-    this.entries.set([...this.entries.get(), ...added]);
     try {
+      // This runs the reducers, and an entry whose reducer throws must not block the queue.
+      this.entries.set([...this.entries.get(), ...added]);
       await this.storage.saveEntries(added);
       this.markStored(added);
     } catch (error) {

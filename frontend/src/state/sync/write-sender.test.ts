@@ -145,6 +145,21 @@ it('marks a row as pending until its write is confirmed', async () => {
   expect(device.store.snapshot.get().queue.rowStatuses.size).toBe(0);
 });
 
+it("publishes a write's result and the end of its pending status in one microtask", async () => {
+  const device = await createTestDevice();
+  await device.enqueue(ADD_RICE);
+  const { snapshot } = device.store;
+  const pendingCounts = new Set<number>();
+  snapshot.subscribe(() =>
+    queueMicrotask(() => pendingCounts.add(snapshot.get().queue.pendingCount)),
+  );
+  acceptWrites(device);
+
+  await device.clock.advanceTime(1000);
+
+  expect([...pendingCounts]).toEqual([0]);
+});
+
 describe('when a create is refused', () => {
   async function createDeviceWithRejectedWrite(): Promise<TestDevice> {
     const device = await createTestDevice({ shoppingItems: [MILK] });

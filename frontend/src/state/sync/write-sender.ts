@@ -40,7 +40,8 @@ export class WriteSender {
       return true;
     }
 
-    await this.replica.receiveChangeSet(result);
+    // With no `await` between the new rows and the dequeue, React renders both in one pass.
+    if (!this.replica.tryApplyChangeSet(result)) await this.replica.syncRows();
     // The result is missing only if the epoch has changed since, and then the write is sent again.
     if (includesChangeSet(this.replica.confirmed, result)) {
       this.runInBackground(
