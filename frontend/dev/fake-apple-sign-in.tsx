@@ -21,7 +21,13 @@ function FakeAppleButton({ onPress }: AppleSignInButtonProps): ReactElement {
   return (
     <Touchable aria-label={LABEL} onPress={onPress} style={styles.button}>
       <Icon name="apple" size={22} color={colors.inverseOnSurface} />
-      <AppText variant="row" weight="bold" color="inverseOnSurface">
+      {/* Apple's button sizes its label from its height, not from the text size setting. */}
+      <AppText
+        variant="row"
+        weight="bold"
+        color="inverseOnSurface"
+        maxFontSizeMultiplier={1}
+      >
         {LABEL}
       </AppText>
     </Touchable>
