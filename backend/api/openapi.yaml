@@ -448,7 +448,8 @@ paths:
         Opens a WebSocket. The client sends one message, `{"token": "..."}`, within 10 s. The
         server then sends ChangeSets. The greeting, heartbeats (every 25 s) and notices to sync
         are empty, with both versions equal to the version of the home. Close codes are 4400
-        (malformed), 4401 (unauthenticated) and 4403 (not a member).
+        (malformed), 4401 (unauthenticated), 4403 (not a member) and 1013 (try again later, as
+        when the user has too many sockets).
       security: []
       responses:
         '101': { description: Switching protocols. }
@@ -973,7 +974,8 @@ paths:
       operationId: importExpenses
       description: >-
         Admin only. Imports a Splitwise CSV export in one transaction. Rows that were imported
-        before are counted in `duplicateCount` and add nothing.
+        before, under the same column names or the same members, are counted in `duplicateCount`
+        and add nothing.
       requestBody:
         required: true
         content:
@@ -1399,6 +1401,10 @@ components:
         expiresAt: { $ref: '#/components/schemas/Instant' }
         source: { type: string, enum: [trial, appStore, play, student] }
         productId: { type: string, nullable: true }
+        willRenew:
+          type: boolean
+          description: >-
+            Present for a subscription. False once it is cancelled, or set to renew as another kind.
     Membership:
       type: object
       required: [checkedAt, entitlements, coveredHomeId]
@@ -1413,6 +1419,13 @@ components:
           format: uuid
           nullable: true
           description: The home that the caller covers.
+        lapsedHomeIds:
+          type: array
+          items: { $ref: '#/components/schemas/Uuid' }
+          x-go-type-skip-optional-pointer: true
+          description: >-
+            The caller's homes whose payer has no active Whole Home entitlement. Absent if there
+            is none.
     CoverageInput:
       type: object
       required: [homeId]
@@ -2074,17 +2087,35 @@ components:
         currency: { type: string }
         reason:
           type: string
-          enum: [otherCurrency, noBalanceChange, zeroCost, unbalanced]
+          description: >-
+            `changedSinceImport` is a row that is similar to an imported row which the file no
+            longer has, so importing it could count an amount twice.
+          enum:
+            - otherCurrency
+            - noBalanceChange
+            - zeroCost
+            - unbalanced
+            - changedSinceImport
     ImportReport:
       type: object
       required:
-        [columns, expenseCount, settlementCount, duplicateCount, skippedRows]
+        - columns
+        - expenseCount
+        - settlementCount
+        - duplicateCount
+        - missingCount
+        - skippedRows
       properties:
         columns:
           { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         expenseCount: { type: integer }
         settlementCount: { type: integer }
         duplicateCount: { type: integer }
+        missingCount:
+          type: integer
+          description: >-
+            The rows of earlier imports to which no row of the file is equal or similar. It is 0
+            for a file without duplicates.
         skippedRows:
           {
             type: array,

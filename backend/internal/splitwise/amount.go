@@ -27,6 +27,11 @@ type amountFormat struct {
 	decimalMark string
 }
 
+// isInHundredths reports whether parseAmount returns hundredths of a minor unit.
+func (f amountFormat) isInHundredths() bool {
+	return f.exponent == 0
+}
+
 // detectAmountFormat takes the decimal mark from the first amount that shows it beyond doubt.
 func detectAmountFormat(records []record, exponent int) amountFormat {
 	for _, row := range records {
@@ -67,7 +72,7 @@ func splitSign(cell string) (number string, isNegative bool) {
 	return strings.Trim(number, "+-−–()"), strings.ContainsAny(number, "-−–(")
 }
 
-// parseAmount returns minor units. An empty cell is zero.
+// parseAmount returns minor units, or hundredths for a currency without decimals. An empty cell is zero.
 func (f amountFormat) parseAmount(cell string) (int64, error) {
 	number, isNegative := splitSign(cell)
 	whole, fraction := number, ""
@@ -77,18 +82,22 @@ func (f amountFormat) parseAmount(cell string) (int64, error) {
 	} else if strings.ContainsAny(number, separatorMarks) && f.exponent > 0 {
 		return 0, errors.New("its separator may mark decimals or thousands")
 	}
+	decimalCount, maxAmount := f.exponent, int64(maxAmountMinor)
+	if f.isInHundredths() {
+		decimalCount, maxAmount = 2, maxAmountMinor*hundredthsPerUnit
+	}
 	fraction = strings.TrimRight(fraction, "0")
-	if len(fraction) > f.exponent {
-		return 0, fmt.Errorf("the currency has %d decimals", f.exponent)
+	if len(fraction) > decimalCount {
+		return 0, fmt.Errorf("it has more than %d decimals", decimalCount)
 	}
 
-	digits := strings.NewReplacer(".", "", ",", "").Replace(whole) + fraction + strings.Repeat("0", f.exponent-len(fraction))
-	amountMinor, err := strconv.ParseInt("0"+digits, 10, 64)
-	if err != nil || !groupedDigits.MatchString(whole) || amountMinor > maxAmountMinor {
+	digits := strings.NewReplacer(".", "", ",", "").Replace(whole) + fraction + strings.Repeat("0", decimalCount-len(fraction))
+	amount, err := strconv.ParseInt("0"+digits, 10, 64)
+	if err != nil || !groupedDigits.MatchString(whole) || amount > maxAmount {
 		return 0, fmt.Errorf("it is not an amount of at most %d minor units", maxAmountMinor)
 	}
 	if isNegative {
-		return -amountMinor, nil
+		return -amount, nil
 	}
-	return amountMinor, nil
+	return amount, nil
 }

@@ -30,12 +30,15 @@ type Export struct {
 
 // Row is an expense or a payment.
 type Row struct {
+	Line        int
 	Date        domain.Date
 	Description string
 	Category    string
 	CostMinor   int64
 	// Nets holds paid minus owed for each member, and sums to zero.
 	Nets []int64
+	// exactNets holds the nets in hundredths if they were rounded, and is nil otherwise.
+	exactNets []int64
 }
 
 // SkippedRow is a row that is reported instead of imported.
@@ -66,6 +69,7 @@ func Parse(content []byte, currency string, order DateOrder) (*Export, error) {
 	format := detectAmountFormat(slices.Concat(entries, totals), exponent)
 
 	netSums := make([]int64, len(export.MemberNames))
+	rounding := rounder{carries: make([]int64, len(export.MemberNames))}
 	for _, entry := range entries {
 		row, err := export.parseRow(entry, format, order)
 		if err != nil {
@@ -73,6 +77,9 @@ func Parse(content []byte, currency string, order DateOrder) (*Export, error) {
 		}
 		for index, net := range row.Nets {
 			netSums[index] += net
+		}
+		if format.isInHundredths() && isBalanced(row) {
+			row = rounding.roundRow(row)
 		}
 		if reason, isSkipped := findSkipReason(row); isSkipped {
 			export.skipRecord(entry, reason)
@@ -116,7 +123,7 @@ func (e *Export) skipRecord(row record, reason SkipReason) {
 }
 
 func (e *Export) parseRow(entry record, format amountFormat, order DateOrder) (row Row, err error) {
-	row = Row{Description: entry.cells[descriptionColumn], Category: entry.cells[categoryColumn]}
+	row = Row{Line: entry.line, Description: entry.cells[descriptionColumn], Category: entry.cells[categoryColumn]}
 	if row.Date, err = parseDate(entry, order); err != nil {
 		return Row{}, err
 	}
@@ -146,20 +153,24 @@ func (e *Export) checkTotals(totals []record, format amountFormat, netSums []int
 		for index, expected := range expectedSums {
 			if netSums[index] != expected {
 				return newCellError(domain.CodeImportTotalMismatch, total.line, total.getCell(firstMemberColumn+index),
-					"the rows above add up to "+strconv.FormatInt(netSums[index], 10)+" minor units")
+					"it is not the sum of its column")
 			}
 		}
 	}
 	return nil
 }
 
-func findSkipReason(row Row) (SkipReason, bool) {
+func isBalanced(row Row) bool {
 	var netSum int64
 	for _, net := range row.Nets {
 		netSum += net
 	}
+	return netSum == 0
+}
+
+func findSkipReason(row Row) (SkipReason, bool) {
 	switch {
-	case netSum != 0:
+	case !isBalanced(row):
 		return Unbalanced, true
 	case slices.Max(row.Nets) == 0:
 		return NoBalanceChange, true
@@ -171,11 +182,11 @@ func findSkipReason(row Row) (SkipReason, bool) {
 }
 
 func parseAmountCell(row record, column int, format amountFormat) (int64, error) {
-	amountMinor, err := format.parseAmount(row.getCell(column))
+	amount, err := format.parseAmount(row.getCell(column))
 	if err != nil {
 		return 0, newCellError(domain.CodeImportInvalidRow, row.line, row.getCell(column), err.Error())
 	}
-	return amountMinor, nil
+	return amount, nil
 }
 
 func newCellError(code domain.ErrorCode, line int, value, reason string) error {

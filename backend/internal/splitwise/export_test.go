@@ -27,6 +27,13 @@ func parseFile(t *testing.T, content string) *splitwise.Export {
 	return export
 }
 
+func removeLineNumbers(export *splitwise.Export) *splitwise.Export {
+	for index := range export.Rows {
+		export.Rows[index].Line = 0
+	}
+	return export
+}
+
 func requireRefusal(t *testing.T, content string, code domain.ErrorCode) domain.Error {
 	t.Helper()
 	_, err := splitwise.Parse([]byte(content), "EUR", splitwise.UnknownOrder)
@@ -41,8 +48,8 @@ func TestParseReadsRowsByColumnIndex(t *testing.T) {
 
 	assert.Equal(t, []string{"Ana", "Zoë"}, export.MemberNames)
 	assert.Equal(t, []splitwise.Row{
-		{Date: "2027-01-02", Description: "Rent", Category: "Rent", CostMinor: 125000, Nets: []int64{62500, -62500}},
-		{Date: "2027-01-13", Description: "Tea, milk", Category: "Groceries", CostMinor: 450, Nets: []int64{-225, 225}},
+		{Line: 2, Date: "2027-01-02", Description: "Rent", Category: "Rent", CostMinor: 125000, Nets: []int64{62500, -62500}},
+		{Line: 3, Date: "2027-01-13", Description: "Tea, milk", Category: "Groceries", CostMinor: 450, Nets: []int64{-225, 225}},
 	}, export.Rows)
 }
 
@@ -70,7 +77,7 @@ func TestResavedFileGivesTheSameRows(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			export := parseFile(t, content)
 
-			assert.Equal(t, parseFile(t, cleanFile), export)
+			assert.Equal(t, removeLineNumbers(parseFile(t, cleanFile)), removeLineNumbers(export))
 		})
 	}
 }

@@ -6,40 +6,53 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/splitwise"
 )
 
-// computeFingerprints identifies each row by its content, since rows have no ids. Equal rows are
-// told apart by their count, so two equal coffees on one day are both imported, once.
-func computeFingerprints(export *splitwise.Export) []uuid.UUID {
-	fingerprints := make([]uuid.UUID, len(export.Rows))
-	countByContent := map[string]int{}
-	for rowIndex, row := range export.Rows {
-		var nets []string
-		for index, net := range row.Nets {
-			if net != 0 {
-				nets = append(nets, fmt.Sprintf("%q=%d", export.MemberNames[index], net))
-			}
-		}
-		slices.Sort(nets)
-		content := strings.ToLower(fmt.Sprintf("%s %q %d %v", row.Date, row.Description, row.CostMinor, nets))
-		countByContent[content]++
-		fingerprints[rowIndex] = uuid.NewSHA1(uuid.Nil, fmt.Appendf(nil, "%s %d", content, countByContent[content]))
+// fingerprintRows identifies each row by its content, since rows have no ids. Equal rows are told
+// apart by their count, so two equal coffees on one day are both imported, once.
+func fingerprintRows(homeID uuid.UUID, export *splitwise.Export, columns []*column) []database.ImportedRow {
+	userIDs := make([]string, len(columns))
+	for index, column := range columns {
+		userIDs[index] = column.userID.String()
 	}
-	return fingerprints
+
+	importedRows := make([]database.ImportedRow, len(export.Rows))
+	countByContent := map[string]int{}
+	for index, row := range export.Rows {
+		content := formatContent(row, export.MemberNames)
+		countByContent[content]++
+		rowWithoutNames := row
+		if row.IsPayment() {
+			// Splitwise builds the description of a payment from its members' current names.
+			rowWithoutNames.Description = ""
+		}
+		importedRows[index] = database.ImportedRow{
+			HomeID:            homeID,
+			Fingerprint:       hashText(fmt.Sprintf("%s %d", content, countByContent[content])),
+			MemberFingerprint: hashText(formatContent(rowWithoutNames, userIDs)),
+			Date:              row.Date,
+			DescriptionHash:   hashText(strings.ToLower(row.Description)),
+			CostMinor:         row.CostMinor,
+		}
+	}
+	return importedRows
 }
 
-func loadFingerprints(db *gorm.DB, homeID uuid.UUID) (map[uuid.UUID]bool, error) {
-	var rows []database.ImportedRow
-	if err := db.Find(&rows, "home_id = ?", homeID).Error; err != nil {
-		return nil, fmt.Errorf("load the imported rows of home %s: %w", homeID, err)
+// formatContent labels each net with its entry of columnLabels, whatever the order of the columns.
+func formatContent(row splitwise.Row, columnLabels []string) string {
+	var nets []string
+	for index, label := range columnLabels {
+		if net := row.FormatExactNet(index); net != "0" {
+			nets = append(nets, fmt.Sprintf("%q=%s", label, net))
+		}
 	}
-	isImported := make(map[uuid.UUID]bool, len(rows))
-	for _, row := range rows {
-		isImported[row.Fingerprint] = true
-	}
-	return isImported, nil
+	slices.Sort(nets)
+	return strings.ToLower(fmt.Sprintf("%s %q %d %v", row.Date, row.Description, row.CostMinor, nets))
+}
+
+func hashText(text string) uuid.UUID {
+	return uuid.NewSHA1(uuid.Nil, []byte(text))
 }

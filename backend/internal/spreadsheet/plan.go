@@ -2,6 +2,8 @@ package spreadsheet
 
 import (
 	"cmp"
+	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -45,25 +47,30 @@ func planImport(db *gorm.DB, home *database.Home, export *splitwise.Export, memb
 	if plan.columns, err = mapColumns(home.ID, export.MemberNames, plan.members, memberIDs); err != nil {
 		return nil, err
 	}
-	isImported, err := loadFingerprints(db, home.ID)
-	if err != nil {
-		return nil, err
+	var earlierRows []database.ImportedRow
+	if err := db.Find(&earlierRows, "home_id = ?", home.ID).Error; err != nil {
+		return nil, fmt.Errorf("load the imported rows of home %s: %w", home.ID, err)
 	}
+	fileRows := fingerprintRows(home.ID, export, plan.columns)
+	statuses, missingCount := compareRows(fileRows, earlierRows)
 
 	plan.startReport(export)
-	for index, fingerprint := range computeFingerprints(export) {
-		if isImported[fingerprint] {
+	for index, row := range export.Rows {
+		switch statuses[index] {
+		case statusDuplicate:
 			plan.report.DuplicateCount++
-			continue
+		case statusChanged:
+			plan.addSkippedRow(row.Line, row.Description, home.Currency, api.ImportSkippedRowReasonChangedSinceImport)
+		case statusNew:
+			plan.importedRows = append(plan.importedRows, fileRows[index])
+			plan.addRow(row)
 		}
-		plan.importedRows = append(plan.importedRows, database.ImportedRow{HomeID: home.ID, Fingerprint: fingerprint})
-		plan.addRow(export.Rows[index])
 		// A row with several payers yields one expense for each.
 		if len(plan.expenses)+len(plan.settlements) > splitwise.MaxRowCount {
 			return nil, domain.NewError(domain.CodeTooLarge, "file exceeds the limit of %d expenses and settlements", splitwise.MaxRowCount)
 		}
 	}
-	plan.report.ExpenseCount, plan.report.SettlementCount = len(plan.expenses), len(plan.settlements)
+	plan.finishReport(missingCount)
 	return plan, nil
 }
 
@@ -75,15 +82,25 @@ func (p *importPlan) startReport(export *splitwise.Export) {
 		}
 		p.report.Columns = append(p.report.Columns, api.ImportColumn{Name: column.name, UserID: userID})
 	}
-	p.report.SkippedRows = make([]api.ImportSkippedRow, len(export.SkippedRows))
-	for index, row := range export.SkippedRows {
-		p.report.SkippedRows[index] = api.ImportSkippedRow{
-			Line:        row.Line,
-			Description: domain.TruncateText(row.Description, maxTitleLength),
-			Currency:    row.Currency,
-			Reason:      api.ImportSkippedRowReason(row.Reason),
-		}
+	p.report.SkippedRows = []api.ImportSkippedRow{}
+	for _, row := range export.SkippedRows {
+		p.addSkippedRow(row.Line, row.Description, row.Currency, api.ImportSkippedRowReason(row.Reason))
 	}
+}
+
+func (p *importPlan) finishReport(missingCount int) {
+	p.report.ExpenseCount, p.report.SettlementCount = len(p.expenses), len(p.settlements)
+	slices.SortFunc(p.report.SkippedRows, func(a, b api.ImportSkippedRow) int { return a.Line - b.Line })
+	// A file without any imported row is of another group or period, so nothing is missing from it.
+	if p.report.DuplicateCount > 0 {
+		p.report.MissingCount = missingCount
+	}
+}
+
+func (p *importPlan) addSkippedRow(line int, description, currency string, reason api.ImportSkippedRowReason) {
+	p.report.SkippedRows = append(p.report.SkippedRows, api.ImportSkippedRow{
+		Line: line, Description: domain.TruncateText(description, maxTitleLength), Currency: currency, Reason: reason,
+	})
 }
 
 func (p *importPlan) addRow(row splitwise.Row) {

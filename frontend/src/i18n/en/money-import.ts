@@ -36,6 +36,18 @@ export const moneyImport = {
   duplicates_one: '{{total}} row was imported before, and isn’t added again.',
   duplicates_other:
     '{{total}} rows were imported before, and aren’t added again.',
+  changed: {
+    title_one: '{{total}} row changed since you imported it',
+    title_other: '{{total}} rows changed since you imported them',
+    message:
+      'Changed rows are skipped, so nothing counts twice. Update them in Hallway yourself. If someone was renamed, match their new name below.',
+  },
+  missing: {
+    title_one: '{{total}} imported row is no longer in this file',
+    title_other: '{{total}} imported rows are no longer in this file',
+    message:
+      'Whatever was deleted or replaced in Splitwise still counts here until you delete it in Hallway too.',
+  },
   nothingNew: 'Nothing new to import',
   people: 'Who is who',
   peopleHint:
@@ -53,6 +65,7 @@ export const moneyImport = {
     noBalanceChange: 'Changes nobody’s balance',
     zeroCost: 'Its cost is zero',
     unbalanced: 'Its amounts don’t add up',
+    changedSinceImport: 'Changed since you imported it',
   },
   submit: 'Import',
   doneTitle: 'Import complete',

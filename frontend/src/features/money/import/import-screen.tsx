@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/api-error';
+import type { ImportReport } from '@/api/types';
 import { useToast } from '@/components/use-toast';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { ScreenProps } from '@/navigation/params';
@@ -10,6 +11,7 @@ import { useServices } from '@/services/services-context';
 import { serializeMapping, type ColumnMapping } from './column-mapping';
 import { DateOrderStep } from './date-order-step';
 import { FileStep } from './file-step';
+import { overlapsEarlierImport } from './import-report';
 import { PreviewStep } from './preview-step';
 import { ProgressStep } from './progress-step';
 import { ResultStep } from './result-step';
@@ -22,13 +24,16 @@ export function ImportScreen({
   const { documentPicker } = useServices();
   const toast = useToast();
   const { formatNumber } = useFormatters();
-  const { preview, commit, isSyncing } = useImport();
+  const { preview, remap, commit, isSyncing } = useImport();
   const [editedMapping, setEditedMapping] = useState<ColumnMapping>();
+  const [remappedReport, setRemappedReport] = useState<ImportReport>();
 
   async function previewPickedFile(): Promise<void> {
     const file = await documentPicker.pickDocument();
     if (file === null) return;
     setEditedMapping(undefined);
+    setRemappedReport(undefined);
+    remap.reset();
     commit.reset();
     preview.mutate({ file });
   }
@@ -58,7 +63,8 @@ export function ImportScreen({
     return <FileStep error={preview.error} onPickFile={pickFile} />;
   }
 
-  const { data: report, variables: request } = preview;
+  const request = preview.variables;
+  const report = remappedReport ?? preview.data;
   if (commit.isPending) {
     const count = report.expenseCount + report.settlementCount;
     const total = formatNumber(count);
@@ -82,14 +88,24 @@ export function ImportScreen({
     );
   }
 
+  function changeMapping(newMapping: ColumnMapping): void {
+    setEditedMapping(newMapping);
+    if (!overlapsEarlierImport(report)) return;
+    remap.mutate(
+      { ...request, memberIds: serializeMapping(newMapping) },
+      { onSuccess: (newReport) => setRemappedReport(newReport) },
+    );
+  }
+
   const mapping = editedMapping ?? report.columns.map(({ userId }) => userId);
   return (
     <PreviewStep
       fileName={request.file.name}
       report={report}
       mapping={mapping}
-      error={commit.error}
-      onChangeMapping={setEditedMapping}
+      isUpdating={remap.isPending}
+      error={commit.error ?? remap.error}
+      onChangeMapping={changeMapping}
       onPickFile={pickFile}
       onSubmit={() =>
         commit.mutate({ ...request, memberIds: serializeMapping(mapping) })

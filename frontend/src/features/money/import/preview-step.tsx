@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportReport } from '@/api/types';
 import { AppText } from '@/components/app-text';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
-import { useFormatters } from '@/i18n/use-formatters';
 
 import { assignColumn, type ColumnMapping } from './column-mapping';
 import { ColumnRow } from './column-row';
+import { EarlierImportBanners } from './earlier-import-banners';
 import { ImportError } from './import-error';
+import { countChangedRows } from './import-report';
 import { ImportStep } from './import-step';
 import { SkippedRowList } from './skipped-row-list';
 import { useReportSummary } from './use-report-summary';
@@ -22,7 +22,9 @@ type PreviewStepProps = {
   fileName: string;
   report: ImportReport;
   mapping: ColumnMapping;
-  /** The reason why the last attempt to import has failed. */
+  /** Whether `report` is being replaced by that of `mapping`. */
+  isUpdating: boolean;
+  /** The reason why the last update or attempt to import has failed. */
   error: Error | null;
   onChangeMapping: (mapping: ColumnMapping) => void;
   onPickFile: () => void;
@@ -33,15 +35,16 @@ export function PreviewStep({
   fileName,
   report,
   mapping,
+  isUpdating,
   error,
   onChangeMapping,
   onPickFile,
   onSubmit,
 }: PreviewStepProps): ReactElement {
   const { t } = useTranslation('money');
-  const { formatNumber } = useFormatters();
   const summary = useReportSummary(report);
-  const { columns, duplicateCount, skippedRows } = report;
+  const { columns, skippedRows } = report;
+  const hasRowsToMap = summary !== null || countChangedRows(report) > 0;
 
   const header = (
     <>
@@ -62,15 +65,8 @@ export function PreviewStep({
           }
         />
       </RowGroup>
-      {duplicateCount > 0 && (
-        <Banner
-          message={t('import.duplicates', {
-            count: duplicateCount,
-            total: formatNumber(duplicateCount),
-          })}
-        />
-      )}
-      {summary !== null && (
+      <EarlierImportBanners report={report} />
+      {hasRowsToMap && (
         <Section title={t('import.people')} trailing={t('import.balances')}>
           <RowGroup>
             {columns.map((column, index) => (
@@ -98,6 +94,7 @@ export function PreviewStep({
         <Button
           label={t('import.submit')}
           isDisabled={summary === null}
+          isLoading={isUpdating}
           onPress={onSubmit}
         />
       }

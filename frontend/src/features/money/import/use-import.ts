@@ -25,6 +25,8 @@ type ImportMutation = UseMutationResult<ImportReport, Error, ImportRequest>;
 interface Import {
   /** Changes nothing on the server. */
   preview: ImportMutation;
+  /** Repeats the preview under another mapping, while the first stays on screen. */
+  remap: ImportMutation;
   /** Stays pending until the imported rows are on this device. */
   commit: ImportMutation;
   /** Whether the server has finished the pending commit. */
@@ -57,10 +59,12 @@ export function useImport(): Import {
     );
   }
 
-  const preview = useMutation({
-    mutationFn: (request: ImportRequest) =>
-      uploadFile('/homes/{homeId}/imports/preview', request),
-  });
+  function fetchPreview(request: ImportRequest): Promise<ImportReport> {
+    return uploadFile('/homes/{homeId}/imports/preview', request);
+  }
+
+  const preview = useMutation({ mutationFn: fetchPreview });
+  const remap = useMutation({ mutationFn: fetchPreview });
   const commit = useMutation({
     mutationFn: (request: ImportRequest) =>
       uploadFile('/homes/{homeId}/imports', request),
@@ -69,5 +73,5 @@ export function useImport(): Import {
       return refresh();
     },
   });
-  return { preview, commit, isSyncing };
+  return { preview, remap, commit, isSyncing };
 }
