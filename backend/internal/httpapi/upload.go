@@ -32,7 +32,8 @@ func readUpload(reader *multipart.Reader, maxFileBytes int64) (*upload, error) {
 		return nil, err
 	}
 	defer file.Close()
-	content, err := io.ReadAll(file)
+	content := make([]byte, header.Size)
+	_, err = io.ReadFull(file, content)
 	return &upload{content: content, fields: form.Value}, err
 }
 

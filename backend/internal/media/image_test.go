@@ -7,11 +7,14 @@ import (
 	"hash/crc32"
 	"image"
 	"image/color"
+	"image/draw"
 	"image/jpeg"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
+	"github.com/kovidgoyal/imaging"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -33,13 +36,41 @@ func decodeJPEG(t *testing.T, content []byte) image.Image {
 	return decoded
 }
 
-// encodeJPEGWithEXIF returns a JPEG of 40 by 20 pixels with payload as its EXIF segment.
-func encodeJPEGWithEXIF(t *testing.T, payload string) []byte {
+// encodeJPEGWithSegment returns a black JPEG of 40 by 20 pixels, with a mid-gray top left corner
+// and one application segment.
+func encodeJPEGWithSegment(t *testing.T, marker byte, segment string) []byte {
+	picture := image.NewGray(image.Rect(0, 0, 40, 20))
+	draw.Draw(picture, image.Rect(0, 0, 8, 8), image.NewUniform(color.Gray{Y: 128}), image.Point{}, draw.Src)
 	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, image.NewGray(image.Rect(0, 0, 40, 20)), nil))
-	segment := "Exif\x00\x00" + payload
-	header := binary.BigEndian.AppendUint16([]byte("\xff\xd8\xff\xe1"), uint16(len(segment)+2))
+	require.NoError(t, jpeg.Encode(&encoded, picture, nil))
+	header := binary.BigEndian.AppendUint16([]byte{0xff, 0xd8, 0xff, marker}, uint16(len(segment)+2))
 	return slices.Concat(header, []byte(segment), encoded.Bytes()[2:])
+}
+
+func encodeJPEGWithEXIF(t *testing.T, payload string) []byte {
+	return encodeJPEGWithSegment(t, 0xe1, "Exif\x00\x00"+payload)
+}
+
+func encodeJPEGWithProfile(t *testing.T, profile string) []byte {
+	return encodeJPEGWithSegment(t, 0xe2, "ICC_PROFILE\x00\x01\x01"+profile)
+}
+
+// getLinearGrayProfile returns an ICC profile: its header with the D50 illuminant, and one tag
+// with a tone curve of gamma 1.
+func getLinearGrayProfile() string {
+	header := "\x00\x00\x00\x9c" + "none" + "\x02\x10\x00\x00" + "mntrGRAYXYZ " + strings.Repeat("\x00", 12) + "acsp" + strings.Repeat("\x00", 28) +
+		"\x00\x00\xf6\xd6\x00\x01\x00\x00\x00\x00\xd3\x2d" + strings.Repeat("\x00", 48)
+	return header + "\x00\x00\x00\x01" + "kTRC\x00\x00\x00\x90\x00\x00\x00\x0c" + "curv\x00\x00\x00\x00\x00\x00\x00\x00"
+}
+
+func getGrayLevel(picture image.Image, x, y int) uint8 {
+	return color.GrayModel.Convert(picture.At(x, y)).(color.Gray).Y
+}
+
+// listCornerLevels returns the gray level at each corner, in reading order.
+func listCornerLevels(picture image.Image) []uint8 {
+	right, bottom := picture.Bounds().Dx()-1, picture.Bounds().Dy()-1
+	return []uint8{getGrayLevel(picture, 0, 0), getGrayLevel(picture, right, 0), getGrayLevel(picture, 0, bottom), getGrayLevel(picture, right, bottom)}
 }
 
 // rotatedEXIF holds the orientation "rotate 90 degrees" and a GPS directory that names its area.
@@ -66,9 +97,26 @@ func TestEXIFOrientationIsApplied(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 
-	stored := storeImage(h, encodeJPEGWithEXIF(t, rotatedEXIF), media.SizeFull)
+	for orientation := byte(1); orientation <= 8; orientation++ {
+		content := encodeJPEGWithEXIF(t, strings.Replace(rotatedEXIF, "\x06", string(orientation), 1))
+		expected, err := imaging.Decode(bytes.NewReader(content), imaging.Backends(imaging.GO_IMAGE))
+		require.NoError(t, err)
 
-	assert.Equal(t, image.Pt(20, 40), decodeJPEG(t, stored).Bounds().Size())
+		stored := decodeJPEG(t, storeImage(h, content, media.SizeFull))
+
+		assert.Equal(t, expected.Bounds(), stored.Bounds(), "orientation %d", orientation)
+		assert.InDeltaSlice(t, listCornerLevels(expected), listCornerLevels(stored), 16, "orientation %d", orientation)
+	}
+}
+
+func TestColorProfileIsApplied(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+
+	stored := storeImage(h, encodeJPEGWithProfile(t, getLinearGrayProfile()), media.SizeFull)
+
+	const linearMidGrayInSRGB = 188
+	assert.InDelta(t, linearMidGrayInSRGB, getGrayLevel(decodeJPEG(t, stored), 4, 4), 2)
 }
 
 func TestLocationMetadataIsDropped(t *testing.T) {
@@ -87,9 +135,11 @@ func TestPhotoWithDamagedMetadataIsAccepted(t *testing.T) {
 	t.Parallel()
 	h := apitest.NewHousehold(t)
 
-	stored := storeImage(h, encodeJPEGWithEXIF(t, rotatedEXIF[:12]), media.SizeFull)
+	for _, content := range [][]byte{encodeJPEGWithEXIF(t, rotatedEXIF[:12]), encodeJPEGWithProfile(t, getLinearGrayProfile()[:140])} {
+		stored := storeImage(h, content, media.SizeFull)
 
-	assert.Equal(t, image.Pt(40, 20), decodeJPEG(t, stored).Bounds().Size())
+		assert.Equal(t, image.Pt(40, 20), decodeJPEG(t, stored).Bounds().Size())
+	}
 }
 
 func TestTransparencyBecomesWhite(t *testing.T) {

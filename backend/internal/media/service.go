@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -23,9 +22,6 @@ import (
 
 // MaxUploadBytes is the size of the largest file that may be uploaded as a photo.
 const MaxUploadBytes = 10 << 20
-
-// maxConcurrentDecodes bounds memory, since the largest image takes several hundred MB to decode.
-const maxConcurrentDecodes = 2
 
 // Size names one of the files that are stored for each photo.
 type Size string
@@ -56,12 +52,12 @@ type Dependencies struct {
 // Service implements the media routes and the cleanup job.
 type Service struct {
 	Dependencies
-	decodeSlots *semaphore.Weighted
+	converter *converter
 }
 
-// NewService returns a service with no decode in progress.
+// NewService returns a service with no conversion in progress.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes)}
+	return &Service{Dependencies: dependencies, converter: newConverter()}
 }
 
 // Upload stores content as a photo of a home, or as an avatar if homeID is nil, and returns its ref.
@@ -75,7 +71,7 @@ func (s *Service) Upload(ctx context.Context, userID uuid.UUID, homeID *uuid.UUI
 	if err := s.Limiter.Consume(ctx, counter); err != nil {
 		return uuid.Nil, err
 	}
-	contentBySize, err := s.convertInSlot(ctx, content)
+	contentBySize, err := s.converter.convertUpload(ctx, content)
 	if err != nil {
 		return uuid.Nil, err
 	}
@@ -129,14 +125,6 @@ func (s *Service) requireFullAccess(ctx context.Context, homeID, userID uuid.UUI
 		return access.NewReadOnlyError(homeID, userID)
 	}
 	return nil
-}
-
-func (s *Service) convertInSlot(ctx context.Context, content []byte) (map[Size][]byte, error) {
-	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
-		return nil, domain.NewError(domain.CodeUnavailable, "the server is busy decoding other photos")
-	}
-	defer s.decodeSlots.Release(1)
-	return convertImage(content)
 }
 
 // insertPhoto locks the uploader, so that an account deletion either refuses the photo or removes it.
