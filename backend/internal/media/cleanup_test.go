@@ -23,9 +23,12 @@ func addReceipt(h *apitest.Household, home *apitest.Home, ref uuid.UUID) string 
 	return h.Ben.CreateRow(home, "expenses", apitest.Merge(apitest.NewExpense(h.Ben, 100, h.Ben), apitest.Object{"receiptRef": ref}))
 }
 
-func addCompletionPhoto(h *apitest.Household, ref uuid.UUID) {
+// addCompletionPhoto has Ben complete a chore with a photo, and returns the route of that completion.
+func addCompletionPhoto(h *apitest.Household, ref uuid.UUID) string {
 	path := h.Ben.CreateRow(h.Home, "chores", apitest.Object{"id": uuid.New(), "title": "Bins", "difficulty": 1, "dueAt": "2027-01-12"})
-	h.Ben.Post(path+"/completions", apitest.Object{"id": uuid.New(), "dueAt": "2027-01-12", "photoRef": ref}).RequireSuccess()
+	completionID := uuid.NewString()
+	h.Ben.Post(path+"/completions", apitest.Object{"id": completionID, "dueAt": "2027-01-12", "photoRef": ref}).RequireSuccess()
+	return path + "/completions/" + completionID
 }
 
 // interceptedFiles runs beforeWrite ahead of each write, and fails that write with its error.
@@ -82,6 +85,38 @@ func TestReferencedPhotosAreKept(t *testing.T) {
 
 	for _, ref := range []uuid.UUID{receiptRef, deletedReceiptRef, completionRef, avatarRef} {
 		getPhoto(h.Ana, ref).RequireSuccess()
+	}
+}
+
+func TestPhotoInUseIsCheckedOnlyOnce(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	path := addReceipt(h, h.Home, h.Ben.UploadPhoto(h.Home))
+	h.AdvanceTime(sevenDays + time.Second)
+
+	h.RunJobs()
+	h.Ben.Patch(path, apitest.Object{"title": "Tea"}).RequireSuccess()
+
+	var candidateCount int64
+	require.NoError(t, h.App.DB.Table("photos").Where("is_cleanup_candidate").Count(&candidateCount).Error)
+	assert.Zero(t, candidateCount)
+}
+
+func TestCheckedPhotosAreRemovedOnceTheirRowsDropThem(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t)
+	receiptRef, completionRef, avatarRef := h.Ben.UploadPhoto(h.Home), h.Ben.UploadPhoto(h.Home), setAvatar(h.Ben)
+	expensePath, completionPath := addReceipt(h, h.Home, receiptRef), addCompletionPhoto(h, completionRef)
+	h.AdvanceTime(sevenDays + time.Second)
+	h.RunJobs()
+	h.Ben.Patch(expensePath, apitest.Object{"receiptRef": nil}).RequireSuccess()
+	h.Ben.Patch(completionPath, apitest.Object{"photoRef": h.Ben.UploadPhoto(h.Home)}).RequireSuccess()
+	setAvatar(h.Ben)
+
+	h.RunJobs()
+
+	for _, ref := range []uuid.UUID{receiptRef, completionRef, avatarRef} {
+		getPhoto(h.Ben, ref).RequireError(http.StatusNotFound, domain.CodeNotFound)
 	}
 }
 
