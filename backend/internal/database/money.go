@@ -51,11 +51,21 @@ type Expense struct {
 	Date           domain.Date `json:"date"`
 	ReceiptRef     *uuid.UUID  `json:"receiptRef"`
 	ReceiptPending bool        `json:"receiptPending"`
-	SeriesID       *uuid.UUID  `json:"seriesId"`
+	// ReceiptPendingBy is the member whose phone has the pending receipt.
+	ReceiptPendingBy *uuid.UUID `json:"-"`
+	SeriesID         *uuid.UUID `json:"seriesId"`
 	// ScheduledOn is the date of the series that this copy stands for, whatever Date is edited to.
 	ScheduledOn *domain.Date `json:"-"`
 	UpdatedBy   *uuid.UUID   `json:"updatedBy"`
 	UpdatedAt   *time.Time   `json:"updatedAt" gorm:"autoUpdateTime:false"`
+}
+
+// SetReceiptPending records whether the expense waits for a receipt that userID uploads.
+func (e *Expense) SetReceiptPending(isPending bool, userID uuid.UUID) {
+	e.ReceiptPending, e.ReceiptPendingBy = isPending, nil
+	if isPending {
+		e.ReceiptPendingBy = &userID
+	}
 }
 
 // AppendTo implements Row.

@@ -35,10 +35,10 @@ func (s *Service) Create(ctx context.Context, actor changefeed.Actor, input api.
 				SplitMode:   input.SplitMode,
 				Shares:      input.Shares,
 			},
-			Date:           input.Date,
-			ReceiptRef:     input.ReceiptRef,
-			ReceiptPending: input.ReceiptPending,
+			Date:       input.Date,
+			ReceiptRef: input.ReceiptRef,
 		}
+		expense.SetReceiptPending(input.ReceiptPending, tx.UserID)
 		members, err := tx.ListMembers()
 		if err != nil {
 			return err
@@ -120,11 +120,13 @@ func applyPatch(tx *changefeed.Tx, expense *database.Expense, patch api.ExpenseP
 func applyReceipt(tx *changefeed.Tx, expense *database.Expense, patch api.ExpensePatch) error {
 	if patch.ReceiptRef.IsSpecified() {
 		domain.ApplyNullableField(&expense.ReceiptRef, patch.ReceiptRef)
-		expense.ReceiptPending = false
+		expense.SetReceiptPending(false, tx.UserID)
 		if err := database.RequireHomePhoto(tx.DB, tx.Home.ID, expense.ReceiptRef); err != nil {
 			return err
 		}
 	}
-	domain.ApplyField(&expense.ReceiptPending, patch.ReceiptPending)
+	if patch.ReceiptPending != nil {
+		expense.SetReceiptPending(*patch.ReceiptPending, tx.UserID)
+	}
 	return nil
 }

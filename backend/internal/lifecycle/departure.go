@@ -15,6 +15,7 @@ import (
 	"hallway/backend/internal/domain"
 	"hallway/backend/internal/expense"
 	"hallway/backend/internal/home"
+	"hallway/backend/internal/media"
 )
 
 // Leave records the closing settlements and ends the actor's membership, or does neither.
@@ -91,6 +92,9 @@ func endMembership(tx *changefeed.Tx, members database.Members, member *database
 		return err
 	}
 	if err := expense.RemoveFormerMembers(tx, members); err != nil {
+		return err
+	}
+	if err := media.CancelPendingPhotos(tx, member.UserID); err != nil {
 		return err
 	}
 	if err := calendarfeed.RevokeFeed(tx.DB, tx.Home.ID, member.UserID); err != nil {
