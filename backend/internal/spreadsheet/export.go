@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,8 +25,19 @@ const byteOrderMark = "\uFEFF"
 type ledger struct {
 	home        *database.Home
 	members     database.Members
-	expenses    []database.Expense
-	settlements []database.Settlement
+	expenses    []exportedExpense
+	settlements []exportedSettlement
+}
+
+// exportedExpense and exportedSettlement make GORM select only the exported columns.
+type exportedExpense struct {
+	database.Cost
+	Date domain.Date
+}
+
+type exportedSettlement struct {
+	domain.Settlement
+	At time.Time
 }
 
 // Export returns the expenses and settlements of a home as CSV, in date order, with a column for
@@ -63,15 +75,21 @@ func (l *ledger) loadRows(db *gorm.DB, homeID, userID uuid.UUID) (err error) {
 	if l.members, err = database.ListMembers(db, homeID); err != nil {
 		return err
 	}
-	for _, rows := range []any{&l.expenses, &l.settlements} {
-		if err := db.Where("home_id = ? AND deleted_at IS NULL", homeID).Order("created_at, version").Find(rows).Error; err != nil {
-			return fmt.Errorf("load %T of home %s: %w", rows, homeID, err)
-		}
+	liveRows := db.Where("home_id = ? AND deleted_at IS NULL", homeID).Order("created_at, version").Session(&gorm.Session{})
+	if err := liveRows.Model(&database.Expense{}).Find(&l.expenses).Error; err != nil {
+		return fmt.Errorf("load the expenses of home %s: %w", homeID, err)
+	}
+	if err := liveRows.Model(&database.Settlement{}).Find(&l.settlements).Error; err != nil {
+		return fmt.Errorf("load the settlements of home %s: %w", homeID, err)
 	}
 	return nil
 }
 
 func (l *ledger) listRecords() ([][]string, error) {
+	location, err := time.LoadLocation(l.home.TimeZone)
+	if err != nil {
+		return nil, fmt.Errorf("load time zone %q: %w", l.home.TimeZone, err)
+	}
 	var records [][]string
 	for _, expense := range l.expenses {
 		records = append(records, append([]string{
@@ -80,12 +98,8 @@ func (l *ledger) listRecords() ([][]string, error) {
 		}, l.formatShares(expense.Shares)...))
 	}
 	for _, settlement := range l.settlements {
-		date, err := domain.GetToday(settlement.At, l.home.TimeZone)
-		if err != nil {
-			return nil, err
-		}
 		records = append(records, append([]string{
-			string(date), "Payment", "", "",
+			string(domain.NewDate(settlement.At.In(location))), "Payment", "", "",
 			l.formatAmount(settlement.AmountMinor), l.home.Currency, l.formatName(settlement.FromUserID), l.formatName(settlement.ToUserID),
 		}, l.formatShares(nil)...))
 	}
