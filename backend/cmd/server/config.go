@@ -36,6 +36,7 @@ type config struct {
 	SessionSecret  string     `env:"SESSION_SECRET,notEmpty"`
 	PhotoDirectory string     `env:"PHOTO_DIRECTORY,notEmpty"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	SocketsPerUser int        `env:"SOCKETS_PER_USER" envDefault:"20"`
 	ratelimit.Limits
 
 	SMTPHost     string          `env:"SMTP_HOST,notEmpty"`
@@ -93,6 +94,9 @@ func (c *config) checkNumbers() error {
 	var failures []error
 	if c.PoolSize < 2 {
 		failures = append(failures, fmt.Errorf("DATABASE_POOL_SIZE is %d; it must be at least 2", c.PoolSize))
+	}
+	if c.SocketsPerUser < 1 {
+		failures = append(failures, fmt.Errorf("SOCKETS_PER_USER is %d; it must be at least 1", c.SocketsPerUser))
 	}
 	if c.Port < 0 || c.Port > maxPort {
 		failures = append(failures, fmt.Errorf("PORT is %d; it must be from 0 to %d", c.Port, maxPort))

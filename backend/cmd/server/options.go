@@ -36,6 +36,7 @@ func buildOptions(ctx context.Context, settings config, logger *slog.Logger) (ap
 		PublicURL:      settings.PublicURL,
 		TrustedProxies: settings.TrustedProxies,
 		Limits:         settings.Limits,
+		SocketsPerUser: settings.SocketsPerUser,
 		InviteLinks: invite.Settings{
 			BundleID:            settings.BundleID,
 			AppleTeamID:         settings.AppleTeamID,

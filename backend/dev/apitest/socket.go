@@ -40,6 +40,12 @@ func (s *Server) OpenSocket(user *User, home *Home) *Socket {
 	return socket
 }
 
+// Close ends the connection.
+func (s *Socket) Close() {
+	s.t.Helper()
+	require.NoError(s.t, s.conn.Close())
+}
+
 // ReadVersion returns the first message whose toVersion is at least version.
 func (s *Socket) ReadVersion(version int64) *database.ChangeSet {
 	s.t.Helper()

@@ -21,6 +21,7 @@ import (
 const (
 	sessionSecret   = "hallway-development-secret-which-production-never-uses"
 	poolSize        = 8
+	socketsPerUser  = 100
 	preflightMaxAge = time.Hour
 )
 
@@ -57,20 +58,21 @@ func NewOptions(database *pgx.ConnConfig, publicURL string, standIns *StandIns, 
 		MaxAge:          preflightMaxAge,
 	})
 	return app.Options{
-		Database:      database,
-		PoolSize:      poolSize,
-		SessionSecret: []byte(sessionSecret),
-		PublicURL:     publicURL,
-		Limits:        limits,
-		Middleware:    []gin.HandlerFunc{allowPreview},
-		Logger:        logger,
-		Clock:         standIns.Clock.Now,
-		Mailer:        standIns.Mailbox,
-		Files:         standIns.Files,
-		PushSenders:   map[string]announcement.PushSender{"ios": standIns.Pushes, "android": standIns.Pushes},
-		Apple:         standin.Apple{},
-		AppStore:      standIns.Store,
-		PlayStore:     standIns.Store,
+		Database:       database,
+		PoolSize:       poolSize,
+		SessionSecret:  []byte(sessionSecret),
+		PublicURL:      publicURL,
+		Limits:         limits,
+		SocketsPerUser: socketsPerUser,
+		Middleware:     []gin.HandlerFunc{allowPreview},
+		Logger:         logger,
+		Clock:          standIns.Clock.Now,
+		Mailer:         standIns.Mailbox,
+		Files:          standIns.Files,
+		PushSenders:    map[string]announcement.PushSender{"ios": standIns.Pushes, "android": standIns.Pushes},
+		Apple:          standin.Apple{},
+		AppStore:       standIns.Store,
+		PlayStore:      standIns.Store,
 	}, err
 }
 

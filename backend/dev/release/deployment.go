@@ -48,6 +48,8 @@ func NewDeployment(ctx context.Context, directory, databaseURL string) (*Deploym
 			"SMTP_PORT":       strconv.Itoa(smtp.Port),
 			"SMTP_SECURITY":   "none",
 			"MAIL_FROM":       "Hallway <hello@example.com>",
+			// The benchmark opens thousands of sockets as a few users.
+			"SOCKETS_PER_USER": "10000",
 		},
 		LogPath:    filepath.Join(directory, "server.log"),
 		binaryPath: binaryPath,

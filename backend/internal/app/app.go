@@ -34,6 +34,7 @@ type Options struct {
 	PublicURL      string
 	TrustedProxies []string
 	Limits         ratelimit.Limits
+	SocketsPerUser int
 	InviteLinks    invite.Settings
 	// UniversityDomains extends the built-in list.
 	UniversityDomains []string
@@ -86,7 +87,7 @@ func New(ctx context.Context, options Options) (_ *App, err error) {
 		return nil, err
 	}
 
-	hub := realtime.NewHub(db, options.Database, options.Clock, options.Logger)
+	hub := realtime.NewHub(db, options.Database, options.Clock, options.Logger, options.SocketsPerUser)
 	feed, err := changefeed.New(db, options.Clock, hub)
 	if err != nil {
 		return nil, err

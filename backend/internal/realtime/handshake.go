@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"context"
+	"fmt"
 	"net/http"
 	"sync"
 	"time"
@@ -52,7 +53,11 @@ func (h *Hub) serveSocket(accepted *socket, rawHomeID string, authenticate Authe
 	}
 	// Joining before the greeting leaves no gap in which a change could be missed. Publish sends
 	// nothing to a non-member, and the greeting closes their socket.
-	h.addSocket(accepted)
+	if !h.addSocket(accepted) {
+		// The phone polls until it gets a socket. Closing an older one would make phones displace each other.
+		accepted.close(websocket.CloseTryAgainLater, fmt.Sprintf("the limit of %d sockets per user is reached", h.maxSocketsPerUser))
+		return
+	}
 	defer h.removeSocket(accepted)
 	h.refreshSockets(context.Background(), []*socket{accepted})
 	accepted.discardMessages()

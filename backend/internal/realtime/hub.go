@@ -34,21 +34,26 @@ type Hub struct {
 	logger   *slog.Logger
 	relay    *relay
 	upgrader websocket.Upgrader
+	// maxSocketsPerUser applies to this replica alone.
+	maxSocketsPerUser int
 
 	mutex sync.Mutex
 	// socketsByTopic lists each socket under its home id and under its session id.
-	socketsByTopic map[uuid.UUID]map[*socket]struct{}
+	socketsByTopic    map[uuid.UUID]map[*socket]struct{}
+	socketCountByUser map[uuid.UUID]int
 }
 
 // NewHub returns a hub that listens to other replicas on a connection made from config.
-func NewHub(db *gorm.DB, config *pgx.ConnConfig, clock domain.Clock, logger *slog.Logger) *Hub {
+func NewHub(db *gorm.DB, config *pgx.ConnConfig, clock domain.Clock, logger *slog.Logger, maxSocketsPerUser int) *Hub {
 	return &Hub{
-		db:             db,
-		clock:          clock,
-		logger:         logger,
-		relay:          newRelay(db, config, logger),
-		upgrader:       newUpgrader(),
-		socketsByTopic: map[uuid.UUID]map[*socket]struct{}{},
+		db:                db,
+		clock:             clock,
+		logger:            logger,
+		relay:             newRelay(db, config, logger),
+		upgrader:          newUpgrader(),
+		maxSocketsPerUser: maxSocketsPerUser,
+		socketsByTopic:    map[uuid.UUID]map[*socket]struct{}{},
+		socketCountByUser: map[uuid.UUID]int{},
 	}
 }
 
@@ -117,20 +122,30 @@ func (h *Hub) encodeChanges(changes *database.ChangeSet) []byte {
 	return message
 }
 
-func (h *Hub) addSocket(added *socket) {
+// addSocket adds nothing and returns false if the socket's user has reached maxSocketsPerUser.
+func (h *Hub) addSocket(added *socket) bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if h.socketCountByUser[added.userID] >= h.maxSocketsPerUser {
+		return false
+	}
+	h.socketCountByUser[added.userID]++
 	for _, topic := range added.listTopics() {
 		if h.socketsByTopic[topic] == nil {
 			h.socketsByTopic[topic] = map[*socket]struct{}{}
 		}
 		h.socketsByTopic[topic][added] = struct{}{}
 	}
+	return true
 }
 
 func (h *Hub) removeSocket(removed *socket) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	h.socketCountByUser[removed.userID]--
+	if h.socketCountByUser[removed.userID] == 0 {
+		delete(h.socketCountByUser, removed.userID)
+	}
 	for _, topic := range removed.listTopics() {
 		delete(h.socketsByTopic[topic], removed)
 		if len(h.socketsByTopic[topic]) == 0 {

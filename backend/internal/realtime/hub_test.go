@@ -5,9 +5,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"hallway/backend/dev/apitest"
+	"hallway/backend/internal/app"
 	"hallway/backend/internal/database"
 	"hallway/backend/internal/realtime"
 )
@@ -98,4 +101,40 @@ func TestRemovalClosesSocketsOnEveryReplicaBeforeAnyRow(t *testing.T) {
 
 	assert.Equal(t, realtime.CloseNotMember, local.ReadCloseCode())
 	assert.Equal(t, realtime.CloseNotMember, remote.ReadCloseCode())
+}
+
+func allowOneSocketPerUser(options *app.Options) {
+	options.SocketsPerUser = 1
+}
+
+func TestSocketPastTheUsersLimitIsClosed(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t, allowOneSocketPerUser)
+	h.OpenSocket(h.Ben, h.Ben.CreateHome())
+
+	socket := h.DialSocket(h.Home.Path("socket"), apitest.Object{"token": h.Ben.Token})
+
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.ReadCloseCode())
+}
+
+func TestSocketLimitCountsEachUserSeparately(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t, allowOneSocketPerUser)
+	h.OpenSocket(h.Ben, h.Home)
+
+	h.OpenSocket(h.Cleo, h.Home)
+
+	assert.Equal(t, 2, h.App.Services.Hub.CountSockets())
+}
+
+func TestClosedSocketNoLongerCountsTowardTheLimit(t *testing.T) {
+	t.Parallel()
+	h := apitest.NewHousehold(t, allowOneSocketPerUser)
+	hub := h.App.Services.Hub
+	h.OpenSocket(h.Ben, h.Home).Close()
+	require.Eventually(t, func() bool { return hub.CountSockets() == 0 }, time.Minute, 10*time.Millisecond)
+
+	h.OpenSocket(h.Ben, h.Home)
+
+	assert.Equal(t, 1, hub.CountSockets())
 }
