@@ -12,8 +12,8 @@ import (
 )
 
 // Store stands in for both app stores. It accepts the receipt {"productId", "transactionId"} as a
-// subscription that starts when it is first seen and does not renew. Receipts with the same optional
-// "subscriptionId" are plan changes of one subscription.
+// subscription that starts when it is first seen and is never extended. Receipts with the same optional
+// "subscriptionId" are plan changes of one subscription, and "isCancelled" reports a cancellation.
 type Store struct {
 	clock           *Clock
 	startsByReceipt sync.Map
@@ -30,6 +30,7 @@ func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purcha
 		ProductID      string `json:"productId"`
 		TransactionID  string `json:"transactionId"`
 		SubscriptionID string `json:"subscriptionId"`
+		IsCancelled    bool   `json:"isCancelled"`
 	}
 	if json.Unmarshal([]byte(receipt), &transaction) != nil || transaction.TransactionID == "" {
 		return domain.Purchase{}, domain.NewError(domain.CodeInvalidPurchase, "receipt must be JSON with productId and transactionId")
@@ -37,6 +38,10 @@ func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purcha
 	monthCount := 1
 	if strings.HasSuffix(transaction.ProductID, ".annual") {
 		monthCount = 12
+	}
+	nextProductID := transaction.ProductID
+	if transaction.IsCancelled {
+		nextProductID = ""
 	}
 	now := s.clock.Now()
 	startedAt, _ := s.startsByReceipt.LoadOrStore(receipt, now)
@@ -46,6 +51,7 @@ func (s *Store) VerifyPurchase(_ context.Context, receipt string) (domain.Purcha
 		PeriodStartedAt: startedAt.(time.Time),
 		ProductID:       transaction.ProductID,
 		ExpiresAt:       startedAt.(time.Time).AddDate(0, monthCount, 0),
+		NextProductID:   &nextProductID,
 		ReportedAt:      now,
 	}, nil
 }

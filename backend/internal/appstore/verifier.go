@@ -41,6 +41,9 @@ type transactionPayload struct {
 type renewalPayload struct {
 	signedClaims
 	GracePeriodExpiresDate int64 `json:"gracePeriodExpiresDate"`
+	// AutoRenewStatus is 1 if the subscription renews, and 0 otherwise.
+	AutoRenewStatus    int    `json:"autoRenewStatus"`
+	AutoRenewProductID string `json:"autoRenewProductId"`
 }
 
 type notificationPayload struct {
@@ -85,7 +88,7 @@ func (v *Verifier) VerifyPurchase(_ context.Context, signedTransaction string) (
 }
 
 // VerifyNotification returns the subscription state in a server notification, or nil if it has no
-// transaction. The state follows from the transaction alone, so every notification type is handled.
+// transaction. The state follows from the signed data alone, so every notification type is handled.
 func (v *Verifier) VerifyNotification(ctx context.Context, signedNotification string) (*domain.Purchase, error) {
 	var notification notificationPayload
 	if err := v.decodeSigned(signedNotification, &notification); err != nil {
@@ -108,6 +111,10 @@ func (v *Verifier) VerifyNotification(ctx context.Context, signedNotification st
 	}
 	if graceEndsAt := time.UnixMilli(renewal.GracePeriodExpiresDate).UTC(); graceEndsAt.After(purchase.ExpiresAt) {
 		purchase.ExpiresAt = graceEndsAt
+	}
+	purchase.NextProductID = new("")
+	if renewal.AutoRenewStatus == 1 {
+		purchase.NextProductID = &renewal.AutoRenewProductID
 	}
 	return &purchase, nil
 }

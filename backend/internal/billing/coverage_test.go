@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"hallway/backend/dev/apitest"
@@ -106,6 +107,17 @@ func TestAnotherPayerReplacesExpiredCoverage(t *testing.T) {
 	h.Cleo.Buy(wholeHomeMonthly, h.Home)
 
 	assert.Equal(t, &h.Cleo.ID, h.Ana.Sync(h.Home).Home.CoveredByUserID)
+}
+
+func TestMembershipListsOnlyTheHomesWhoseCoverageLapsed(t *testing.T) {
+	t.Parallel()
+	h := newExpiredHousehold(t)
+	h.Ben.Buy(wholeHomeMonthly, h.Home)
+	h.AdvanceTime(32 * day)
+	h.Ana.Buy(wholeHomeMonthly, h.Ana.CreateHome(h.Cleo))
+	h.Cleo.CreateHome()
+
+	assert.Equal(t, []uuid.UUID{h.Home.ID}, getMembership(h.Cleo).LapsedHomeIds)
 }
 
 func TestPayerLeavingEndsCoverage(t *testing.T) {

@@ -36,6 +36,10 @@ func (s *Service) storeEntitlement(ctx context.Context, userID uuid.UUID, store 
 		PeriodStartedAt:  domain.NormalizeInstant(purchase.PeriodStartedAt),
 		VerifiedAt:       domain.NormalizeInstant(purchase.ReportedAt),
 		IsUnacknowledged: purchase.NeedsAcknowledgement,
+		WillRenew:        willRenew(purchase),
+	}
+	if store == database.SourcePlay && reported.WillRenew {
+		reported.ExpiresAt = reported.ExpiresAt.Add(renewalMargin)
 	}
 	if reported.Kind == "" {
 		return domain.NewError(domain.CodeInvalidPurchase, "productId %q is not a membership", purchase.ProductID)
@@ -54,7 +58,7 @@ func (s *Service) storeEntitlement(ctx context.Context, userID uuid.UUID, store 
 		if ownerID != uuid.Nil && ownerID != userID {
 			return inUseError
 		}
-		if stored != nil && !reconcileReport(reported, stored, purchase.IsRevoked) {
+		if stored != nil && !reconcileReport(reported, stored, purchase) {
 			return nil
 		}
 
@@ -64,7 +68,7 @@ func (s *Service) storeEntitlement(ctx context.Context, userID uuid.UUID, store 
 			return err
 		case !isSaved:
 			return inUseError
-		case stored != nil && stored.Kind == reported.Kind && stored.ExpiresAt.Equal(reported.ExpiresAt):
+		case stored != nil && stored.Kind == reported.Kind && stored.WillRenew == reported.WillRenew && stored.ExpiresAt.Equal(reported.ExpiresAt):
 			return nil
 		default:
 			return batch.RequireSyncForUser(userID)
@@ -72,15 +76,30 @@ func (s *Service) storeEntitlement(ctx context.Context, userID uuid.UUID, store 
 	})
 }
 
-// reconcileReport returns false if reported is outdated. Otherwise it keeps a grace period that
-// stored has: only notifications carry one, and a restored transaction must not remove it.
-func reconcileReport(reported, stored *database.Entitlement, isRevoked bool) (isCurrent bool) {
+// willRenew reports whether purchase renews as the same kind, which it assumes unless the store says otherwise.
+func willRenew(purchase domain.Purchase) bool {
+	if purchase.IsRevoked {
+		return false
+	}
+	return purchase.NextProductID == nil || getProductKind(*purchase.NextProductID) == getProductKind(purchase.ProductID)
+}
+
+// reconcileReport returns false if reported is outdated. Otherwise it keeps a grace period or a
+// cancellation that stored has: only notifications carry these, and a restored transaction must
+// not remove them.
+func reconcileReport(reported, stored *database.Entitlement, purchase domain.Purchase) (isCurrent bool) {
 	isSamePeriod := reported.PeriodStartedAt.Equal(stored.PeriodStartedAt)
 	if stored.IsReplaced || reported.PeriodStartedAt.Before(stored.PeriodStartedAt) || (isSamePeriod && reported.VerifiedAt.Before(stored.VerifiedAt)) {
 		return false
 	}
-	if isSamePeriod && !isRevoked && reported.Source == database.SourceAppStore && stored.ExpiresAt.After(reported.ExpiresAt) {
+	if !isSamePeriod || purchase.IsRevoked || reported.Source != database.SourceAppStore {
+		return true
+	}
+	if stored.ExpiresAt.After(reported.ExpiresAt) {
 		reported.ExpiresAt = stored.ExpiresAt
+	}
+	if purchase.NextProductID == nil {
+		reported.WillRenew = stored.WillRenew
 	}
 	return true
 }
@@ -113,7 +132,7 @@ func (s *Service) endReplacedEntitlement(ctx context.Context, store, subscriptio
 		return err
 	}
 	return s.Feed.WriteAsUser(ctx, replaced.UserID, func(batch *changefeed.Batch, user *database.User) error {
-		columns := map[string]any{"is_replaced": true, "expires_at": gorm.Expr("least(expires_at, ?)", batch.Now)}
+		columns := map[string]any{"is_replaced": true, "will_renew": false, "expires_at": gorm.Expr("least(expires_at, ?)", batch.Now)}
 		if err := batch.DB.Model(replaced).Updates(columns).Error; err != nil {
 			return fmt.Errorf("end a replaced subscription of user %s: %w", user.ID, err)
 		}

@@ -18,6 +18,9 @@ const (
 	// renewalRefreshInterval is below the job's 5-minute period. An equal value would skip every
 	// second run, because a subscription is read some time after its run starts.
 	renewalRefreshInterval = 4 * time.Minute
+	// renewalMargin extends a subscription that will renew, so that access lasts until a run has read
+	// the renewal, even if two runs fail.
+	renewalMargin = 15 * time.Minute
 	// expiredTokenLifetime is how long Play answers for a subscription that has expired.
 	expiredTokenLifetime = 60 * 24 * time.Hour
 )

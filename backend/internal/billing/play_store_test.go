@@ -14,6 +14,8 @@ import (
 	"hallway/backend/internal/playstore/playstoretest"
 )
 
+const renewalMargin = 15 * time.Minute
+
 // playHousehold uses the real Play client against a loopback mock.
 type playHousehold struct {
 	*apitest.Household
@@ -107,7 +109,7 @@ func TestJobFollowsRenewalShortlyBeforeExpiry(t *testing.T) {
 
 	h.RunJobs()
 
-	assert.Equal(t, h.Clock.Now().Add(30*day), h.Ben.GetAccess(h.Home).ExpiresAt)
+	assert.Equal(t, h.Clock.Now().Add(30*day+renewalMargin), h.Ben.GetAccess(h.Home).ExpiresAt)
 }
 
 func TestJobFollowsRefundWithinOneDay(t *testing.T) {
@@ -152,7 +154,7 @@ func TestNextJobRunReadsAnExpiringSubscriptionAgain(t *testing.T) {
 	t.Parallel()
 	h := newPlayHousehold(t)
 	h.subscribeBen()
-	h.AdvanceTime(30 * day)
+	h.AdvanceTime(30*day + renewalMargin)
 	h.RunJobs()
 	h.setState("token", "ACTIVE")
 

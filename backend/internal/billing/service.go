@@ -41,6 +41,11 @@ type Service struct {
 	PlayStore PlayStore
 }
 
+const lapsedHomesQuery = `
+SELECT homes.id FROM members JOIN homes ON homes.id = members.home_id
+WHERE members.user_id = ? AND members.left_at IS NULL AND homes.covered_by_user_id IS NOT NULL
+  AND NOT EXISTS (SELECT FROM entitlements WHERE user_id = homes.covered_by_user_id AND kind = 'wholeHome' AND expires_at > ?)`
+
 // GetMembership returns the entitlements of a user, the latest expiry first, and then the trial.
 func (s *Service) GetMembership(ctx context.Context, userID uuid.UUID) (api.Membership, error) {
 	db := s.DB.WithContext(ctx)
@@ -58,16 +63,27 @@ func (s *Service) GetMembership(ctx context.Context, userID uuid.UUID) (api.Memb
 	}
 
 	membership := api.Membership{CheckedAt: s.Clock.Now(), CoveredHomeID: toNullable(coveredHomeID)}
+	if err := db.Raw(lapsedHomesQuery, userID, membership.CheckedAt).Scan(&membership.LapsedHomeIds).Error; err != nil {
+		return api.Membership{}, fmt.Errorf("list the homes of user %s with lapsed coverage: %w", userID, err)
+	}
 	trial := database.Entitlement{Kind: database.KindTrial, Source: database.KindTrial, ExpiresAt: user.TrialStartedAt.Add(access.TrialDuration)}
 	for _, entitlement := range append(entitlements, trial) {
-		membership.Entitlements = append(membership.Entitlements, api.Entitlement{
-			Kind:      entitlement.Kind,
-			Source:    api.EntitlementSource(entitlement.Source),
-			ProductID: toNullable(entitlement.ProductID),
-			ExpiresAt: entitlement.ExpiresAt,
-		})
+		membership.Entitlements = append(membership.Entitlements, toAPIEntitlement(entitlement))
 	}
 	return membership, nil
+}
+
+func toAPIEntitlement(entitlement database.Entitlement) api.Entitlement {
+	converted := api.Entitlement{
+		Kind:      entitlement.Kind,
+		Source:    api.EntitlementSource(entitlement.Source),
+		ProductID: toNullable(entitlement.ProductID),
+		ExpiresAt: entitlement.ExpiresAt,
+	}
+	if isSubscription := entitlement.ProductID != nil; isSubscription {
+		converted.WillRenew = &entitlement.WillRenew
+	}
+	return converted
 }
 
 func toNullable[T any](value *T) nullable.Nullable[T] {

@@ -32,6 +32,8 @@ type Entitlement struct {
 	Kind       string
 	ProductID  *string
 	ExpiresAt  time.Time
+	// WillRenew is set while the store is expected to extend this kind of access past ExpiresAt.
+	WillRenew bool
 	// PeriodStartedAt, then VerifiedAt, order a store's reports about the subscription.
 	PeriodStartedAt time.Time
 	VerifiedAt      time.Time

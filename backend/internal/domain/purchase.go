@@ -23,6 +23,9 @@ type Purchase struct {
 	ExpiresAt time.Time
 	// IsRevoked is set if the store withdrew access, as it does after a refund.
 	IsRevoked bool
+	// NextProductID is the product that the subscription renews as, or "" once it is cancelled. It
+	// is nil if the report does not say.
+	NextProductID *string
 	// ReportedAt orders two reports of one billing period.
 	ReportedAt time.Time
 	// NeedsAcknowledgement is set while the store waits for confirmation that access was granted.

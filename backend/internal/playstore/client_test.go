@@ -33,7 +33,7 @@ func TestVerifyPurchaseReturnsSubscriptionState(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, domain.Purchase{
 		SubscriptionID: "token", ReplacedSubscriptionID: "previous-token", ProductID: "monthly", UserID: userID,
-		ExpiresAt: subscription.ExpiresAt, ReportedAt: getFixedTime(), NeedsAcknowledgement: true,
+		ExpiresAt: subscription.ExpiresAt, ReportedAt: getFixedTime(), NeedsAcknowledgement: true, NextProductID: new("monthly"),
 	}, purchase)
 }
 

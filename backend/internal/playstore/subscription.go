@@ -47,6 +47,10 @@ func (s subscription) toPurchase(purchaseToken string, now time.Time) (domain.Pu
 	switch s.State {
 	case "SUBSCRIPTION_STATE_ACTIVE", "SUBSCRIPTION_STATE_IN_GRACE_PERIOD", "SUBSCRIPTION_STATE_CANCELED":
 		purchase.NeedsAcknowledgement = s.AcknowledgementState == "ACKNOWLEDGEMENT_STATE_PENDING"
+		purchase.NextProductID = &item.ProductID
+		if s.State == "SUBSCRIPTION_STATE_CANCELED" {
+			purchase.NextProductID = new("")
+		}
 	default:
 		purchase.IsRevoked = true
 		if purchase.ExpiresAt.After(now) {

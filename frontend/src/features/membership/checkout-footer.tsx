@@ -45,7 +45,7 @@ interface CheckoutFooterProps {
 
 export function CheckoutFooter({
   product,
-  selection: { home, hasOtherPayer, ownedProduct },
+  selection: { home, hasOtherPayer, ownedProduct, isEnding },
 }: CheckoutFooterProps): ReactElement {
   const { t } = useTranslation(['membership', 'common']);
   const confirm = useConfirm();
@@ -67,6 +67,13 @@ export function CheckoutFooter({
     return ownedProduct.plan === product.plan
       ? t(`plans.switchPeriod.${product.period}`)
       : t('plans.switch', { plan });
+  }
+
+  function getCaption(): string {
+    if (isHomeMissing) return t('plans.homeRequired');
+    return isOwned && isEnding
+      ? t('plans.ending')
+      : t(`plans.renews.${product.period}`);
   }
 
   function getWarning(): ConfirmOptions | null {
@@ -117,9 +124,7 @@ export function CheckoutFooter({
         />
       )}
       <AppText variant="caption" align="center">
-        {isHomeMissing
-          ? t('plans.homeRequired')
-          : t(`plans.renews.${product.period}`)}
+        {getCaption()}
       </AppText>
     </>
   );

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Membership } from '@/api/types';
+import type { Entitlement, Membership } from '@/api/types';
 import type { Billing, Purchase } from '@/services/billing';
 import { StateProvider } from '@/state/state-provider';
 
 import { createTestServices } from '../../../test/create-test-services';
 import { renderWithProviders } from '../../../test/render-with-providers';
-import { NOW } from '../../../test/state/builders';
+import { buildHome, NOW } from '../../../test/state/builders';
 import {
   createErrorResponse,
   createJsonResponse,
@@ -29,15 +29,31 @@ const PURCHASE: Purchase = {
   receipt: 'receipt',
 };
 
-async function renderMembership(
-  billing: Partial<Billing>,
+const CABIN = buildHome({
+  id: 'cabin',
+  name: 'Cabin',
+  planType: 'wholeHome',
+  coveredByUserId: 'another-payer',
+});
+
+interface RenderOptions {
+  billing?: Partial<Billing>;
+  membership?: Membership;
+  purchaseResponse?: Response;
+}
+
+async function renderMembership({
+  billing,
+  membership = MEMBERSHIP,
   purchaseResponse = createJsonResponse(MEMBERSHIP),
-): Promise<TestDevice> {
+}: RenderOptions): Promise<TestDevice> {
   const device = await createTestDevice();
+  device.server.homes.push(CABIN);
+  await device.restart();
   device.server.handleRequest = ({ path }) => {
     if (path === '/billing/purchases') return purchaseResponse;
     return path === '/me/membership'
-      ? createJsonResponse(MEMBERSHIP)
+      ? createJsonResponse(membership)
       : undefined;
   };
   renderWithProviders(
@@ -49,13 +65,24 @@ async function renderMembership(
   return device;
 }
 
-async function pressButton(name: string): Promise<void> {
+async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole(
     'button',
     { name },
     { timeout: 30_000 },
   );
   await act(async () => fireEvent.press(button));
+}
+
+async function buyWholeHomeForCabin(): Promise<void> {
+  await pressButton(/^Home to cover/);
+  await act(async () =>
+    fireEvent.press(screen.getByRole('radio', { name: 'Cabin' })),
+  );
+  await act(async () =>
+    fireEvent.press(screen.getByRole('radio', { name: /^Whole Home/ })),
+  );
+  await pressButton('Get Whole Home');
 }
 
 // With real timers, a toast's animation would update outside act().
@@ -67,7 +94,9 @@ beforeEach(() =>
 afterEach(() => jest.useRealTimers());
 
 it('says that a cancelled purchase cost nothing', async () => {
-  await renderMembership({ purchase: async () => ({ status: 'cancelled' }) });
+  await renderMembership({
+    billing: { purchase: async () => ({ status: 'cancelled' }) },
+  });
 
   await pressButton('Get Whole Home');
 
@@ -76,7 +105,7 @@ it('says that a cancelled purchase cost nothing', async () => {
 
 it('restores a purchase without moving its coverage', async () => {
   const { server } = await renderMembership({
-    restore: async () => [PURCHASE],
+    billing: { restore: async () => [PURCHASE] },
   });
 
   await pressButton('Restore purchases');
@@ -90,13 +119,57 @@ it('restores a purchase without moving its coverage', async () => {
 
 it('leaves a purchase of another account unfinished', async () => {
   const finish = jest.fn();
-  await renderMembership(
-    { restore: async () => [PURCHASE], finish },
-    createErrorResponse(409, 'purchase_in_use'),
-  );
+  await renderMembership({
+    billing: { restore: async () => [PURCHASE], finish },
+    purchaseResponse: createErrorResponse(409, 'purchase_in_use'),
+  });
 
   await pressButton('Restore purchases');
 
   await screen.findByText(/belongs to another Hallway account/);
   expect(finish).not.toHaveBeenCalled();
 });
+
+it('warns before a purchase for a home that another member covers', async () => {
+  await renderMembership({});
+
+  await buyWholeHomeForCabin();
+
+  expect(
+    await screen.findByText('Cabin already has a payer'),
+  ).toBeOnTheScreen();
+});
+
+it('buys without a warning for an unopened home whose coverage lapsed', async () => {
+  await renderMembership({
+    billing: { purchase: async () => ({ status: 'pending' }) },
+    membership: { ...MEMBERSHIP, lapsedHomeIds: [CABIN.id] },
+  });
+
+  await buyWholeHomeForCabin();
+
+  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+it.each([
+  [true, /^Housemate renews/, 'Renews monthly until you cancel'],
+  [false, /^Housemate ends/, /^Won’t renew/],
+])(
+  'describes a subscription whose willRenew is %s',
+  async (willRenew, expectedStatus, expectedCaption) => {
+    const subscription: Entitlement = {
+      kind: 'housemate',
+      source: 'appStore',
+      productId: 'hallway.housemate.monthly',
+      expiresAt: '2027-02-01T09:00:00Z',
+      willRenew,
+    };
+
+    await renderMembership({
+      membership: { ...MEMBERSHIP, entitlements: [subscription] },
+    });
+
+    expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
+    expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+  },
+);

@@ -7,9 +7,7 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { SkeletonList } from '@/components/skeleton-list';
 import { ConnectionNotice } from '@/household/connection-notice';
-import { useCoverageStatus } from '@/household/use-coverage-status';
 import { useServices } from '@/services/services-context';
-import { useHomes } from '@/state/hooks/use-homes';
 
 import { AccessCard } from './access-card';
 import { CheckoutFooter } from './checkout-footer';
@@ -20,11 +18,8 @@ import { SubscriptionSection } from './subscription-section';
 import { useMembership } from './use-membership';
 import { usePlanSelection } from './use-plan-selection';
 
-function MembershipContent({
-  isOpenHomeUncovered = false,
-}: {
-  isOpenHomeUncovered?: boolean;
-}): ReactElement {
+/** Also opens from the Home picker, where no home is open. */
+export function MembershipScreen(): ReactElement {
   const { t } = useTranslation('membership');
   const { billing } = useServices();
   const { data: membership, error, isFetching, refetch } = useMembership();
@@ -32,7 +27,7 @@ function MembershipContent({
     queryKey: ['products'],
     queryFn: () => billing.getProducts(),
   });
-  const selection = usePlanSelection(membership, isOpenHomeUncovered);
+  const selection = usePlanSelection(membership);
   const product = productsQuery.data?.find(
     ({ plan, period }) =>
       plan === selection.plan && period === selection.period,
@@ -70,20 +65,5 @@ function MembershipContent({
           ))}
       </ScrollBody>
     </Screen>
-  );
-}
-
-function HomeMembershipContent(): ReactElement {
-  const { kind } = useCoverageStatus();
-
-  return <MembershipContent isOpenHomeUncovered={kind !== 'covered'} />;
-}
-
-/** Also opens from the Home picker, where no home is open. */
-export function MembershipScreen(): ReactElement {
-  return useHomes().selectedHomeId === null ? (
-    <MembershipContent />
-  ) : (
-    <HomeMembershipContent />
   );
 }

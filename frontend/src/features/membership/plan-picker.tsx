@@ -40,7 +40,7 @@ function PlanCard({ product, selection }: PlanCardProps): ReactElement {
         />
       }
       isSelected={plan === selection.plan}
-      onSelect={() => selection.select({ plan })}
+      onSelect={() => selection.updateChoices({ plan })}
     />
   );
 }
@@ -57,7 +57,7 @@ export function PlanPicker({
 }: PlanPickerProps): ReactElement {
   const { t } = useTranslation(['membership', 'common']);
   const { homes } = useHomes();
-  const { plan, period, home, ownedProduct, select } = selection;
+  const { plan, period, home, ownedProduct, updateChoices } = selection;
 
   if (!products) {
     return isFetching ? (
@@ -100,7 +100,7 @@ export function PlanPicker({
           },
         ]}
         value={period}
-        onChange={(newPeriod) => select({ period: newPeriod })}
+        onChange={(newPeriod) => updateChoices({ period: newPeriod })}
       />
       {products
         .filter((product) => product.period === period)
@@ -117,7 +117,7 @@ export function PlanPicker({
             label={t('plans.homeToCover')}
             options={homes.map(({ id, name }) => ({ value: id, label: name }))}
             value={home?.id}
-            onChange={(homeId) => select({ homeId })}
+            onChange={(homeId) => updateChoices({ homeId })}
           />
         </FieldGroup>
       )}

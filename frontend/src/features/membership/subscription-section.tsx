@@ -25,6 +25,7 @@ export function SubscriptionSection({
   const subscription = findActiveEntitlement(membership, SUBSCRIPTION_KINDS);
 
   if (!subscription) return null;
+  const status = subscription.willRenew === false ? 'ends' : 'renews';
   return (
     <RowGroup>
       {findActiveEntitlement(membership, ['wholeHome']) && (
@@ -32,7 +33,7 @@ export function SubscriptionSection({
       )}
       <ListRow
         title={t('subscription.manage')}
-        subtitle={t('subscription.paidUntil', {
+        subtitle={t(`subscription.${status}`, {
           plan: t(`kinds.${subscription.kind}`),
           date: formatExpiry(subscription.expiresAt),
         })}

@@ -22,17 +22,18 @@ export interface PlanSelection {
   period: BillingPeriod;
   /** The home that Whole Home would cover. Undefined while the user has no home. */
   home: Home | undefined;
-  /** Whether the coverage of `home` by another member may still be active. */
+  /** Whether another member's coverage of `home` is active. */
   hasOtherPayer: boolean;
   /** The product of the user's active subscription. */
   ownedProduct: (typeof PRODUCT_CATALOG)[number] | undefined;
-  select: (choices: PlanChoices) => void;
+  /** Whether the user's subscription ends at its expiry. */
+  isEnding: boolean;
+  updateChoices: (choices: PlanChoices) => void;
 }
 
 /** The user's choices, over defaults that follow their subscription and the open home. */
 export function usePlanSelection(
   membership: Membership | undefined,
-  isOpenHomeUncovered: boolean,
 ): PlanSelection {
   const { homes, selectedHomeId } = useHomes();
   const { id: userId } = useUser();
@@ -47,9 +48,9 @@ export function usePlanSelection(
     ownedProduct?.plan === 'wholeHome' ? membership?.coveredHomeId : null;
   const homeId = coveredHomeId ?? choices.homeId ?? selectedHomeId;
   const home = homes.find(({ id }) => id === homeId) ?? homes[0];
-  // A home keeps its payer after the coverage lapses, and only the open home's expiry is known.
-  const isUncovered = isOpenHomeUncovered && home?.id === selectedHomeId;
-  const payerId = isUncovered ? null : (home?.coveredByUserId ?? null);
+  // A home keeps its payer after the coverage lapses.
+  const isLapsed = home && membership?.lapsedHomeIds?.includes(home.id);
+  const payerId = isLapsed ? null : (home?.coveredByUserId ?? null);
   const hasOtherPayer = payerId !== null && payerId !== userId;
   const suggestedPlan = home && !hasOtherPayer ? 'wholeHome' : 'housemate';
 
@@ -59,6 +60,7 @@ export function usePlanSelection(
     home,
     hasOtherPayer,
     ownedProduct,
-    select: (newChoices) => setChoices({ ...choices, ...newChoices }),
+    isEnding: subscription?.willRenew === false,
+    updateChoices: (newChoices) => setChoices({ ...choices, ...newChoices }),
   };
 }

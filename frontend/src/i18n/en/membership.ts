@@ -20,7 +20,8 @@ export const membership = {
     endedHint: 'Everything is still here. Choose a plan to make changes again.',
   },
   subscription: {
-    paidUntil: '{{plan}}, paid until {{date}}',
+    renews: '{{plan}} renews {{date}}',
+    ends: '{{plan}} ends {{date}}',
     manage: 'Manage subscription',
   },
   coverage: {
@@ -52,6 +53,7 @@ export const membership = {
       monthly: 'Renews monthly until you cancel',
       annual: 'Renews yearly until you cancel',
     },
+    ending: 'Won’t renew. You can change that in Manage subscription.',
     terms: 'Terms',
     privacy: 'Privacy',
     failedTitle: 'The store didn’t answer',
