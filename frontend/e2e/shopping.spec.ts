@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { createHousehold } from '../test/household';
 import type { TestApi, TestHome, TestUser } from '../test/test-api';
 import { test } from './support/fixtures';
 
@@ -46,9 +47,7 @@ test('acceptance check 8: an urgent item and its purchase reach the other device
   api,
   openDevice,
 }) => {
-  const maya = await api.createUser('Maya');
-  const jonas = await api.createUser('Jonas');
-  const home = await api.createHome([maya, jonas]);
+  const { home, maya, jonas } = await createHousehold(api);
   await api.createRow(jonas, home, 'shopping-items', {
     name: 'Bread',
     urgent: true,
@@ -82,9 +81,7 @@ for (const restartsOffline of [false, true]) {
     api,
     openDevice,
   }) => {
-    const maya = await api.createUser('Maya');
-    const jonas = await api.createUser('Jonas');
-    const home = await api.createHome([maya, jonas]);
+    const { home, maya, jonas } = await createHousehold(api);
     const first = await openDevice({ user: maya, home });
     const second = await openDevice({ user: jonas, home });
     await first.openTab('Shopping');
@@ -114,9 +111,7 @@ test('a purchase made while the app is in the background shows on returning', as
   api,
   openDevice,
 }) => {
-  const maya = await api.createUser('Maya');
-  const jonas = await api.createUser('Jonas');
-  const home = await api.createHome([maya, jonas]);
+  const { home, maya, jonas } = await createHousehold(api);
   const itemId = await api.createRow(maya, home, 'shopping-items', {
     name: 'Milk',
   });
@@ -141,8 +136,7 @@ test('an edit changes the quantity and category of an item', async ({
   api,
   openDevice,
 }) => {
-  const maya = await api.createUser('Maya');
-  const home = await api.createHome([maya]);
+  const { home, maya } = await createHousehold(api);
   await api.createRow(maya, home, 'shopping-items', { name: 'Vinegar' });
   const device = await openDevice({ user: maya, home });
   const { page } = device;
@@ -162,8 +156,7 @@ test('Undo restores an item that a swipe deleted', async ({
   api,
   openDevice,
 }) => {
-  const maya = await api.createUser('Maya');
-  const home = await api.createHome([maya]);
+  const { home, maya } = await createHousehold(api);
   await api.createRow(maya, home, 'shopping-items', { name: 'Vinegar' });
   const device = await openDevice({ user: maya, home });
   const { page } = device;
@@ -180,13 +173,11 @@ test('Undo restores an item that a swipe deleted', async ({
   await expect(row).not.toBeChecked();
 });
 
-test('a frequent purchase is suggested with its category and becomes an expense', async ({
+test('a frequent purchase is suggested with its category', async ({
   api,
   openDevice,
 }) => {
-  const maya = await api.createUser('Maya');
-  const jonas = await api.createUser('Jonas');
-  const home = await api.createHome([maya, jonas]);
+  const { home, maya, jonas } = await createHousehold(api);
   for (const name of ['vinegar', 'Vinegar']) {
     const itemId = await api.createRow(jonas, home, 'shopping-items', {
       name,
@@ -197,13 +188,25 @@ test('a frequent purchase is suggested with its category and becomes an expense'
   const device = await openDevice({ user: maya, home });
   const { page } = device;
   await device.openTab('Shopping');
-  await page.getByRole('button', { name: 'Purchased · 2' }).click();
 
   await page.getByRole('button', { name: 'Add Vinegar' }).click();
-  await expect(page.getByRole('heading', { name: 'Cleaning' })).toBeVisible();
 
+  await expect(page.getByRole('heading', { name: 'Cleaning' })).toBeVisible();
+});
+
+test('a purchase becomes the title of a new expense', async ({
+  api,
+  openDevice,
+}) => {
+  const { home, maya } = await createHousehold(api);
+  await api.createRow(maya, home, 'shopping-items', { name: 'Vinegar' });
+  const device = await openDevice({ user: maya, home });
+  const { page } = device;
+  await device.openTab('Shopping');
   await getItem(page, 'Vinegar').click();
+
   await page.getByRole('button', { name: 'Add as expense' }).click();
+
   await expect(
     page.getByRole('textbox', { name: 'What was it for?' }),
   ).toHaveValue('Vinegar');

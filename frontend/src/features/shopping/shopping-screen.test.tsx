@@ -86,6 +86,16 @@ describe('ticking an item', () => {
     },
   );
 
+  it('shows the tick before the row moves to Purchased', async () => {
+    await renderShopping([buildItem()]);
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Milk' }));
+
+    expect(screen.getByRole('checkbox', { name: /Milk/ })).toBeChecked();
+    expect(screen.queryByText('Purchased · 1')).not.toBeOnTheScreen();
+    expect(await screen.findByText('Purchased · 1')).toBeOnTheScreen();
+  });
+
   it('plays haptic feedback', async () => {
     const haptics = { playSelection: jest.fn(), playSuccess: jest.fn() };
     await renderShopping([buildItem()], { haptics });

@@ -16,14 +16,16 @@ import { ItemMenu } from './item-menu';
 import { QuickAddBar } from './quick-add-bar';
 import { type NewItem, useAddItem } from './use-add-item';
 import { useItemActions } from './use-item-actions';
+import { usePendingItemFinder } from './use-pending-item-finder';
 import { useShoppingItems } from './use-shopping-items';
 
 export function ShoppingScreen(): ReactElement {
   const { t } = useTranslation();
   const items = useShoppingItems();
   const [listedItems, holdOrder] = useHeldValue(items);
-  const actions = useItemActions(items.pending, holdOrder);
-  const addItem = useAddItem(items.pending);
+  const findPendingItem = usePendingItemFinder(items.pending);
+  const actions = useItemActions(findPendingItem, holdOrder);
+  const addItem = useAddItem(findPendingItem);
   const guardWrite = useWriteGuard();
   const { isReadOnly } = useAccess();
   const { status } = useHomeLoadState();

@@ -9,16 +9,16 @@ import { useMembers } from '@/state/hooks/use-home';
 import { useWrites } from '@/state/hooks/use-writes';
 
 import { createDuplicatePatch } from './duplicate-patch';
-import { findItemByName } from './item-key';
 import type { ParsedItem } from './parse-quick-add';
+import type { FindPendingItem } from './use-pending-item-finder';
 
 export type NewItem = ParsedItem & { category: ShoppingCategory };
 
 /** Resolves to false if the write could not be stored. */
 export type AddItem = (item: NewItem) => Promise<boolean>;
 
-/** Returns a function that adds an item, or updates the one of `pendingItems` that has its name. */
-export function useAddItem(pendingItems: readonly ShoppingItem[]): AddItem {
+/** Returns a function that adds an item, or updates the pending one that has its name. */
+export function useAddItem(findPendingItem: FindPendingItem): AddItem {
   const { t } = useTranslation('shopping');
   const { haptics } = useServices();
   const { canEdit } = useMembers();
@@ -50,7 +50,7 @@ export function useAddItem(pendingItems: readonly ShoppingItem[]): AddItem {
   }
 
   return (item) => {
-    const duplicate = findItemByName(pendingItems, item.name);
+    const duplicate = findPendingItem(item.name);
     if (duplicate) return updateDuplicate(duplicate, item);
 
     haptics.playSelection();

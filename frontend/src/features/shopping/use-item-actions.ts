@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShoppingItem } from '@/api/types';
@@ -11,7 +10,7 @@ import { useServices } from '@/services/services-context';
 import { useWrites } from '@/state/hooks/use-writes';
 
 import { createExpensePrefill } from './expense-prefill';
-import { findItemByName } from './item-key';
+import type { FindPendingItem } from './use-pending-item-finder';
 
 export interface ItemActions {
   canDelete: (item: ShoppingItem) => boolean;
@@ -24,7 +23,7 @@ export interface ItemActions {
 
 /** The result keeps its identity when an item changes, so memoized rows can take it as a prop. */
 export function useItemActions(
-  pendingItems: readonly ShoppingItem[],
+  findPendingItem: FindPendingItem,
   onToggleStatus: () => void,
 ): ItemActions {
   const { t } = useTranslation(['shopping', 'common']);
@@ -35,11 +34,6 @@ export function useItemActions(
   const canDelete = useCanDelete();
   const guardWrite = useWriteGuard();
   const toast = useToast();
-  const latestPendingItems = useRef(pendingItems);
-
-  useEffect(() => {
-    latestPendingItems.current = pendingItems;
-  }, [pendingItems]);
 
   return {
     canDelete: ({ addedBy }) => canDelete(addedBy),
@@ -47,10 +41,7 @@ export function useItemActions(
       void deleteWithUndo('shoppingItems', id, t('deleted', { name })),
     toggleStatus: ({ id, name, purchaseId }) =>
       guardWrite(() => {
-        if (
-          purchaseId !== null &&
-          findItemByName(latestPendingItems.current, name)
-        ) {
+        if (purchaseId !== null && findPendingItem(name)) {
           return toast.showMessage(t('quickAdd.duplicate', { name }));
         }
         haptics.playSelection();
