@@ -110,6 +110,7 @@ describe('removal from a home', () => {
   it('counts the unsent writes when the list arrives before the queue is read', async () => {
     const device = await createTestDevice();
     await device.enqueue(ADD_RICE);
+    device.session.homes.selectHome(null);
     device.server.homes = [];
     const getAllKeys = device.storage.getAllKeys.bind(device.storage);
     jest
