@@ -12,6 +12,7 @@ export const moneyImport = {
   failed: 'That didn’t work',
   tooLarge: 'That file is too large. Files can be up to 5 MB and 100,000 rows.',
   invalidRow: 'Line {{line}} has a value that can’t be read: “{{value}}”.',
+  emptyCell: 'Line {{line}} has no date or no currency.',
   totalMismatch:
     'The rows don’t add up to the total on line {{line}}. Export the group from Splitwise again.',
   dateOrder: {

@@ -13,7 +13,9 @@ export function ImportError({ error }: { error: unknown }): ReactElement {
   function describeError(): string {
     if (hasErrorCode(error, 'import_invalid_row')) {
       const { line = '', value = '' } = error.params;
-      return t('import.invalidRow', { line, value });
+      return value === ''
+        ? t('import.emptyCell', { line })
+        : t('import.invalidRow', { line, value });
     }
     if (hasErrorCode(error, 'import_total_mismatch')) {
       return t('import.totalMismatch', { line: error.params.line ?? '' });
