@@ -2014,6 +2014,9 @@ components:
           format: date-time
           nullable: true
           description: The end of the covering member's Whole Home entitlement.
+        willRenew:
+          type: boolean
+          description: Whether an active subscription among the sources will renew.
     ChangeSet:
       type: object
       description: >-

@@ -41,6 +41,31 @@ test('purchase', async ({ api, openDevice, setClock, captureScreen }) => {
   await expect(page.getByText('You now cover Cabin')).toBeVisible();
 });
 
+test('cancelled subscription', async ({
+  api,
+  openDevice,
+  setClock,
+  captureScreen,
+}) => {
+  await setClock(TRIAL_START);
+  const user = await api.createUser('Maya');
+  const home = await api.createHome([user]);
+  await api.sendRequest(user, 'POST', '/billing/purchases', {
+    store: 'appStore',
+    receipt: JSON.stringify({
+      productId: 'hallway.wholehome.monthly',
+      transactionId: user.id,
+      isCancelled: true,
+    }),
+    homeId: home.id,
+  });
+  await setClock('2027-02-05T10:00:00Z');
+  const { page } = await openDevice({ user, home });
+  await openSettingsRow(page, /^Membership/);
+  await expect(page.getByText('Whole Home ends 7 Feb')).toBeVisible();
+  await captureScreen(page, 'membership-ending');
+});
+
 test('store states', async ({ api, openDevice, setClock, captureScreen }) => {
   await setClock(TRIAL_START);
   const user = await api.createUser('Maya');
