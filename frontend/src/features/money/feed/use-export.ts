@@ -17,7 +17,7 @@ interface ExportControl {
 export function useExport(): ExportControl {
   const { t } = useTranslation('money');
   const api = useApi();
-  const { sharing } = useServices();
+  const { fetchFile, sharing } = useServices();
   const toast = useToast();
   const homeId = useHome().id;
   const today = useToday();
@@ -29,6 +29,7 @@ export function useExport(): ExportControl {
           client.GET('/homes/{homeId}/export.csv', {
             params: { path: { homeId } },
             parseAs: 'arrayBuffer',
+            fetch: fetchFile,
           }),
         UPLOAD_TIMEOUT_MS,
       );
