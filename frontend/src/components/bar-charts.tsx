@@ -19,19 +19,18 @@ type ChartBar = {
   leading?: ReactNode;
 };
 
-/** Returns the length of `bar` relative to the longest of `bars`, from 0 to 1. */
-function getBarFraction(bar: ChartBar, bars: readonly ChartBar[]): number {
-  return bar.value > 0
-    ? bar.value / Math.max(...bars.map(({ value }) => value))
-    : 0;
+function getBarFraction({ value }: ChartBar, fullValue: number): number {
+  return value > 0 ? value / fullValue : 0;
 }
 
+/** Each bar fills its share of the sum. */
 export function HorizontalBarChart({
   bars,
 }: {
   bars: readonly ChartBar[];
 }): ReactElement {
   const styles = useStyles();
+  const totalValue = bars.reduce((sum, { value }) => sum + value, 0);
 
   return (
     <View role="list" style={styles.rows}>
@@ -51,7 +50,7 @@ export function HorizontalBarChart({
               <View
                 style={[
                   styles.rowBar,
-                  { width: `${getBarFraction(bar, bars) * 100}%` },
+                  { width: `${getBarFraction(bar, totalValue) * 100}%` },
                 ]}
               />
             </View>
@@ -79,6 +78,7 @@ export function VerticalBarChart({
 }: VerticalBarChartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxValue = Math.max(...bars.map(({ value }) => value));
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.columns}>
@@ -101,7 +101,7 @@ export function VerticalBarChart({
                 style={[
                   styles.columnBar,
                   isSelected && styles.selectedBar,
-                  { height: getBarFraction(bar, bars) * COLUMN_HEIGHT },
+                  { height: getBarFraction(bar, maxValue) * COLUMN_HEIGHT },
                 ]}
               />
             </View>
