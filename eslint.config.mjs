@@ -106,10 +106,11 @@ export default defineConfig(
   { files: ['*.mjs'], languageOptions: { globals: { URL: 'readonly' } } },
   {
     files: ['frontend/{src,dev}/**/*.{ts,tsx}'],
-    plugins: { 'react-hooks': reactHooks },
+    // These rules also find what the React Compiler would memoize wrongly.
+    extends: [reactHooks.configs.flat.recommended],
     rules: {
-      'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/incompatible-library': 'error',
     },
   },
   {

@@ -13,11 +13,13 @@ export function useUnreadIds({
     () => new Set(unread.map(({ id }) => id)),
   );
 
+  if (isFocused && unread.some(({ id }) => !unreadIds.has(id))) {
+    setUnreadIds(new Set([...unreadIds, ...unread.map(({ id }) => id)]));
+  }
+
   useEffect(() => {
     const [newestUnread] = unread;
-    if (!isFocused || !newestUnread) return;
-    setUnreadIds((ids) => new Set([...ids, ...unread.map(({ id }) => id)]));
-    markReadUpTo(newestUnread);
+    if (isFocused && newestUnread) markReadUpTo(newestUnread);
   }, [isFocused, markReadUpTo, unread]);
 
   return unreadIds;
