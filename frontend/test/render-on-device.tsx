@@ -17,7 +17,7 @@ export async function renderOnDevice(
 ): Promise<void> {
   renderWithProviders(
     <StateProvider manager={device.manager}>{element}</StateProvider>,
-    serviceOverrides,
+    { connectivity: device.connectivity, ...serviceOverrides },
   );
   await act(flushTasks);
 }

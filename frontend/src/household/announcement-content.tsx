@@ -6,15 +6,14 @@ import type { Announcement } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
-import { useFormatters } from '@/i18n/use-formatters';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { useIsLargeText } from '@/theme/use-is-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import { MemberAvatar } from './member-avatar';
 import { RowStatus } from './row-status';
-import { useCurrentTime } from './use-current-time';
 import { useShortMemberName } from './use-short-member-name';
+import { useTimeAgo } from './use-time-ago';
 
 type AnnouncementContentProps = {
   announcement: Announcement;
@@ -24,23 +23,6 @@ type AnnouncementContentProps = {
   /** A control at the end of the header. */
   trailing?: ReactNode;
 };
-
-function AnnouncementAge({
-  announcement: { createdAt, editedAt },
-}: Pick<AnnouncementContentProps, 'announcement'>): ReactElement {
-  // `formatTimeAgo` reads the clock, so its result must not be memoized.
-  'use no memo';
-  const { t } = useTranslation('announcements');
-  const { formatTimeAgo } = useFormatters();
-  useCurrentTime();
-  const time = formatTimeAgo(createdAt);
-
-  return (
-    <AppText variant="caption">
-      {editedAt === null ? time : t('edited', { time })}
-    </AppText>
-  );
-}
 
 /** The author, time and text of an announcement, for use inside a `Card`. */
 export function AnnouncementContent({
@@ -54,7 +36,8 @@ export function AnnouncementContent({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const getMemberName = useShortMemberName();
-  const { id, authorId, body, pinned } = announcement;
+  const { id, authorId, body, pinned, createdAt, editedAt } = announcement;
+  const time = useTimeAgo(createdAt);
 
   return (
     <View style={styles.content}>
@@ -64,7 +47,9 @@ export function AnnouncementContent({
           <AppText variant="row" numberOfLines={1} style={styles.author}>
             {getMemberName(authorId)}
           </AppText>
-          <AnnouncementAge announcement={announcement} />
+          <AppText variant="caption">
+            {editedAt === null ? time : t('edited', { time })}
+          </AppText>
         </View>
         {isUnread && <Badge label={t('new')} />}
         {pinned && (

@@ -11,7 +11,7 @@ import { ChoreRow } from './chore-row';
 import { useChoreRowActions } from './use-chore-row-actions';
 
 function ChoreRows(): ReactElement[] {
-  const actions = useChoreRowActions();
+  const actions = useChoreRowActions(jest.fn());
   return useRows('chores').map((chore) => (
     <ChoreRow key={chore.id} chore={chore} actions={actions} />
   ));

@@ -12,7 +12,7 @@ export interface ChoreRowActions {
 }
 
 /** A list calls this once for all of its `ChoreRow`s, because the hooks are slow to mount. */
-export function useChoreRowActions(): ChoreRowActions {
+export function useChoreRowActions(holdOrder: () => void): ChoreRowActions {
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
   const completeChore = useCompleteChore();
@@ -27,6 +27,7 @@ export function useChoreRowActions(): ChoreRowActions {
         openChore(chore);
       } else {
         onStart();
+        holdOrder();
         void completeChore(chore, null);
       }
     });

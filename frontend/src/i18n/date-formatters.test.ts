@@ -1,3 +1,5 @@
+import { toPlainDate } from '@/domain/dates';
+
 import { createI18n } from './create-i18n';
 import { createDateFormatters } from './date-formatters';
 import type { DateFormatters } from './date-formatters';
@@ -12,7 +14,7 @@ function createFormatters(
     languageTag,
     uses24HourClock,
     t: createI18n().t,
-    getNow: () => NOW,
+    today: toPlainDate(NOW),
   });
 }
 
@@ -102,5 +104,5 @@ it.each([
 ])('formats an instant %d minutes ago as %s', (minuteCount, expected) => {
   const instant = new Date(NOW.getTime() - minuteCount * 60_000).toISOString();
 
-  expect(british.formatTimeAgo(instant)).toBe(expected);
+  expect(british.formatTimeAgo(instant, NOW)).toBe(expected);
 });

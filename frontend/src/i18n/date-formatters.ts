@@ -8,7 +8,7 @@ import {
   getTimePart,
   toPlainDate,
 } from '@/domain/dates';
-import type { WallClock } from '@/domain/dates';
+import type { PlainDate, WallClock } from '@/domain/dates';
 
 const DATE_STYLES = {
   /** `10 Jan` */
@@ -52,7 +52,7 @@ export type DateFormatters = {
   /** `19:30 – 20:15`, with both dates when they differ. */
   formatTimeRange: (start: WallClock, end: WallClock) => string;
   /** Takes an ISO instant: `Just now`, `5 min ago`, `2 h ago`, `3 days ago`, then the date. */
-  formatTimeAgo: (instant: string) => string;
+  formatTimeAgo: (instant: string, now: Date) => string;
 };
 
 type DateFormatterOptions = {
@@ -60,14 +60,15 @@ type DateFormatterOptions = {
   /** `null` leaves the choice to the locale. */
   uses24HourClock: boolean | null;
   t: TFunction;
-  getNow: () => Date;
+  /** The formatters read no clock, because the React Compiler memoizes their results. */
+  today: PlainDate;
 };
 
 export function createDateFormatters({
   languageTag,
   uses24HourClock,
   t,
-  getNow,
+  today,
 }: DateFormatterOptions): DateFormatters {
   const formats = new Map<string, Intl.DateTimeFormat>();
   const hourCycle = uses24HourClock ? 'h23' : 'h12';
@@ -98,7 +99,7 @@ export function createDateFormatters({
   }
 
   function isCurrentYear(value: string): boolean {
-    return value.startsWith(String(getNow().getFullYear()));
+    return value.startsWith(today.slice(0, 'YYYY'.length));
   }
 
   function formatDate(value: WallClock, style: DateStyle = 'medium'): string {
@@ -116,7 +117,7 @@ export function createDateFormatters({
   }
 
   function getDayOffset(value: WallClock): number {
-    return countDaysBetween(toPlainDate(getNow()), value);
+    return countDaysBetween(today, value);
   }
 
   function formatNamedDate(
@@ -188,8 +189,7 @@ export function createDateFormatters({
     });
   }
 
-  function formatTimeAgo(instant: string): string {
-    const now = getNow();
+  function formatTimeAgo(instant: string, now: Date): string {
     const minuteCount = Math.floor(
       (now.getTime() - Date.parse(instant)) / MILLISECONDS_PER_MINUTE,
     );

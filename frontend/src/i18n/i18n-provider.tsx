@@ -3,6 +3,8 @@ import { useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import type { PlainDate } from '@/domain/dates';
+
 import { createI18n } from './create-i18n';
 import { createDateFormatters } from './date-formatters';
 import { formatNameList } from './format-name-list';
@@ -12,7 +14,10 @@ import type { Formatters } from './use-formatters';
 
 const MONDAY = 1;
 
-export function I18nProvider({ children }: PropsWithChildren): ReactElement {
+export function I18nProvider({
+  today,
+  children,
+}: PropsWithChildren<{ today: PlainDate }>): ReactElement {
   const [i18n] = useState(createI18n);
   const [{ languageTag, decimalSeparator }] = useLocales();
   const [{ uses24hourClock, firstWeekday }] = useCalendars();
@@ -25,13 +30,20 @@ export function I18nProvider({ children }: PropsWithChildren): ReactElement {
         languageTag,
         uses24HourClock: uses24hourClock,
         t,
-        getNow: () => new Date(),
+        today,
       }),
       // expo-localization numbers Sunday as 1.
       firstWeekday: firstWeekday === null ? MONDAY : firstWeekday - 1,
       formatNameList: (names) => formatNameList(names, t),
     };
-  }, [i18n, languageTag, decimalSeparator, uses24hourClock, firstWeekday]);
+  }, [
+    i18n,
+    languageTag,
+    decimalSeparator,
+    uses24hourClock,
+    firstWeekday,
+    today,
+  ]);
 
   return (
     <I18nextProvider i18n={i18n}>

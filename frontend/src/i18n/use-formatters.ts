@@ -12,7 +12,7 @@ export type Formatters = DateFormatters &
 
 export const FormattersContext = createContext<Formatters | null>(null);
 
-/** Returns the formatters for the device's locale. The object changes only with the locale. */
+/** Returns the formatters for the device's locale. The object changes with the locale and at midnight. */
 export function useFormatters(): Formatters {
   const formatters = useContext(FormattersContext);
   if (formatters === null) {

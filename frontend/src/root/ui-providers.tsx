@@ -10,17 +10,21 @@ import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
 import { ThemeProvider } from '@/theme/theme-provider';
 
+import { useDeviceDate } from './use-device-date';
+
 /** Everything that shared components need. None of it depends on a session. */
 export function UiProviders({
   services,
   children,
 }: PropsWithChildren<{ services: Services }>): ReactElement {
+  const today = useDeviceDate(services);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <I18nProvider>
+            <I18nProvider today={today}>
               <ThemeProvider>
                 <ConfirmProvider>
                   {children}

@@ -22,7 +22,6 @@ import { useRowPermissions } from '@/household/use-row-permissions';
 import type { ScreenProps } from '@/navigation/params';
 import { useRow, useRows } from '@/state/hooks/use-rows';
 import { useRefresh } from '@/state/hooks/use-sync-status';
-import { useToday } from '@/state/hooks/use-today';
 
 import { ChoreChips } from './chore-chips';
 import { CompletionFooter } from './completion-footer';
@@ -113,8 +112,6 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactElement {
   const { deleteWithUndo } = useRowActions();
   const { canChange, canDelete } = useRowPermissions(chore.createdBy);
   const skip = useSkipChore(chore);
-  // As a key, it renews memoized text such as "Today" after midnight.
-  const today = useToday();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isLive = chore.deletedAt === null;
 
@@ -165,7 +162,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactElement {
       actions={headerActions}
       footer={isOpenChore(chore) && <CompletionFooter chore={chore} />}
     >
-      <ChoreBody key={today} chore={chore} skip={skip} />
+      <ChoreBody chore={chore} skip={skip} />
       <ActionSheet
         title={chore.title}
         actions={menuActions}

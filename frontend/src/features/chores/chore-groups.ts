@@ -7,7 +7,7 @@ import {
   type PlainDate,
   toLocalDate,
 } from '@/domain/dates';
-import { compareStrings } from '@/domain/text';
+import { compareDueOrder } from '@/household/compare-due-order';
 
 const GROUP_KEYS = [
   'overdue',
@@ -22,13 +22,6 @@ type GroupKey = (typeof GROUP_KEYS)[number];
 interface ChoreGroup {
   key: GroupKey;
   chores: Chore[];
-}
-
-function compareByDueAt(left: Chore, right: Chore): number {
-  return (
-    compareStrings(left.dueAt, right.dueAt) ||
-    compareStrings(left.title, right.title)
-  );
 }
 
 /** Returns the groups that are not empty, each in due order. `firstWeekday` is 0 for Sunday. */
@@ -50,7 +43,7 @@ export function groupChoresByDueDate(
     return date < laterStart ? 'nextWeek' : 'later';
   }
 
-  const sortedChores = [...chores].sort(compareByDueAt);
+  const sortedChores = [...chores].sort(compareDueOrder);
   return GROUP_KEYS.map((key) => ({
     key,
     chores: sortedChores.filter((chore) => getGroupKey(chore) === key),

@@ -11,7 +11,6 @@ import { HomeStatus } from '@/household/home-status';
 import { useWriteGuard } from '@/household/use-write-guard';
 import { usePreference } from '@/state/hooks/use-preference';
 import { useRows } from '@/state/hooks/use-rows';
-import { useToday } from '@/state/hooks/use-today';
 
 import type { ChoreScope } from './chore-list-props';
 import { CompletionList } from './completion-list';
@@ -25,8 +24,6 @@ export function ChoresScreen(): ReactElement {
   const { t } = useTranslation(['chores', 'common']);
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
-  // As a key, it renews memoized text such as "Today" after midnight.
-  const today = useToday();
   const hasChores = useRows('chores').length > 0;
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('pending');
   const [scope, setScope] = usePreference<ChoreScope>('chores.scope', 'all');
@@ -76,9 +73,9 @@ export function ChoresScreen(): ReactElement {
     >
       <HomeContent>
         {status === 'pending' ? (
-          <PendingList key={today} header={header} scope={scope} />
+          <PendingList header={header} scope={scope} />
         ) : (
-          <CompletionList key={today} header={header} scope={scope} />
+          <CompletionList header={header} scope={scope} />
         )}
         {hasChores && (
           <Fab

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Chore } from '@/api/types';
 import { EmptyState } from '@/components/empty-state';
 import { GroupedList, type ListSection } from '@/components/grouped-list';
+import { useHeldValue } from '@/components/use-held-value';
 import { ChoreRow } from '@/household/chore-row';
 import { useChoreRowActions } from '@/household/use-chore-row-actions';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -22,8 +23,8 @@ export function PendingList({ header, scope }: ChoreListProps): ReactElement {
   const { firstWeekday } = useFormatters();
   const { myId } = useMembers();
   const { refresh } = useRefresh();
-  const rowActions = useChoreRowActions();
-  const chores = useRows('chores');
+  const [chores, holdOrder] = useHeldValue(useRows('chores'));
+  const rowActions = useChoreRowActions(holdOrder);
   const today = useToday();
 
   const sections = useMemo(() => {

@@ -1,6 +1,6 @@
 import type { Chore } from '@/api/types';
 import { getDatePart, type PlainDate } from '@/domain/dates';
-import { compareStrings } from '@/domain/text';
+import { compareDueOrder } from '@/household/compare-due-order';
 
 const MAX_LISTED_COUNT = 5;
 
@@ -12,10 +12,6 @@ interface ChoreAgenda {
   nextChore: Chore | undefined;
 }
 
-function compareDueDates(left: Chore, right: Chore): number {
-  return compareStrings(left.dueAt, right.dueAt);
-}
-
 export function createChoreAgenda(
   chores: readonly Chore[],
   today: PlainDate,
@@ -23,7 +19,7 @@ export function createChoreAgenda(
 ): ChoreAgenda {
   const pendingChores = chores
     .filter(({ status }) => status === 'pending')
-    .sort(compareDueDates);
+    .sort(compareDueOrder);
   const dueChores = pendingChores.filter(
     ({ dueAt }) => getDatePart(dueAt) <= today,
   );
@@ -32,7 +28,7 @@ export function createChoreAgenda(
     ...dueChores.filter(({ assigneeId }) => assigneeId !== userId),
   ]
     .slice(0, MAX_LISTED_COUNT)
-    .sort(compareDueDates);
+    .sort(compareDueOrder);
 
   return {
     listedChores,

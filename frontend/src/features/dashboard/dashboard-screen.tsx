@@ -10,7 +10,6 @@ import { HomeStatus } from '@/household/home-status';
 import { useAnnouncements } from '@/household/use-announcements';
 import { useHome } from '@/state/hooks/use-home';
 import { useRefresh } from '@/state/hooks/use-sync-status';
-import { useToday } from '@/state/hooks/use-today';
 
 import { AccessWarning } from './access-warning';
 import { DueChores } from './due-chores';
@@ -27,8 +26,6 @@ export function DashboardScreen(): ReactElement {
   const home = useHome();
   const { refresh } = useRefresh();
   const { announcements, unread } = useAnnouncements();
-  // As a key, it renews memoized text such as "Today" after midnight.
-  const today = useToday();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
   const [latestAnnouncement] = announcements;
   const hasUnread = unread.length > 0;
@@ -62,7 +59,7 @@ export function DashboardScreen(): ReactElement {
           <AccessWarning />
           <BalanceSummary hasAction />
           <GettingStarted />
-          <DueChores key={today} />
+          <DueChores />
           <TilePair>
             <ShoppingTile />
             <EventTile />

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
+import { useHeldValue } from '@/components/use-held-value';
 import { ChoreRow } from '@/household/chore-row';
 import { useChoreRowActions } from '@/household/use-chore-row-actions';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -19,8 +20,8 @@ export function DueChores(): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatRelativeDate } = useFormatters();
   const navigation = useNavigation();
-  const rowActions = useChoreRowActions();
-  const chores = useRows('chores');
+  const [chores, holdOrder] = useHeldValue(useRows('chores'));
+  const rowActions = useChoreRowActions(holdOrder);
   const today = useToday();
   const { myId } = useMembers();
   const { listedChores, omittedCount, nextChore } = useMemo(

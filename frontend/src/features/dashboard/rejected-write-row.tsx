@@ -6,8 +6,8 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import type { IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
+import { useTimeAgo } from '@/household/use-time-ago';
 import { useErrorMessage } from '@/i18n/use-error-message';
-import { useFormatters } from '@/i18n/use-formatters';
 import type { Collection } from '@/state/rows/table';
 import type { RejectedWrite } from '@/state/writes/queue-summary';
 import { createStylesHook } from '@/theme/create-styles-hook';
@@ -37,7 +37,6 @@ export function RejectedWriteRow({
 }: RejectedWriteRowProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const styles = useStyles();
-  const { formatTimeAgo } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const operation =
     'collection' in write
@@ -45,7 +44,7 @@ export function RejectedWriteRow({
           noun: t(`rejected.nouns.${write.collection}`),
         })
       : t(`rejected.writes.${write.type}`);
-  const time = formatTimeAgo(createdAt);
+  const time = useTimeAgo(createdAt);
   const description = title ?? operation;
 
   return (

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { MemberAvatar } from '@/household/member-avatar';
 import { useMemberName } from '@/household/use-member-name';
-import { useFormatters } from '@/i18n/use-formatters';
+import { useTimeAgo } from '@/household/use-time-ago';
 import { useMembers } from '@/state/hooks/use-home';
 
 import { getSortInstant } from './item-groups';
@@ -23,7 +23,7 @@ type ItemMenuProps = {
 
 function ItemDetails({ item }: { item: ShoppingItem }): ReactElement {
   const { t } = useTranslation('shopping');
-  const { formatTimeAgo } = useFormatters();
+  const time = useTimeAgo(getSortInstant(item));
   const { myId } = useMembers();
   const getMemberName = useMemberName();
   const field = item.purchasedBy === null ? 'addedBy' : 'purchasedBy';
@@ -40,7 +40,7 @@ function ItemDetails({ item }: { item: ShoppingItem }): ReactElement {
         }
         subtitle={t('menu.details', {
           category: t(`categories.${item.category}`),
-          time: formatTimeAgo(getSortInstant(item)),
+          time,
         })}
       />
     </RowGroup>
