@@ -38,16 +38,16 @@ export const moneyImport = {
   duplicates_other:
     '{{total}} rows were imported before, and aren’t added again.',
   changed: {
-    title_one: '{{total}} row changed since you imported it',
-    title_other: '{{total}} rows changed since you imported them',
+    title_one: '{{total}} imported row has changed',
+    title_other: '{{total}} imported rows have changed',
     message:
-      'Changed rows are skipped, so nothing counts twice. Update them in Hallway yourself. If someone was renamed, match their new name below.',
+      'Changes are skipped, so nothing counts twice. Edit those expenses in Hallway, or match a renamed person below.',
   },
   missing: {
-    title_one: '{{total}} imported row is no longer in this file',
-    title_other: '{{total}} imported rows are no longer in this file',
+    title_one: '{{total}} imported row is missing',
+    title_other: '{{total}} imported rows are missing',
     message:
-      'Whatever was deleted or replaced in Splitwise still counts here until you delete it in Hallway too.',
+      'What was deleted in Splitwise still counts here until you delete it too.',
   },
   nothingNew: 'Nothing new to import',
   people: 'Who is who',

@@ -72,14 +72,16 @@ afterEach(() => jest.useRealTimers());
 it('warns about rows that changed since their import', async () => {
   await renderPreview(CHANGED_REPORT);
 
-  expect(await screen.findByText(/^1 row changed since/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 imported row has changed'),
+  ).toBeOnTheScreen();
 });
 
 it('warns about imported rows that the file no longer has', async () => {
   await renderPreview({ ...EMPTY_REPORT, duplicateCount: 1, missingCount: 2 });
 
   expect(
-    await screen.findByText(/^2 imported rows are no longer/),
+    await screen.findByText('2 imported rows are missing'),
   ).toBeOnTheScreen();
 });
 
