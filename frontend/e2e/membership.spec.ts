@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
 import { approvePendingPurchases } from '../dev/dev-state';
+import type { TestUser } from '../test/test-api';
 import { openSettingsRow, verifyEmail } from './support/account-steps';
-import { test } from './support/fixtures';
+import type { Device } from './support/device';
+import { test as baseTest } from './support/fixtures';
 import { getButton, getDialogButton } from './support/locators';
 
 const TRIAL_START = '2027-01-04T09:00:00Z';
@@ -14,6 +16,19 @@ async function buyWholeHome(page: Page): Promise<void> {
   await getButton(page, 'Get Whole Home').click();
   await expect(page.getByText('Whole Home is active')).toBeVisible();
 }
+
+/** `payer` has two homes, and has just bought Whole Home for the open one, Flat 2. */
+const test = baseTest.extend<{ payer: { user: TestUser; device: Device } }>({
+  payer: async ({ api, openDevice, setClock }, provide) => {
+    await setClock(TRIAL_START);
+    const user = await api.createUser('Maya');
+    const home = await api.createHome([user]);
+    await api.createHome([user], { name: 'Cabin' });
+    const device = await openDevice({ user, home });
+    await buyWholeHome(device.page);
+    await provide({ user, device });
+  },
+});
 
 test('acceptance check 10: the home is read-only after the trial', async ({
   api,
@@ -161,15 +176,9 @@ test('the Dashboard leads to re-verification before Student access ends', async 
 });
 
 test('a subscriber gets no warning before the renewal date', async ({
-  api,
-  openDevice,
+  payer: { device },
   setClock,
 }) => {
-  await setClock(TRIAL_START);
-  const user = await api.createUser('Maya');
-  const device = await openDevice({ user, home: await api.createHome([user]) });
-  await buyWholeHome(device.page);
-
   await setClock('2028-01-02T10:00:00Z');
   await device.launch();
 
@@ -177,11 +186,7 @@ test('a subscriber gets no warning before the renewal date', async ({
   await expect(getButton(device.page, /^(See plans|Verify)$/)).toHaveCount(0);
 });
 
-test('Manage subscription opens the store', async ({ api, openDevice }) => {
-  const user = await api.createUser('Maya');
-  const device = await openDevice({ user, home: await api.createHome([user]) });
-  await buyWholeHome(device.page);
-
+test('Manage subscription opens the store', async ({ payer: { device } }) => {
   await getButton(device.page, 'Manage subscription').click();
 
   await expect
@@ -190,13 +195,9 @@ test('Manage subscription opens the store', async ({ api, openDevice }) => {
 });
 
 test('switching from Whole Home to Housemate warns, then replaces the plan', async ({
-  api,
-  openDevice,
+  payer,
 }) => {
-  const user = await api.createUser('Maya');
-  const home = await api.createHome([user]);
-  const { page } = await openDevice({ user, home });
-  await buyWholeHome(page);
+  const { page } = payer.device;
 
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await page.getByRole('radio', { name: /^Housemate/ }).click();
@@ -231,12 +232,9 @@ test('a housemate replaces lapsed coverage without a warning', async ({
 
 test('an admin ends coverage by changing the plan type, after a warning', async ({
   api,
-  openDevice,
+  payer: { user, device },
 }) => {
-  const user = await api.createUser('Maya');
-  const home = await api.createHome([user]);
-  const { page } = await openDevice({ user, home });
-  await buyWholeHome(page);
+  const { page } = device;
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Whole Home.*You cover everyone/).click();
@@ -245,18 +243,20 @@ test('an admin ends coverage by changing the plan type, after a warning', async 
 
   await expect
     .poll(() => api.listHomes(user))
-    .toMatchObject([{ planType: 'housemate', coveredByUserId: null }]);
+    .toContainEqual(
+      expect.objectContaining({
+        name: 'Flat 2',
+        planType: 'housemate',
+        coveredByUserId: null,
+      }),
+    );
 });
 
 test('a payer moves the coverage to another home', async ({
   api,
-  openDevice,
+  payer: { user, device },
 }) => {
-  const user = await api.createUser('Maya');
-  const home = await api.createHome([user]);
-  await api.createHome([user], { name: 'Cabin' });
-  const { page } = await openDevice({ user, home });
-  await buyWholeHome(page);
+  const { page } = device;
 
   await getButton(page, /^Covered home/).click();
   await page.getByRole('dialog').getByRole('radio', { name: 'Cabin' }).click();
