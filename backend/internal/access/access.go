@@ -20,6 +20,7 @@ func Compute(membership *database.Membership, now time.Time) database.Access {
 		ExpiresAt:         membership.TrialStartedAt.Add(TrialDuration),
 		CheckedAt:         now,
 		CoverageExpiresAt: membership.CoverageExpiresAt,
+		WillRenew:         membership.RenewsAt != nil && membership.RenewsAt.After(now),
 	}
 	extendAccess(&access, database.KindStudent, membership.StudentExpiresAt)
 	extendAccess(&access, database.KindHousemate, membership.HousemateExpiresAt)

@@ -87,6 +87,41 @@ func TestCancellationMakesPhonesSync(t *testing.T) {
 	assert.Greater(t, h.Ben.Sync(h.Home).ToVersion, version)
 }
 
+func TestAccessOfACoveredMemberEndsWithThePayersCancellation(t *testing.T) {
+	t.Parallel()
+	h := newAppStoreHousehold(t)
+	period := h.subscribeBen(wholeHomeMonthly)
+	setCoverage(h.Ben, h.Home).RequireSuccess()
+
+	h.notifyRenewalChange(period, jwt.MapClaims{"autoRenewStatus": 0})
+
+	assert.False(t, h.Cleo.GetAccess(h.Home).WillRenew)
+}
+
+func TestAccessRenewsWhileAnyOfItsSubscriptionsDoes(t *testing.T) {
+	t.Parallel()
+	h := newExpiredHousehold(t)
+	h.Ana.Buy(wholeHomeMonthly, h.Home)
+	h.AdvanceTime(day)
+	cancelledReceipt := `{"productId": "hallway.housemate.monthly", "transactionId": "1", "isCancelled": true}`
+
+	recordTransaction(h.Ben, cancelledReceipt).RequireSuccess()
+
+	assert.True(t, h.Ben.GetAccess(h.Home).WillRenew)
+}
+
+func TestPayersOwnHousematePlanDoesNotRenewAnotherMembersAccess(t *testing.T) {
+	t.Parallel()
+	h := newExpiredHousehold(t)
+	cancelledReceipt := `{"productId": "hallway.wholehome.monthly", "transactionId": "1", "isCancelled": true}`
+	recordTransaction(h.Ben, cancelledReceipt).RequireSuccess()
+	setCoverage(h.Ben, h.Home).RequireSuccess()
+
+	h.Ben.Buy(housemateMonthly, nil)
+
+	assert.False(t, h.Cleo.GetAccess(h.Home).WillRenew)
+}
+
 func TestJobFollowsACancellationOnPlay(t *testing.T) {
 	t.Parallel()
 	h := newPlayHousehold(t)

@@ -39,6 +39,7 @@ type Access struct {
 	Source            string     `json:"source"`
 	CheckedAt         time.Time  `json:"checkedAt"`
 	CoverageExpiresAt *time.Time `json:"coverageExpiresAt"`
+	WillRenew         bool       `json:"willRenew"`
 }
 
 // IsActive reports whether the member had full access at CheckedAt.

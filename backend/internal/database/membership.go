@@ -33,6 +33,8 @@ type Membership struct {
 	HousemateExpiresAt *time.Time
 	StudentExpiresAt   *time.Time
 	CoverageExpiresAt  *time.Time
+	// RenewsAt is the latest expiry among the subscriptions that apply and will renew.
+	RenewsAt *time.Time
 }
 
 const membershipQuery = `
@@ -43,7 +45,9 @@ SELECT h.epoch AS home_epoch, h.version AS home_version, m.role, m.left_at IS NO
 FROM members m, homes h, users u, LATERAL (
   SELECT max(expires_at) FILTER (WHERE kind = 'housemate' AND user_id = $2) AS housemate_expires_at,
     max(expires_at) FILTER (WHERE kind = 'student' AND user_id = $2) AS student_expires_at,
-    max(expires_at) FILTER (WHERE kind = 'wholeHome' AND user_id = h.covered_by_user_id) AS coverage_expires_at
+    max(expires_at) FILTER (WHERE kind = 'wholeHome' AND user_id = h.covered_by_user_id) AS coverage_expires_at,
+    max(expires_at) FILTER (WHERE will_renew
+      AND (kind = 'housemate' AND user_id = $2 OR kind = 'wholeHome' AND user_id = h.covered_by_user_id)) AS renews_at
   FROM entitlements WHERE user_id = ANY (ARRAY[$2, h.covered_by_user_id])) entitled
 WHERE m.home_id = $1 AND m.user_id = $2 AND h.id = $1 AND u.id = $2`
 

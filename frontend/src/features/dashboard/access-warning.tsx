@@ -7,16 +7,14 @@ import { useAccess } from '@/state/hooks/use-home';
 
 const WARNING_DAY_COUNT = 3;
 
-/**
- * Warns during the last days of a trial or of Student access. A subscription gets no warning,
- * because it renews at its expiry unless the payer has cancelled it in the store.
- */
+/** Warns during the last days of access that no subscription will renew. */
 export function AccessWarning(): ReactElement | null {
   const { t } = useTranslation(['dashboard', 'sync']);
   const navigation = useNavigation();
-  const { isReadOnly, source, daysLeft } = useAccess();
+  const { isReadOnly, source, daysLeft, willRenew } = useAccess();
+  const isSubscription = source === 'housemate' || source === 'wholeHome';
 
-  if (source !== 'trial' && source !== 'student') return null;
+  if (source === null || (willRenew ?? isSubscription)) return null;
   if (isReadOnly || !daysLeft || daysLeft > WARNING_DAY_COUNT) return null;
 
   return (
@@ -27,9 +25,9 @@ export function AccessWarning(): ReactElement | null {
       message={t(`accessWarning.message.${source}`)}
       action={{
         label: t(
-          source === 'trial'
-            ? 'sync:readOnly.seePlans'
-            : 'accessWarning.verify',
+          source === 'student'
+            ? 'accessWarning.verify'
+            : 'sync:readOnly.seePlans',
         ),
         onPress: () => navigation.navigate('Membership'),
       }}

@@ -21,6 +21,8 @@ export interface AccessStatus {
   daysLeft: number | null;
   /** The end of the covering member's Whole Home membership; also null without coverage. */
   coverageExpiresAt: string | null;
+  /** Whether a subscription will extend the access; undefined until a sync has said so. */
+  willRenew?: boolean;
 }
 
 /** Returns `previous` if only latency moved the offset, so that an idle sync stores nothing. */
@@ -62,6 +64,7 @@ export function createAccessStatus(
     expiresAt: access?.expiresAt ?? null,
     daysLeft: access && countDaysLeft(access, serverTime),
     coverageExpiresAt: access?.coverageExpiresAt ?? null,
+    willRenew: access?.willRenew,
   };
 }
 
