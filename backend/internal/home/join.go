@@ -33,7 +33,10 @@ func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode, clientI
 		if err != nil || tx.Home.InviteCode != code {
 			return nil, newCodeNotFoundError()
 		}
-		return tx.Home, addMember(tx, user)
+		if err := addMember(tx, user); err != nil {
+			return nil, err
+		}
+		return tx.Home, addToDefaultSplit(tx, user.ID)
 	})
 }
 
