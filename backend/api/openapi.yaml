@@ -1507,7 +1507,8 @@ components:
       type: object
       x-go-type: database.Member
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [userId, displayName, avatarRef, role, joinedAt, leftAt]
+      required:
+        [userId, displayName, avatarRef, role, joinedAt, rejoinedAt, leftAt]
       properties:
         userId: { $ref: '#/components/schemas/Uuid' }
         displayName:
@@ -1518,6 +1519,11 @@ components:
         joinedAt:
           allOf: [{ $ref: '#/components/schemas/Instant' }]
           description: The first time; join order is by this, then `userId`.
+        rejoinedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The latest time that the member joined after having left.
         leftAt: { type: string, format: date-time, nullable: true }
     MemberPatch:
       type: object

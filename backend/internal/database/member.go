@@ -25,6 +25,7 @@ type Member struct {
 	AvatarRef   *uuid.UUID `json:"avatarRef"`
 	Role        string     `json:"role"`
 	JoinedAt    time.Time  `json:"joinedAt"`
+	RejoinedAt  *time.Time `json:"rejoinedAt"`
 	LeftAt      *time.Time `json:"leftAt"`
 }
 

@@ -70,7 +70,9 @@ func addMember(tx *changefeed.Tx, user *database.User) error {
 		return domain.NewError(domain.CodeHomeFull, "a home may have at most %d members", maxMembersPerHome)
 	}
 	if former := members.Find(user.ID); former != nil {
-		return tx.Update(database.NewMember(user, database.RoleMember, former.JoinedAt))
+		member := database.NewMember(user, database.RoleMember, former.JoinedAt)
+		member.RejoinedAt = new(tx.Now)
+		return tx.Update(member)
 	}
 	return changefeed.Insert(tx, database.NewMember(user, database.RoleMember, members.GetNextJoinTime(tx.Now)))
 }

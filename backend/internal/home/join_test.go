@@ -53,6 +53,7 @@ func TestRejoiningReactivatesTheMembership(t *testing.T) {
 	expected := database.Members(h.Ana.Sync(h.Home).Members).Find(h.Ben.ID)
 	h.Ben.Post(h.Home.Path("leave"), nil).RequireSuccess()
 	h.AdvanceTime(time.Hour)
+	expected.RejoinedAt = new(h.Clock.Now())
 
 	h.Ben.Join(h.Home)
 

@@ -38,8 +38,25 @@ describe('findJoinOffers', () => {
   });
 
   it('does not repeat an answered offer', () => {
-    const answeredKeys = [getOfferKey(chore.id, 'new')];
+    const answeredKeys = [getOfferKey(chore.id, newMember)];
 
     expect(findChoreOffers(newMember, answeredKeys)).toEqual([]);
+  });
+
+  it('offers a member who rejoined after the row was created', () => {
+    const rejoinedMember = {
+      ...newMember,
+      joinedAt: '2027-01-04T12:00:00Z',
+      rejoinedAt: '2027-02-01T12:00:00Z',
+    };
+
+    expect(findChoreOffers(rejoinedMember)).toHaveLength(1);
+  });
+
+  it('repeats an offer that was answered before the member rejoined', () => {
+    const answeredKeys = [getOfferKey(chore.id, newMember)];
+    const rejoinedMember = { ...newMember, rejoinedAt: '2027-02-01T12:00:00Z' };
+
+    expect(findChoreOffers(rejoinedMember, answeredKeys)).toHaveLength(1);
   });
 });

@@ -13,11 +13,16 @@ export interface JoinOffer<Row extends SharedRow> {
   userIds: string[];
 }
 
-export function getOfferKey(rowId: string, userId: string): string {
-  return `${rowId}:${userId}`;
+function getLatestJoinTime({ joinedAt, rejoinedAt }: Member): number {
+  return Date.parse(rejoinedAt ?? joinedAt);
 }
 
-/** Pairs each row with the current members who joined after its creation and take no part in it. */
+/** The key includes the join time, so that an answer does not apply to a later rejoin. */
+export function getOfferKey(rowId: string, member: Member): string {
+  return `${rowId}:${member.userId}:${getLatestJoinTime(member)}`;
+}
+
+/** Pairs each row with the current members who joined or rejoined after its creation and take no part in it. */
 export function findJoinOffers<Row extends SharedRow>(
   rows: readonly Row[],
   getParticipantIds: (row: Row) => readonly string[],
@@ -29,10 +34,10 @@ export function findJoinOffers<Row extends SharedRow>(
       row,
       userIds: currentMembers
         .filter(
-          ({ userId, joinedAt }) =>
-            Date.parse(joinedAt) > Date.parse(row.createdAt) &&
-            !getParticipantIds(row).includes(userId) &&
-            !answeredKeys.includes(getOfferKey(row.id, userId)),
+          (member) =>
+            getLatestJoinTime(member) > Date.parse(row.createdAt) &&
+            !getParticipantIds(row).includes(member.userId) &&
+            !answeredKeys.includes(getOfferKey(row.id, member)),
         )
         .map(({ userId }) => userId),
     }))

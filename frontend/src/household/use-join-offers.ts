@@ -45,7 +45,9 @@ export function useJoinOffers<Row extends SharedRow>(
     joinedUserIds: sortByJoinOrder(offers.flatMap(({ userIds }) => userIds)),
     dismissOffers(dismissedOffers) {
       const newKeys = dismissedOffers.flatMap(({ row, userIds }) =>
-        userIds.map((userId) => getOfferKey(row.id, userId)),
+        current
+          .filter(({ userId }) => userIds.includes(userId))
+          .map((member) => getOfferKey(row.id, member)),
       );
       setStoredKeys([...answeredKeys, ...newKeys].join(KEY_SEPARATOR));
     },

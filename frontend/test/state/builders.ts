@@ -62,6 +62,7 @@ export function buildMember(fields: Partial<Member> = {}): Member {
     avatarRef: null,
     role: 'member',
     joinedAt: CREATED_AT,
+    rejoinedAt: null,
     leftAt: null,
     ...fields,
   };
