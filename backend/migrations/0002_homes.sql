@@ -29,6 +29,17 @@ CREATE TABLE members (
 CREATE INDEX ON members (user_id);
 COMMENT ON TABLE members IS 'A current or former member, with the copy of their profile that housemates sync.';
 
+CREATE TABLE synced_rows (
+    home_id  uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
+    row_id   uuid NOT NULL,
+    version  bigint NOT NULL,
+    property text COLLATE "C" NOT NULL,
+    object   text NOT NULL,
+    PRIMARY KEY (home_id, row_id, property)
+);
+CREATE INDEX ON synced_rows (home_id, version);
+COMMENT ON TABLE synced_rows IS 'The JSON of each row that phones sync, stored with the row. A migration that changes such a row changes its object too.';
+
 CREATE TABLE idempotency_keys (
     home_id uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
     user_id uuid NOT NULL,
@@ -52,4 +63,4 @@ ALTER TABLE users ADD FOREIGN KEY (avatar_ref) REFERENCES photos;
 
 -- +goose Down
 ALTER TABLE users DROP CONSTRAINT users_avatar_ref_fkey;
-DROP TABLE photos, idempotency_keys, members, homes;
+DROP TABLE photos, idempotency_keys, synced_rows, members, homes;

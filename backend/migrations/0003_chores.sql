@@ -19,7 +19,7 @@ CREATE TABLE chores (
     created_at      timestamptz NOT NULL,
     deleted_at      timestamptz
 );
-CREATE INDEX ON chores (home_id, version);
+CREATE INDEX ON chores (home_id);
 COMMENT ON TABLE chores IS 'A task. due_at is a date, or a date and time, on the clock of the home.';
 
 CREATE TABLE chore_completions (
@@ -37,7 +37,7 @@ CREATE TABLE chore_completions (
     photo_pending boolean NOT NULL,
     deleted_at    timestamptz
 );
-CREATE INDEX ON chore_completions (home_id, version);
+CREATE INDEX ON chore_completions (home_id);
 CREATE INDEX ON chore_completions (chore_id, due_at);
 CREATE INDEX ON chore_completions (photo_ref) WHERE photo_ref IS NOT NULL;
 COMMENT ON TABLE chore_completions IS 'One member completing the occurrence of a chore that was due at due_at.';
@@ -53,7 +53,7 @@ CREATE TABLE absences (
     created_at timestamptz NOT NULL,
     deleted_at timestamptz
 );
-CREATE INDEX ON absences (home_id, version);
+CREATE INDEX ON absences (home_id);
 COMMENT ON TABLE absences IS 'Dates, both ends included, on which rotations pass over a member.';
 
 -- +goose Down

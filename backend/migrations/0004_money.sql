@@ -17,7 +17,7 @@ CREATE TABLE expense_series (
     created_at   timestamptz NOT NULL,
     deleted_at   timestamptz
 );
-CREATE INDEX ON expense_series (home_id, version);
+CREATE INDEX ON expense_series (home_id);
 CREATE INDEX ON expense_series (next_run_on) WHERE status = 'active' AND deleted_at IS NULL;
 COMMENT ON TABLE expense_series IS 'The template of a repeating expense.';
 
@@ -43,7 +43,7 @@ CREATE TABLE expenses (
     deleted_by      uuid,
     deleted_at      timestamptz
 );
-CREATE INDEX ON expenses (home_id, version);
+CREATE INDEX ON expenses (home_id);
 CREATE UNIQUE INDEX ON expenses (series_id, scheduled_on) WHERE series_id IS NOT NULL;
 CREATE INDEX ON expenses (receipt_ref) WHERE receipt_ref IS NOT NULL;
 COMMENT ON TABLE expenses IS 'A cost with its shares, which are one value because they only change together.';
@@ -61,7 +61,7 @@ CREATE TABLE settlements (
     deleted_by   uuid,
     deleted_at   timestamptz
 );
-CREATE INDEX ON settlements (home_id, version);
+CREATE INDEX ON settlements (home_id);
 COMMENT ON TABLE settlements IS 'A payment from one member to another.';
 
 -- +goose Down

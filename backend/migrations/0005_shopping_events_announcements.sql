@@ -15,7 +15,7 @@ CREATE TABLE shopping_items (
     purchased_at timestamptz,
     deleted_at   timestamptz
 );
-CREATE INDEX ON shopping_items (home_id, version);
+CREATE INDEX ON shopping_items (home_id);
 COMMENT ON TABLE shopping_items IS 'An entry of the shopping list. purchase_id names the purchase that an untick may revert.';
 
 CREATE TABLE events (
@@ -33,7 +33,7 @@ CREATE TABLE events (
     created_at timestamptz NOT NULL,
     deleted_at timestamptz
 );
-CREATE INDEX ON events (home_id, version);
+CREATE INDEX ON events (home_id);
 COMMENT ON TABLE events IS 'A calendar entry. start_at and end_at are on the clock of the home.';
 
 CREATE TABLE announcements (
@@ -47,7 +47,7 @@ CREATE TABLE announcements (
     edited_at  timestamptz,
     deleted_at timestamptz
 );
-CREATE INDEX ON announcements (home_id, version);
+CREATE INDEX ON announcements (home_id);
 COMMENT ON TABLE announcements IS 'A post to the whole home.';
 
 -- +goose Down

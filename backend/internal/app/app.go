@@ -88,10 +88,7 @@ func New(ctx context.Context, options Options) (_ *App, err error) {
 	}
 
 	hub := realtime.NewHub(db, options.Database, options.Clock, options.Logger, options.SocketsPerUser)
-	feed, err := changefeed.New(db, options.Clock, hub)
-	if err != nil {
-		return nil, err
-	}
+	feed := changefeed.New(db, options.Clock, hub)
 	limiter := &ratelimit.Limiter{DB: db, Clock: options.Clock}
 	app := &App{
 		Services:    &httpapi.Handlers{DB: db, Hub: hub, Feed: feed},

@@ -1,7 +1,6 @@
 package changefeed
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
@@ -73,7 +72,11 @@ func (b *Batch) InsertHome(home *database.Home) (*Tx, error) {
 }
 
 func (b *Batch) openHome(home *database.Home) *Tx {
-	tx := &Tx{DB: b.DB, Now: b.Now, Home: home, changes: database.NewVersionNotice(home.Epoch, home.Version)}
+	tx := &Tx{
+		DB: b.DB, Now: b.Now, Home: home,
+		changes:        database.NewVersionNotice(home.Epoch, home.Version),
+		unrecordedRows: map[rowKey]encodedRow{},
+	}
 	b.homes = append(b.homes, tx)
 	return tx
 }
@@ -91,34 +94,17 @@ func (b *Batch) lockUser(userID uuid.UUID) (*database.User, error) {
 	return &user, nil
 }
 
-// recordVersionQuery stores the version and the idempotency key, and returns the members who may
-// receive the change. For a home that the batch deleted it stores nothing and returns no member.
-// The key can exist only if a concurrent copy of this write also changed nothing.
-const recordVersionQuery = `
-WITH home AS (
-  UPDATE homes SET version = ? WHERE id = ? RETURNING id, version
-), request AS (
-  SELECT ?::uuid AS user_id, ?::text AS key
-), recorded AS (
-  INSERT INTO idempotency_keys (home_id, user_id, key, version)
-  SELECT home.id, request.user_id, request.key, home.version FROM home, request WHERE request.key IS NOT NULL
-  ON CONFLICT DO NOTHING
-)
-SELECT coalesce(json_agg(user_id), '[]') FROM members
-WHERE home_id = (SELECT id FROM home) AND left_at IS NULL`
-
-func (b *Batch) recordVersions() ([]realtime.Publication, error) {
+// recordHomes stores the version of each home that the batch wrote to, and returns what to publish.
+func (b *Batch) recordHomes() ([]realtime.Publication, error) {
 	var publications []realtime.Publication
 	for _, tx := range b.homes {
 		hasChanged := tx.changes.ToVersion > tx.changes.FromVersion
 		if !hasChanged && tx.idempotencyKey == nil {
 			continue
 		}
-		var memberIDsJSON []byte
-		err := b.DB.Raw(recordVersionQuery, tx.changes.ToVersion, tx.Home.ID, tx.UserID, tx.idempotencyKey).
-			Row().Scan(&memberIDsJSON)
+		memberIDs, err := tx.recordChanges(tx.idempotencyKey)
 		if err != nil {
-			return nil, fmt.Errorf("record version %d of home %s: %w", tx.changes.ToVersion, tx.Home.ID, err)
+			return nil, err
 		}
 		if !hasChanged {
 			continue
@@ -126,11 +112,7 @@ func (b *Batch) recordVersions() ([]realtime.Publication, error) {
 		if tx.requiresSync {
 			*tx.changes = *database.NewVersionNotice(tx.Home.Epoch, tx.changes.ToVersion)
 		}
-		publication := realtime.Publication{HomeID: tx.Home.ID, Changes: tx.changes}
-		if err := json.Unmarshal(memberIDsJSON, &publication.MemberIDs); err != nil {
-			return nil, fmt.Errorf("decode the member ids of home %s: %w", tx.Home.ID, err)
-		}
-		publications = append(publications, publication)
+		publications = append(publications, realtime.Publication{HomeID: tx.Home.ID, Changes: tx.changes, MemberIDs: memberIDs})
 	}
 	return publications, nil
 }

@@ -15,16 +15,14 @@ import (
 
 // Feed is the only way to change or sync a home.
 type Feed struct {
-	db        *gorm.DB
-	clock     domain.Clock
-	hub       *realtime.Hub
-	pageQuery string
+	db    *gorm.DB
+	clock domain.Clock
+	hub   *realtime.Hub
 }
 
 // New returns a feed that publishes committed changes to hub.
-func New(db *gorm.DB, clock domain.Clock, hub *realtime.Hub) (*Feed, error) {
-	pageQuery, err := buildPageQuery(db)
-	return &Feed{db: db, clock: clock, hub: hub, pageQuery: pageQuery}, err
+func New(db *gorm.DB, clock domain.Clock, hub *realtime.Hub) *Feed {
+	return &Feed{db: db, clock: clock, hub: hub}
 }
 
 // Actor is a user who reads or writes a home.
@@ -47,15 +45,16 @@ const (
 func (f *Feed) Write(ctx context.Context, actor Actor, policy Policy, change func(*Tx) error) (*database.ChangeSet, error) {
 	var response *database.ChangeSet
 	err := f.runBatch(ctx, func(batch *Batch) error {
-		home, membership, err := database.LockHomeAsMember(batch.DB, actor)
+		locked, err := database.LockHomeAsMember(batch.DB, actor)
 		if err != nil {
 			return err
 		}
+		home, membership := &locked.Home, &locked.Membership
 		if err := membership.RequireSession(actor, batch.Now); err != nil {
 			return err
 		}
-		if membership.RecordedVersion != nil {
-			response = database.NewVersionNotice(home.Epoch, *membership.RecordedVersion)
+		if locked.RecordedVersion != nil {
+			response = database.NewVersionNotice(home.Epoch, *locked.RecordedVersion)
 			return nil
 		}
 		if membership.HasLeft {
@@ -110,7 +109,7 @@ func (f *Feed) runBatch(ctx context.Context, change func(*Batch) error) error {
 		if err := change(batch); err != nil {
 			return err
 		}
-		publications, err = batch.recordVersions()
+		publications, err = batch.recordHomes()
 		return err
 	})
 	if err != nil {

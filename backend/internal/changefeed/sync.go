@@ -28,7 +28,7 @@ func (f *Feed) Sync(ctx context.Context, actor Actor, since int64) (*Page, error
 	}
 
 	page.header.FromVersion, page.header.ToVersion = since, since
-	if err := page.loadRows(db.Raw(f.pageQuery, actor.HomeID, since, actor.UserID)); err != nil {
+	if err := page.loadRows(db, actor); err != nil {
 		return nil, fmt.Errorf("load the changes of home %s after version %d: %w", actor.HomeID, since, err)
 	}
 	if page.header.ToVersion == since || page.header.ToVersion > membership.HomeVersion {

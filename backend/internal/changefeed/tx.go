@@ -28,6 +28,7 @@ type Tx struct {
 	hasFullAccess  bool
 	idempotencyKey *string
 	changes        *database.ChangeSet
+	unrecordedRows map[rowKey]encodedRow
 	rowCount       int
 	requiresSync   bool
 }
@@ -75,6 +76,11 @@ func Insert[R database.Row](tx *Tx, rows ...R) error {
 	if err != nil {
 		return fmt.Errorf("insert %T: %w", rows, err)
 	}
+	for _, row := range rows {
+		if err := tx.encodeRow(row); err != nil {
+			return err
+		}
+	}
 	return nil
 }
 
@@ -84,7 +90,7 @@ func (tx *Tx) Update(row database.Row) error {
 	if err := tx.DB.Model(row).Select("*").Updates(row).Error; err != nil {
 		return fmt.Errorf("update %T: %w", row, err)
 	}
-	return nil
+	return tx.encodeRow(row)
 }
 
 // RequireSync makes phones sync instead of receiving the rows. A change of access needs this,

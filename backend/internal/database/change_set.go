@@ -1,14 +1,16 @@
 package database
 
 import (
+	"fmt"
+	"reflect"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
 )
 
 // ChangeSet is the rows of one home that changed after FromVersion, up to and including ToVersion.
-// It is the body of a write's response, a socket message and a sync page. The sync query is built
-// from its lists.
+// It is the body of a write's response, a socket message and a sync page.
 type ChangeSet struct {
 	Epoch            uuid.UUID          `json:"epoch"`
 	FromVersion      int64              `json:"fromVersion"`
@@ -26,6 +28,22 @@ type ChangeSet struct {
 	ShoppingItems    []*ShoppingItem    `json:"shoppingItems,omitempty"`
 	Events           []*Event           `json:"events,omitempty"`
 	Announcements    []*Announcement    `json:"announcements,omitempty"`
+}
+
+// HomeProperty is the one property of a ChangeSet that holds a row rather than a list of rows.
+const HomeProperty = "home"
+
+// GetProperty returns the JSON name of the ChangeSet property that holds rows of the type of row.
+func GetProperty(row Row) string {
+	rowType := reflect.TypeOf(row)
+	listType := reflect.SliceOf(rowType)
+	for field := range reflect.TypeFor[ChangeSet]().Fields() {
+		if field.Type == rowType || field.Type == listType {
+			name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
+			return name
+		}
+	}
+	panic(fmt.Sprintf("ChangeSet has no property for %T", row))
 }
 
 // NewVersionNotice returns an empty change set, which makes a phone sync if it is behind version.

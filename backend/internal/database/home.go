@@ -46,6 +46,12 @@ type SplitWeight struct {
 	Weight int       `json:"weight"`
 }
 
+// GetID implements Row.
+func (h *Home) GetID() uuid.UUID { return h.ID }
+
+// GetVersion implements Row.
+func (h *Home) GetVersion() int64 { return h.RowVersion }
+
 // Stamp implements Row.
 func (h *Home) Stamp(_ uuid.UUID, version int64) { h.RowVersion = version }
 

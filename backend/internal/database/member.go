@@ -34,6 +34,12 @@ func NewMember(user *User, role string, joinedAt time.Time) *Member {
 	return &Member{UserID: user.ID, DisplayName: user.DisplayName, AvatarRef: user.AvatarRef, Role: role, JoinedAt: joinedAt}
 }
 
+// GetID implements Row.
+func (m *Member) GetID() uuid.UUID { return m.UserID }
+
+// GetVersion implements Row.
+func (m *Member) GetVersion() int64 { return m.Version }
+
 // Stamp implements Row.
 func (m *Member) Stamp(homeID uuid.UUID, version int64) { m.HomeID, m.Version = homeID, version }
 

@@ -1,6 +1,8 @@
 package database
 
 import (
+	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
@@ -14,20 +16,18 @@ import (
 type Actor struct {
 	UserID uuid.UUID
 	HomeID uuid.UUID
-	// SessionID is checked along with the membership, which saves a query. It is nil if the user
-	// was authenticated some other way.
-	SessionID      *uuid.UUID
+	// SessionID is checked along with the membership, which saves a query. It is uuid.Nil if the
+	// user was authenticated some other way.
+	SessionID      uuid.UUID
 	IdempotencyKey *string
 }
 
 // Membership is what authorizing one user in one home needs, read in a single statement.
 type Membership struct {
-	HomeEpoch   uuid.UUID
-	HomeVersion int64
-	Role        string
-	HasLeft     bool
-	// RecordedVersion is the version of the write that already used the idempotency key, if any.
-	RecordedVersion    *int64
+	HomeEpoch          uuid.UUID
+	HomeVersion        int64
+	Role               string
+	HasLeft            bool
 	SessionExpiresAt   *time.Time
 	TrialStartedAt     time.Time
 	HousemateExpiresAt *time.Time
@@ -39,8 +39,7 @@ type Membership struct {
 
 const membershipQuery = `
 SELECT h.epoch AS home_epoch, h.version AS home_version, m.role, m.left_at IS NOT NULL AS has_left,
-  (SELECT version FROM idempotency_keys WHERE home_id = $1 AND user_id = $2 AND key = $3) AS recorded_version,
-  (SELECT expires_at FROM sessions WHERE id = $4) AS session_expires_at,
+  (SELECT expires_at FROM sessions WHERE id = $3) AS session_expires_at,
   u.trial_started_at, entitled.*
 FROM members m, homes h, users u, LATERAL (
   SELECT max(expires_at) FILTER (WHERE kind = 'housemate' AND user_id = $2) AS housemate_expires_at,
@@ -52,47 +51,56 @@ FROM members m, homes h, users u, LATERAL (
 WHERE m.home_id = $1 AND m.user_id = $2 AND h.id = $1 AND u.id = $2`
 
 const lockingMembershipQuery = `
-SELECT homes.*, membership.* FROM (` + membershipQuery + `) membership, homes
+SELECT homes.*, membership.*,
+  (SELECT version FROM idempotency_keys WHERE home_id = $1 AND user_id = $2 AND key = $4) AS recorded_version
+FROM (` + membershipQuery + `) membership, homes
 WHERE homes.id = $1 FOR NO KEY UPDATE OF homes`
 
-// LoadMembership returns the membership of a current or former member.
+// LockedHome is a locked home and the membership of the actor who locked it.
+type LockedHome struct {
+	Home
+	Membership
+	// RecordedVersion is the version of the write that already used the idempotency key, if any.
+	RecordedVersion *int64
+}
+
+// LoadMembership returns the membership of a current or former member. Every sync runs it, so it
+// scans without reflection.
 func LoadMembership(db *gorm.DB, actor Actor) (*Membership, error) {
-	var membership Membership
-	return &membership, queryMembership(db, membershipQuery, actor, &membership)
+	var m Membership
+	err := db.Raw(membershipQuery, actor.HomeID, actor.UserID, actor.SessionID).Row().Scan(
+		&m.HomeEpoch, &m.HomeVersion, &m.Role, &m.HasLeft, &m.SessionExpiresAt,
+		&m.TrialStartedAt, &m.HousemateExpiresAt, &m.StudentExpiresAt, &m.CoverageExpiresAt, &m.RenewsAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return nil, refuseNonMember(db, actor)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("load the membership in home %s: %w", actor.HomeID, err)
+	}
+	return &m, nil
 }
 
-// LockHomeAsMember locks the home of a current or former member, and returns it with the membership.
-func LockHomeAsMember(db *gorm.DB, actor Actor) (*Home, *Membership, error) {
-	var row struct {
-		Home
-		Membership
-	}
-	if err := queryMembership(db, lockingMembershipQuery, actor, &row); err != nil {
-		return nil, nil, err
-	}
-	if row.Version == row.HomeVersion {
-		return &row.Home, &row.Membership, nil
-	}
-	// The statement waited for another write. It read the locked row after that write and the
-	// membership before it, so the membership is read again.
-	membership, err := LoadMembership(db, actor)
-	return &row.Home, membership, err
-}
-
-func queryMembership(db *gorm.DB, query string, actor Actor, destination any) error {
-	result := db.Raw(query, actor.HomeID, actor.UserID, actor.IdempotencyKey, actor.SessionID).Find(destination)
+// LockHomeAsMember locks the home of a current or former member.
+func LockHomeAsMember(db *gorm.DB, actor Actor) (*LockedHome, error) {
+	var locked LockedHome
+	result := db.Raw(lockingMembershipQuery, actor.HomeID, actor.UserID, actor.SessionID, actor.IdempotencyKey).Find(&locked)
 	if result.Error != nil {
-		return fmt.Errorf("load the membership in home %s: %w", actor.HomeID, result.Error)
+		return nil, fmt.Errorf("lock home %s: %w", actor.HomeID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return refuseNonMember(db, actor)
+		return nil, refuseNonMember(db, actor)
 	}
-	return nil
+	if locked.Version != locked.HomeVersion {
+		// The statement waited for another write. It read the locked row after that write and the
+		// membership before it. With the lock held, a second statement reads both in one state.
+		return LockHomeAsMember(db, actor)
+	}
+	return &locked, nil
 }
 
 // refuseNonMember returns CodeUnauthenticated for a revoked session, on which the phone signs out.
 func refuseNonMember(db *gorm.DB, actor Actor) error {
-	if actor.SessionID == nil {
+	if actor.SessionID == uuid.Nil {
 		return NewNotMemberError(actor.HomeID)
 	}
 	var sessionCount int64
@@ -107,7 +115,7 @@ func refuseNonMember(db *gorm.DB, actor Actor) error {
 
 // RequireSession refuses if the session of actor has expired or was revoked.
 func (m *Membership) RequireSession(actor Actor, now time.Time) error {
-	if actor.SessionID != nil && (m.SessionExpiresAt == nil || !now.Before(*m.SessionExpiresAt)) {
+	if actor.SessionID != uuid.Nil && (m.SessionExpiresAt == nil || !now.Before(*m.SessionExpiresAt)) {
 		return NewSessionEndedError()
 	}
 	return nil

@@ -8,6 +8,9 @@ import (
 
 // Row is a model that phones sync. Its JSON form is its schema in the OpenAPI file.
 type Row interface {
+	// GetID identifies the row among those of its type in its home.
+	GetID() uuid.UUID
+	GetVersion() int64
 	// Stamp records the home and the version in which the row last changed.
 	Stamp(homeID uuid.UUID, version int64)
 	// AppendTo adds the row to its list in changes.
@@ -30,6 +33,12 @@ type Record struct {
 	Version   int64      `json:"-"`
 	DeletedAt *time.Time `json:"deletedAt"`
 }
+
+// GetID implements Row.
+func (r *Record) GetID() uuid.UUID { return r.ID }
+
+// GetVersion implements Row.
+func (r *Record) GetVersion() int64 { return r.Version }
 
 // Stamp implements Row.
 func (r *Record) Stamp(homeID uuid.UUID, version int64) { r.HomeID, r.Version = homeID, version }

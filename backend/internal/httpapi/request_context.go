@@ -42,7 +42,7 @@ func getClientIP(ctx context.Context) string {
 // getActor returns the caller as an actor in homeID, with the request's idempotency key.
 func getActor(ctx context.Context, homeID uuid.UUID) changefeed.Actor {
 	session := getSession(ctx)
-	actor := changefeed.Actor{UserID: session.UserID, HomeID: homeID, SessionID: &session.ID}
+	actor := changefeed.Actor{UserID: session.UserID, HomeID: homeID, SessionID: session.ID}
 	if key := getGinContext(ctx).GetHeader(idempotencyHeader); key != "" {
 		actor.IdempotencyKey = &key
 	}

@@ -70,7 +70,7 @@ func TestNoTableHoldsNameOrAddressesAfterDeletion(t *testing.T) {
 	user.Post("/student/start", apitest.Object{"email": "zephyrine@ethz.ch"}).RequireSuccess()
 	server.NewClient().Post("/auth/email/start", apitest.Object{"email": user.Email}).RequireSuccess()
 	require.ElementsMatch(t,
-		[]string{"users", "sessions", "apple_identities", "verification_codes", "entitlements", "members", "announcements"},
+		[]string{"users", "sessions", "apple_identities", "verification_codes", "entitlements", "members", "announcements", "synced_rows"},
 		findTablesContaining(t, server.App.DB, "zephyrine"))
 
 	deleteAccount(user)
