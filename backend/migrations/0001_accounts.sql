@@ -64,6 +64,7 @@ CREATE TABLE entitlements (
     period_started_at timestamptz NOT NULL,
     is_replaced       boolean NOT NULL,
     is_unacknowledged boolean NOT NULL,
+    will_renew        boolean NOT NULL,
     PRIMARY KEY (source, external_id)
 );
 CREATE INDEX ON entitlements (user_id);

@@ -23,6 +23,7 @@ CREATE TABLE members (
     avatar_ref   uuid,
     role         text NOT NULL CHECK (role IN ('admin', 'member')),
     joined_at    timestamptz NOT NULL,
+    rejoined_at  timestamptz,
     left_at      timestamptz,
     PRIMARY KEY (home_id, user_id)
 );

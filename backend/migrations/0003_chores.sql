@@ -38,6 +38,7 @@ CREATE TABLE chore_completions (
     deleted_at    timestamptz
 );
 CREATE INDEX ON chore_completions (home_id);
+CREATE INDEX chore_completions_pending_photos ON chore_completions (home_id) WHERE photo_pending;
 CREATE INDEX ON chore_completions (chore_id, due_at);
 CREATE INDEX ON chore_completions (photo_ref) WHERE photo_ref IS NOT NULL;
 COMMENT ON TABLE chore_completions IS 'One member completing the occurrence of a chore that was due at due_at.';

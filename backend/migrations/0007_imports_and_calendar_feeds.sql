@@ -1,7 +1,11 @@
 -- +goose Up
 CREATE TABLE imported_rows (
-    home_id     uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
-    fingerprint uuid NOT NULL,
+    home_id            uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
+    fingerprint        uuid NOT NULL,
+    member_fingerprint uuid NOT NULL,
+    date               date NOT NULL,
+    description_hash   uuid NOT NULL,
+    cost_minor         bigint NOT NULL,
     PRIMARY KEY (home_id, fingerprint)
 );
 COMMENT ON TABLE imported_rows IS 'A hash of each imported spreadsheet row, so that importing it again adds nothing.';

@@ -1,5 +1,0 @@
--- +goose Up
-ALTER TABLE members ADD COLUMN rejoined_at timestamptz;
-
--- +goose Down
-ALTER TABLE members DROP COLUMN rejoined_at;
