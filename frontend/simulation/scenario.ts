@@ -75,7 +75,7 @@ export class Scenario {
   async runPhases(operationCount: number): Promise<void> {
     try {
       for (const device of this.devices)
-        await (await device.openHome()).refresh();
+        await (await device.openHome()).refreshHome();
       for (let index = 0; index < FAULT_FREE_WRITE_COUNT; index++)
         await this.checkPrediction();
 
@@ -94,7 +94,7 @@ export class Scenario {
   private async checkPrediction(): Promise<void> {
     const device = this.random.pickItem(this.devices);
     const store = await device.openHome();
-    await store.refresh();
+    await store.refreshHome();
     const entry = await this.saveRandomWrite(device, store, false);
     const predicted = store.snapshot.get();
     await this.waitUntil(() => store.snapshot.get().queue.pendingCount === 0);

@@ -18,12 +18,12 @@ export function TestLogins(): ReactElement {
 
   async function signInAs(name: string): Promise<void> {
     const email = `${name.toLowerCase()}@example.com`;
-    await api.call((client) =>
+    await api.sendRequest((client) =>
       client.POST('/auth/email/start', { body: { email } }),
     );
     const code = await fetchMailedCode(apiUrl, email);
     await signIn(
-      await api.call((client) =>
+      await api.sendRequest((client) =>
         client.POST('/auth/email/verify', { body: { email, code } }),
       ),
     );

@@ -19,7 +19,7 @@ function createApi(
 }
 
 function getProfile(api: Api): Promise<unknown> {
-  return api.call((client) => client.GET('/me'));
+  return api.sendRequest((client) => client.GET('/me'));
 }
 
 it('sends the token as a Bearer header', async () => {

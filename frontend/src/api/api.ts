@@ -43,7 +43,7 @@ export class Api {
    * Sends one request and resolves to its response body, or rejects with an `ApiError`.
    * `timeoutMs` includes reading the body.
    */
-  async call<Result extends ApiResult<unknown>>(
+  async sendRequest<Result extends ApiResult<unknown>>(
     send: (client: ApiClient) => Promise<Result>,
     timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<SuccessData<Result>> {

@@ -24,7 +24,7 @@ export async function uploadPhoto(
   file: Blob,
   homeId?: string,
 ): Promise<string> {
-  const photo = await api.call(
+  const photo = await api.sendRequest(
     (client) => client.POST('/media', createMultipartOptions({ homeId }, file)),
     UPLOAD_TIMEOUT_MS,
   );

@@ -16,7 +16,7 @@ export function HomeContent({
   children,
 }: HomeContentProps): ReactNode {
   const { status, error } = useHomeLoadState();
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refreshHome } = useRefresh();
 
   if (status === 'ready') {
     return children;
@@ -26,7 +26,7 @@ export function HomeContent({
       {status === 'loading' || isRefreshing ? (
         <SkeletonList hasSummary={hasSummary} />
       ) : (
-        <ErrorState error={error} onRetry={() => void refresh()} />
+        <ErrorState error={error} onRetry={() => void refreshHome()} />
       )}
     </ScrollBody>
   );

@@ -35,7 +35,7 @@ export function RowPhoto({
       source={preview.source ?? undefined}
       fullSource={full.source ?? undefined}
       status={THUMBNAIL_STATUSES[preview.status]}
-      onRetry={preview.retry}
+      onRetry={preview.retryUpload}
     />
   );
 }

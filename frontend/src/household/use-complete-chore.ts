@@ -22,7 +22,7 @@ export function useCompleteChore(): CompleteChore {
   const { formatNamedDate } = useFormatters();
   const { haptics } = useServices();
   const { myId } = useMembers();
-  const { enqueue, enqueueWithPhoto, generateId } = useWrites();
+  const { enqueueWrites, enqueueWithPhoto, generateId } = useWrites();
   const readRow = useRowReader();
   const getMemberName = useMemberName();
   const toast = useToast();
@@ -52,7 +52,7 @@ export function useCompleteChore(): CompleteChore {
     }
     haptics.playSuccess();
     toast.showUndo(describeNextTurn(readRow('chores', choreId) ?? chore), () =>
-      enqueue({ type: 'undoChoreCompletion', choreId, id }),
+      enqueueWrites({ type: 'undoChoreCompletion', choreId, id }),
     );
     return id;
   };

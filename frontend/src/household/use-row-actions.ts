@@ -20,7 +20,7 @@ interface RowActions {
 
 export function useRowActions(): RowActions {
   const { t } = useTranslation(['sync', 'common']);
-  const { enqueue } = useWrites();
+  const { enqueueWrites } = useWrites();
   const { isReadOnly } = useAccess();
   const toast = useToast();
   const confirm = useConfirm();
@@ -28,7 +28,7 @@ export function useRowActions(): RowActions {
   return useMemo(() => {
     async function tryEnqueue(write: Write | Write[]): Promise<boolean> {
       try {
-        await enqueue(write);
+        await enqueueWrites(write);
         return true;
       } catch (error) {
         toast.showError(error);
@@ -57,11 +57,11 @@ export function useRowActions(): RowActions {
           toast.showMessage(message);
         } else {
           toast.showUndo(message, () =>
-            enqueue({ type: 'restoreRow', collection, id }),
+            enqueueWrites({ type: 'restoreRow', collection, id }),
           );
         }
         return true;
       },
     };
-  }, [confirm, enqueue, isReadOnly, t, toast]);
+  }, [confirm, enqueueWrites, isReadOnly, t, toast]);
 }

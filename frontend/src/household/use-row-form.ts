@@ -44,7 +44,7 @@ export function useRowForm<Values extends FieldValues>({
   toUpdateWrite,
 }: RowFormOptions<Values>): RowForm<Values> {
   const navigation = useNavigation();
-  const { enqueue, generateId } = useWrites();
+  const { enqueueWrites, generateId } = useWrites();
   const [initialValues] = useState(getInitialValues);
   const form = useForm<Values>({
     defaultValues: initialValues as DefaultValues<Values>,
@@ -56,7 +56,7 @@ export function useRowForm<Values extends FieldValues>({
     const write = row
       ? toUpdateWrite(row.id, initialValues, values)
       : toCreateWrite(generateId(), values);
-    if (write) await enqueue(write);
+    if (write) await enqueueWrites(write);
     navigation.goBack();
   }
 

@@ -27,7 +27,7 @@ async function renderOnDevice(
 
 function purchaseItem(device: TestDevice, { id }: ShoppingItem): Promise<void> {
   return act(() =>
-    device.enqueue({
+    device.enqueueWrites({
       type: 'setShoppingItemStatus',
       id,
       body: { status: 'purchased', purchaseId: id },
@@ -109,7 +109,7 @@ it("updates today's date when the app returns on a later day", async () => {
 it('prefers a stored false to the default of a preference', async () => {
   const device = await createTestDevice();
   device.session.account.updateFields({ preferences: { reminders: false } });
-  await device.restart();
+  await device.restartApp();
   function Preference(): ReactElement {
     return <Text>{String(usePreference('reminders', true)[0])}</Text>;
   }

@@ -59,7 +59,7 @@ export class StubServer {
   private readonly versionsByKey = new Map<string | null, number>();
 
   /** Adds a version and sends it to the open sockets, unless `isPublished` is false. */
-  commit(rows: ChangedRows, isPublished = true): ChangeSet {
+  commitRows(rows: ChangedRows, isPublished = true): ChangeSet {
     const toVersion = this.versions.push(rows);
     const changeSet = {
       ...this.createNotice(toVersion),
@@ -81,7 +81,7 @@ export class StubServer {
     const recordedVersion = this.versionsByKey.get(idempotencyKey);
     if (recordedVersion)
       return createJsonResponse(this.createNotice(recordedVersion));
-    const changeSet = this.commit(rows, false);
+    const changeSet = this.commitRows(rows, false);
     if (idempotencyKey)
       this.versionsByKey.set(idempotencyKey, changeSet.toVersion);
     return createJsonResponse(changeSet);

@@ -49,7 +49,7 @@ export class TestDevice {
   }
 
   /** Enqueues `writes` and lets the sender run until it waits for a timer or a response. */
-  async enqueue(...writes: Write[]): Promise<void> {
+  async enqueueWrites(...writes: Write[]): Promise<void> {
     await this.store.enqueueWrites(writes);
     await flushTasks();
   }
@@ -68,7 +68,7 @@ export class TestDevice {
   }
 
   /** Discards everything but storage, and starts the app again. */
-  async restart(): Promise<void> {
+  async restartApp(): Promise<void> {
     this.manager.suspendSession();
     this.manager = this.createManager();
     await this.manager.restoreSession();
@@ -110,7 +110,7 @@ export async function createTestDevice(
   const device = new TestDevice();
   const home = rows.home ?? buildHome();
   device.server.homes = [home];
-  device.server.commit({ home, members: buildMembers(), ...rows });
+  device.server.commitRows({ home, members: buildMembers(), ...rows });
   await device.manager.restoreSession();
   await device.signIn();
   device.session.homes.selectHome(HOME_ID);

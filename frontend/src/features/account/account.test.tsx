@@ -69,7 +69,7 @@ describe('reminder switches', () => {
 it('warns about unsent changes before signing out', async () => {
   const device = await renderOnDevice(<SignOutRow />);
   await act(() =>
-    device.enqueue({ type: 'updateHome', body: { name: 'Attic' } }),
+    device.enqueueWrites({ type: 'updateHome', body: { name: 'Attic' } }),
   );
 
   await pressControl('button', /Sign out/);

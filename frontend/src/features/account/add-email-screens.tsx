@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/navigation/params';
 import { useApi, useProfileActions } from '@/state/hooks/use-session';
 
 async function sendLinkCode(api: Api, email: string): Promise<void> {
-  await api.call((client) =>
+  await api.sendRequest((client) =>
     client.POST('/me/email/start', { body: { email } }),
   );
 }
@@ -47,7 +47,7 @@ export function AddEmailCodeScreen({
   const { setUser } = useProfileActions();
 
   async function verifyCode(code: string): Promise<void> {
-    const user = await api.call((client) =>
+    const user = await api.sendRequest((client) =>
       client.POST('/me/email/verify', { body: { email, code } }),
     );
     setUser(user);

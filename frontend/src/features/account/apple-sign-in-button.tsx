@@ -18,7 +18,7 @@ export function AppleSignInButton(): ReactElement | null {
   const toast = useToast();
 
   async function signInWithApple(): Promise<void> {
-    const { nonce } = await api.call((client) =>
+    const { nonce } = await api.sendRequest((client) =>
       client.POST('/auth/apple/nonce'),
     );
     const credential = await appleSignIn.requestCredential(nonce);
@@ -30,7 +30,7 @@ export function AppleSignInButton(): ReactElement | null {
       truncateToCodePoints(credential.displayName, LIMITS.displayName);
     const body = { ...credential, displayName, nonce };
     await signIn(
-      await api.call((client) => client.POST('/auth/apple', { body })),
+      await api.sendRequest((client) => client.POST('/auth/apple', { body })),
     );
   }
 

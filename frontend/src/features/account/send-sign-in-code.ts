@@ -1,7 +1,7 @@
 import type { Api } from '@/api/api';
 
 export async function sendSignInCode(api: Api, email: string): Promise<void> {
-  await api.call((client) =>
+  await api.sendRequest((client) =>
     client.POST('/auth/email/start', { body: { email } }),
   );
 }

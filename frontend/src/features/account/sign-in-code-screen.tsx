@@ -14,7 +14,7 @@ export function SignInCodeScreen({
   const { signIn } = useSessionActions();
 
   async function verifyCode(code: string): Promise<void> {
-    const session = await api.call((client) =>
+    const session = await api.sendRequest((client) =>
       client.POST('/auth/email/verify', { body: { email, code } }),
     );
     await signIn(session);

@@ -39,8 +39,8 @@ export function AnnouncementFeed({
 }: AnnouncementFeedProps): ReactElement {
   const { t } = useTranslation('announcements');
   const styles = useStyles();
-  const { refresh } = useRefresh();
-  const scrollProps = useScrollProps({ onRefresh: refresh, hasFab: true });
+  const { refreshHome } = useRefresh();
+  const scrollProps = useScrollProps({ onRefresh: refreshHome, hasFab: true });
   const feed = useAnnouncements();
   const unreadIds = useUnreadIds(feed);
   const posts = useMemo(

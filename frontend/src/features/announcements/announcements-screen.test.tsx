@@ -59,7 +59,7 @@ describe('the feed', () => {
     const device = await createTestDevice({ announcements: [post] });
     await renderOnDevice(device, FEED);
     screen.unmount();
-    await device.restart();
+    await device.restartApp();
 
     await renderOnDevice(device, FEED);
 

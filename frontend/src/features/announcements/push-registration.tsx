@@ -19,7 +19,7 @@ export function PushRegistration(): null {
     async function uploadToken(): Promise<void> {
       const registration = await push.register();
       if (registration === null || registration.token === uploadedToken) return;
-      await api.call((client) =>
+      await api.sendRequest((client) =>
         client.PUT('/me/push-token', { body: registration }),
       );
       uploadedToken = registration.token;

@@ -8,14 +8,14 @@ import { useRefresh } from '@/state/hooks/use-sync-status';
 export function PushSync(): null {
   const { push } = useServices();
   const { id } = useHome();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
 
   useEffect(
     () =>
       push.onReceive(({ homeId }) => {
-        if (homeId === id) void refresh();
+        if (homeId === id) void refreshHome();
       }),
-    [id, push, refresh],
+    [id, push, refreshHome],
   );
 
   return null;

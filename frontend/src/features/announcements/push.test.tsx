@@ -104,7 +104,7 @@ describe('PushSync', () => {
     const device = await createTestDevice();
     const store = await renderWithFakePush(device, <PushSync />);
     const post = buildAnnouncement({ authorId: BEN });
-    device.server.commit({ announcements: [post] }, false);
+    device.server.commitRows({ announcements: [post] }, false);
     const data = { homeId: HOME_ID, announcementId: post.id };
 
     act(() =>

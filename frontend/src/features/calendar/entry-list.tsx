@@ -14,7 +14,7 @@ type EntryListProps = {
 };
 
 export function EntryList(props: EntryListProps): ReactElement {
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
 
   return (
     <GroupedList
@@ -23,7 +23,7 @@ export function EntryList(props: EntryListProps): ReactElement {
       getItemKey={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={(entry) => <EntryRow entry={entry} />}
-      onRefresh={refresh}
+      onRefresh={refreshHome}
     />
   );
 }

@@ -62,7 +62,7 @@ function EventFieldRows({ event }: { event: CalendarEvent }): ReactElement {
 function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
   const navigation = useNavigation();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const { deleteWithUndo } = useRowActions();
   const { canChange, canDelete } = useRowPermissions(event.createdBy);
   const isLive = event.deletedAt === null;
@@ -85,7 +85,7 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
       leading="back"
       actions={isLive && canChange ? [editAction] : []}
     >
-      <ScrollBody onRefresh={refresh}>
+      <ScrollBody onRefresh={refreshHome}>
         <HomeStatus />
         <DeletedNotice collection="events" row={event} />
         <DetailHeading title={event.title} notes={event.notes} />

@@ -31,15 +31,17 @@ export function useCalendarFeed(): CalendarFeedRequests {
 
   const feed = useQuery({
     queryKey,
-    queryFn: () => api.call((client) => client.GET(FEED_PATH, options)),
+    queryFn: () => api.sendRequest((client) => client.GET(FEED_PATH, options)),
   });
   const createFeed = useMutation({
-    mutationFn: () => api.call((client) => client.POST(FEED_PATH, options)),
+    mutationFn: () =>
+      api.sendRequest((client) => client.POST(FEED_PATH, options)),
     onSuccess: (newFeed) => queryClient.setQueryData(queryKey, newFeed),
     onError: toast.showError,
   });
   const revokeFeed = useMutation({
-    mutationFn: () => api.call((client) => client.DELETE(FEED_PATH, options)),
+    mutationFn: () =>
+      api.sendRequest((client) => client.DELETE(FEED_PATH, options)),
     onSuccess: () => queryClient.setQueryData(queryKey, { url: null }),
     onError: toast.showError,
   });

@@ -24,7 +24,7 @@ export function AbsenceEditorScreen({
 }: ScreenProps<'AbsenceEditor'>): ReactElement {
   const { t } = useTranslation('chores');
   const { myId, isAdmin } = useMembers();
-  const { enqueue, generateId } = useWrites();
+  const { enqueueWrites, generateId } = useWrites();
   const memberOptions = useMemberOptions();
   const today = useToday();
   const { control, handleSubmit, trigger } = useForm({
@@ -49,7 +49,7 @@ export function AbsenceEditorScreen({
 
   async function saveAbsence(values: AbsenceValues): Promise<void> {
     const body = { id: generateId(), ...values };
-    await enqueue({ type: 'createAbsence', body });
+    await enqueueWrites({ type: 'createAbsence', body });
     navigation.goBack();
   }
 

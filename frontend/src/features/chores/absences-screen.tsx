@@ -68,7 +68,7 @@ export function AbsencesScreen({
   navigation,
 }: ScreenProps<'Absences'>): ReactElement {
   const { t } = useTranslation('chores');
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const guardWrite = useWriteGuard();
   const today = useToday();
   const absences = useMemberAbsences()
@@ -102,7 +102,7 @@ export function AbsencesScreen({
           sections={sections}
           getItemKey={({ id }) => id}
           renderItem={(absence) => <AbsenceRow absence={absence} />}
-          onRefresh={refresh}
+          onRefresh={refreshHome}
           footer={
             hasAbsences && (
               <AppText variant="caption" align="center">

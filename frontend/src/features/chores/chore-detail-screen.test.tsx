@@ -82,7 +82,7 @@ it('offers Restore instead of Mark done when the open chore is deleted', async (
   const device = await renderDetail();
 
   await act(async () => {
-    device.server.commit({ chores: [{ ...CHORE, deletedAt: NOW }] });
+    device.server.commitRows({ chores: [{ ...CHORE, deletedAt: NOW }] });
     await flushTasks();
   });
 
@@ -94,7 +94,7 @@ it('queues no completion while the home is read-only', async () => {
   const device = await renderDetail();
   const expiresAt = '2027-01-01T00:00:00Z';
   device.server.access = { ...device.server.access, expiresAt };
-  await act(() => device.store.refresh());
+  await act(() => device.store.refreshHome());
 
   await pressAndFlush('button', 'Mark done');
 

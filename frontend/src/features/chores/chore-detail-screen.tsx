@@ -54,7 +54,7 @@ function ChoreBody({
   skip: ChoreSkip | null;
 }): ReactElement {
   const { t } = useTranslation('chores');
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const history = useHistory(chore.id);
   const undoableIds = chore.deletedAt === null ? listUndoableIds(history) : [];
   const historySection = {
@@ -65,7 +65,7 @@ function ChoreBody({
 
   return (
     <GroupedList
-      onRefresh={refresh}
+      onRefresh={refreshHome}
       header={
         <>
           <HomeStatus />

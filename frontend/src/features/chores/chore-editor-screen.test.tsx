@@ -45,7 +45,7 @@ it('keeps the typed title, and disables Save, when the chore is deleted', async 
   await enterTitle('Recycling');
 
   await act(async () => {
-    device.server.commit({ chores: [{ ...CHORE, deletedAt: NOW }] });
+    device.server.commitRows({ chores: [{ ...CHORE, deletedAt: NOW }] });
     await flushTasks();
   });
 

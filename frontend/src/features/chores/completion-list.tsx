@@ -54,7 +54,7 @@ export function CompletionList({
   const { t } = useTranslation('chores');
   const { formatMonth } = useFormatters();
   const { myId } = useMembers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const history = useNewestRows('choreCompletions', getDoneAt);
 
   const sections = useMemo(
@@ -76,7 +76,7 @@ export function CompletionList({
       sections={sections}
       getItemKey={getCompletionKey}
       renderItem={(completion) => <CompletedChoreRow completion={completion} />}
-      onRefresh={refresh}
+      onRefresh={refreshHome}
       emptyState={
         <EmptyState
           illustration="chores"

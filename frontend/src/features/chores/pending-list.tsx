@@ -22,7 +22,7 @@ export function PendingList({ header, scope }: ChoreListProps): ReactElement {
   const { t } = useTranslation('chores');
   const { firstWeekday } = useFormatters();
   const { myId } = useMembers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const [chores, holdOrder] = useHeldValue(useRows('chores'));
   const rowActions = useChoreRowActions(holdOrder);
   const today = useToday();
@@ -52,7 +52,7 @@ export function PendingList({ header, scope }: ChoreListProps): ReactElement {
       getItemKey={(chore) => chore.id}
       renderItem={(chore) => <ChoreRow chore={chore} actions={rowActions} />}
       footer={<DeletedChores />}
-      onRefresh={refresh}
+      onRefresh={refreshHome}
       emptyState={
         chores.length === 0 ? (
           <NoChoresState />

@@ -124,13 +124,13 @@ export function WorkloadScreen({
   navigation,
 }: ScreenProps<'Workload'>): ReactElement {
   const { t } = useTranslation('chores');
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const summary = useWorkloadSummary();
 
   return (
     <Screen title={t('workload.title')} leading="back">
       <HomeContent>
-        <ScrollBody onRefresh={refresh}>
+        <ScrollBody onRefresh={refreshHome}>
           <HomeStatus />
           {summary.some(({ completions }) => completions.length > 0) ? (
             <>

@@ -16,7 +16,7 @@ async function renderTwoDaysBeforeExpiry(
   const device = await createTestDevice();
   const expiresAt = new Date(Date.parse(NOW) + TWO_DAYS_MS).toISOString();
   device.server.access = { ...device.server.access, expiresAt, ...access };
-  await device.restart();
+  await device.restartApp();
   renderWithProviders(
     <StateProvider manager={device.manager}>
       <AccessWarning />

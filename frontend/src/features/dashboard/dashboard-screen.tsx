@@ -24,7 +24,7 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const home = useHome();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const { announcements, unread } = useAnnouncements();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
   const [latestAnnouncement] = announcements;
@@ -54,7 +54,7 @@ export function DashboardScreen(): ReactElement {
       ]}
     >
       <HomeContent hasSummary>
-        <ScrollBody onRefresh={refresh}>
+        <ScrollBody onRefresh={refreshHome}>
           <HomeStatus />
           <AccessWarning />
           <BalanceSummary hasAction />

@@ -20,7 +20,7 @@ async function renderRejectedEdit(): Promise<TestDevice> {
   const item = buildItem({ name: 'Rice' });
   const device = await createTestDevice({ shoppingItems: [item] });
   device.server.onWrite(() => createErrorResponse(403, 'forbidden'));
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateShoppingItem',
     id: item.id,
     body: { urgent: true },

@@ -24,7 +24,7 @@ export function RejectedWritesScreen({
   const { t } = useTranslation(['sync', 'common']);
   const confirm = useConfirm();
   const toast = useToast();
-  const { rejectedWrites, retry, discard } = useRejectedWrites();
+  const { rejectedWrites, retryWrite, discardWrite } = useRejectedWrites();
 
   async function confirmDiscard(id: number): Promise<void> {
     const isConfirmed = await confirm({
@@ -33,11 +33,11 @@ export function RejectedWritesScreen({
       confirmLabel: t('common:discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await discard(id);
+    if (isConfirmed) await discardWrite(id);
   }
 
-  function retryWrite(id: number): void {
-    retry(id);
+  function handleRetry(id: number): void {
+    retryWrite(id);
     // A write that is refused again reappears within a moment, which alone looks like no response.
     toast.showMessage(t('rejected.retrying'));
   }
@@ -50,7 +50,7 @@ export function RejectedWritesScreen({
         renderItem={(rejectedWrite) => (
           <RejectedWriteRow
             rejectedWrite={rejectedWrite}
-            onRetry={() => retryWrite(rejectedWrite.id)}
+            onRetry={() => handleRetry(rejectedWrite.id)}
             onDiscard={() =>
               void confirmDiscard(rejectedWrite.id).catch(toast.showError)
             }

@@ -19,7 +19,7 @@ export function HomeEditorScreen({
 }: ScreenProps<'HomeEditor'>): ReactElement {
   const { t } = useTranslation('homes');
   const { name, currency, timeZone } = useHome();
-  const { enqueue } = useWrites();
+  const { enqueueWrites } = useWrites();
   const { patchHome } = useAdminRequests();
   // Deleted rows lock the currency too, because they can be restored.
   const expenseCount = useRowsWithDeleted('expenses').length;
@@ -35,7 +35,7 @@ export function HomeEditorScreen({
       // Only the server knows whether another phone has added an expense.
       await patchHome(patch);
     } else if (patch) {
-      await enqueue({ type: 'updateHome', body: patch });
+      await enqueueWrites({ type: 'updateHome', body: patch });
     }
     navigation.goBack();
   }

@@ -28,7 +28,7 @@ export function HomeSettingsScreen({
   const { t } = useTranslation('homes');
   const { name, currency, timeZone } = useHome();
   const { isAdmin } = useMembers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const isUpdatePending = useIsHomeUpdatePending();
   const guardWrite = useWriteGuard();
 
@@ -39,7 +39,7 @@ export function HomeSettingsScreen({
   return (
     <Screen title={t('settings.title')} leading="back">
       <HomeContent>
-        <ScrollBody onRefresh={refresh}>
+        <ScrollBody onRefresh={refreshHome}>
           <ConnectionNotice message={t('settings.needsConnection')} />
           <InviteCard />
           <MemberSection />

@@ -35,7 +35,7 @@ export function LeaveHomeScreen(): ReactElement {
   const coverage = useCoverageStatus();
   const { leaveHome, generateId } = useWrites();
   const { setRole } = useAdminRequests();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const { isRunning, runCommand } = useCommandRunner();
   const unsentCount =
     usePendingCount() + useRejectedWrites().rejectedWrites.length;
@@ -57,7 +57,7 @@ export function LeaveHomeScreen(): ReactElement {
       );
     } catch (error) {
       // After a refusal, the sync brings the requirement that this phone had missed.
-      void refresh();
+      void refreshHome();
       throw error;
     }
   }
@@ -96,7 +96,7 @@ export function LeaveHomeScreen(): ReactElement {
         </>
       }
     >
-      <ScrollBody onRefresh={refresh}>
+      <ScrollBody onRefresh={refreshHome}>
         <ConnectionNotice message={t('leave.needsConnection')} />
         {unsentCount > 0 && <UnsentWritesBanner count={unsentCount} />}
         <View style={styles.intro}>

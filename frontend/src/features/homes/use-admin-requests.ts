@@ -10,28 +10,28 @@ interface AdminRequests {
 
 /** The administration requests of the open home. They are never queued. */
 export function useAdminRequests(): AdminRequests {
-  const { request } = useWrites();
+  const { sendRequest } = useWrites();
 
   return {
     patchHome: (body) =>
-      request((client, homeId) =>
+      sendRequest((client, homeId) =>
         client.PATCH('/homes/{homeId}', { params: { path: { homeId } }, body }),
       ),
     regenerateInviteCode: () =>
-      request((client, homeId) =>
+      sendRequest((client, homeId) =>
         client.POST('/homes/{homeId}/invite-code', {
           params: { path: { homeId } },
         }),
       ),
     setRole: (userId, role) =>
-      request((client, homeId) =>
+      sendRequest((client, homeId) =>
         client.PATCH('/homes/{homeId}/members/{userId}', {
           params: { path: { homeId, userId } },
           body: { role },
         }),
       ),
     removeMember: (userId) =>
-      request((client, homeId) =>
+      sendRequest((client, homeId) =>
         client.DELETE('/homes/{homeId}/members/{userId}', {
           params: { path: { homeId, userId } },
         }),

@@ -30,7 +30,7 @@ export function CoveredHomeRow({
 
   async function saveCoverage(homeId: string): Promise<void> {
     storeMembership(
-      await api.call((client) =>
+      await api.sendRequest((client) =>
         client.PUT('/me/coverage', { body: { homeId } }),
       ),
     );

@@ -49,7 +49,7 @@ async function renderMembership({
 }: RenderOptions): Promise<TestDevice> {
   const device = await createTestDevice();
   device.server.homes.push(CABIN);
-  await device.restart();
+  await device.restartApp();
   device.server.handleRequest = ({ path }) => {
     if (path === '/billing/purchases') return purchaseResponse;
     return path === '/me/membership'

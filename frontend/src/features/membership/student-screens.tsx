@@ -11,7 +11,7 @@ import { useApi } from '@/state/hooks/use-session';
 import { useStoreMembership } from './use-membership';
 
 async function sendStudentCode(api: Api, email: string): Promise<void> {
-  await api.call((client) =>
+  await api.sendRequest((client) =>
     client.POST('/student/start', { body: { email } }),
   );
 }
@@ -50,7 +50,7 @@ export function StudentCodeScreen({
 
   async function verifyCode(code: string): Promise<void> {
     storeMembership(
-      await api.call((client) =>
+      await api.sendRequest((client) =>
         client.POST('/student/verify', { body: { code } }),
       ),
     );

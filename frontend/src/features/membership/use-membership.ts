@@ -14,7 +14,7 @@ export function useMembership(): UseQueryResult<Membership> {
   const api = useApi();
   return useQuery({
     queryKey: MEMBERSHIP_QUERY_KEY,
-    queryFn: () => api.call((client) => client.GET('/me/membership')),
+    queryFn: () => api.sendRequest((client) => client.GET('/me/membership')),
   });
 }
 

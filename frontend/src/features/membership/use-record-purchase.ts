@@ -33,7 +33,7 @@ export function useRecordPurchase(): RecordPurchase {
   return async (purchase, chosenHomeId = homeIdToCover) => {
     const { productId, store, receipt } = purchase;
     const homeId = isWholeHomeProduct(productId) ? chosenHomeId : null;
-    const membership = await api.call((client) =>
+    const membership = await api.sendRequest((client) =>
       client.POST('/billing/purchases', {
         body: { store, receipt, homeId: homeId ?? undefined },
       }),

@@ -26,7 +26,7 @@ import { useCategoryOptions } from './use-category-options';
 function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
   const { t, i18n } = useTranslation('shopping');
   const navigation = useNavigation();
-  const { enqueue } = useWrites();
+  const { enqueueWrites } = useWrites();
   const items = useRows('shoppingItems');
   const categoryOptions = useCategoryOptions();
   const [original] = useState<ItemFields>(() => {
@@ -50,7 +50,8 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactElement {
 
   async function saveItem(fields: ItemFields): Promise<void> {
     const body = getChangedFields(original, fields);
-    if (body) await enqueue({ type: 'updateShoppingItem', id: item.id, body });
+    if (body)
+      await enqueueWrites({ type: 'updateShoppingItem', id: item.id, body });
     navigation.goBack();
   }
 

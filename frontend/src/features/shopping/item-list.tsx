@@ -42,7 +42,7 @@ export function ItemList({
   const { t } = useTranslation('shopping');
   const { formatNumber } = useFormatters();
   const { myId } = useMembers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const [purchasedLimit, setPurchasedLimit] = useState(INITIAL_PURCHASED_LIMIT);
   const [isExpanded, setIsExpanded] = usePreference<boolean>(
     'shopping.isPurchasedExpanded',
@@ -84,7 +84,7 @@ export function ItemList({
       renderItem={(item) => (
         <ItemRow itemId={item.id} actions={actions} onOpenMenu={onOpenMenu} />
       )}
-      onRefresh={refresh}
+      onRefresh={refreshHome}
       emptyState={emptyState}
       header={
         <>

@@ -14,7 +14,7 @@ type PhotoStatus =
   | 'ready'
   /** The photo is on this device and waits for, or is in, its upload. */
   | 'uploading'
-  /** The upload from this device has failed: offer `retry`. */
+  /** The upload from this device has failed: offer `retryUpload`. */
   | 'failed'
   /** The photo is still on another device. */
   | 'pendingElsewhere';
@@ -25,7 +25,7 @@ interface RowPhoto {
   source: ImageSource | null;
   /** The cause while `status` is `failed`. */
   error: UploadError | undefined;
-  retry: () => void;
+  retryUpload: () => void;
 }
 
 /** Returns the image source of an avatar or any other stored photo. */
@@ -63,7 +63,7 @@ export function useRowPhoto(
         : { uri: context.photoFiles.getPhotoUri(context.userId, photoId) },
     [context, photoId],
   );
-  const retry = useCallback(
+  const retryUpload = useCallback(
     () => uploader.retryUploads((id) => id === photoId),
     [uploader, photoId],
   );
@@ -73,7 +73,7 @@ export function useRowPhoto(
       status: error ? 'failed' : 'uploading',
       source: localSource,
       error,
-      retry,
+      retryUpload,
     };
   }
   const storedStatus = remoteSource ? 'ready' : 'none';
@@ -81,7 +81,7 @@ export function useRowPhoto(
     status: isPending ? 'pendingElsewhere' : storedStatus,
     source: remoteSource,
     error,
-    retry,
+    retryUpload,
   };
 }
 

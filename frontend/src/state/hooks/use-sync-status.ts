@@ -15,7 +15,7 @@ interface HomeLoadState {
 interface Refresh {
   isRefreshing: boolean;
   /** Syncs and sends the queue. Never rejects: a failure shows in `useIsOffline`. */
-  refresh: () => Promise<void>;
+  refreshHome: () => Promise<void>;
 }
 
 export function getLoadStatus(hasData: boolean, error: unknown): LoadStatus {
@@ -55,10 +55,10 @@ export function useIsOffline(): boolean {
 export function useRefresh(): Refresh {
   const store = useHomeStore();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = useCallback(async () => {
+  const refreshHome = useCallback(async () => {
     setIsRefreshing(true);
-    await store.refresh().catch(() => undefined);
+    await store.refreshHome().catch(() => undefined);
     setIsRefreshing(false);
   }, [store]);
-  return { isRefreshing, refresh };
+  return { isRefreshing, refreshHome };
 }

@@ -11,14 +11,14 @@ import { useSelector } from './use-observable';
 
 interface Writes {
   /** Shows the writes at once and resolves when they are stored. Rejects with `storage_full`. */
-  enqueue: (writes: Write | readonly Write[]) => Promise<void>;
-  /** Like `enqueue`, with the picked photo at `photoUri`, if any. */
+  enqueueWrites: (writes: Write | readonly Write[]) => Promise<void>;
+  /** Like `enqueueWrites`, with the picked photo at `photoUri`, if any. */
   enqueueWithPhoto: (
     write: PhotoWrite,
     photoUri: string | null,
   ) => Promise<void>;
   /** Sends a request that needs a connection and applies the ChangeSet that it returns. */
-  request: (send: HomeRequest) => Promise<void>;
+  sendRequest: (send: HomeRequest) => Promise<void>;
   /** Needs a connection. Rejects with `pending_writes` until the queue is sent or discarded. */
   leaveHome: (closingSettlements?: SettlementInput[]) => Promise<void>;
   /** Drops every queued write, rejected write and waiting photo of the home. */
@@ -28,8 +28,8 @@ interface Writes {
 
 interface RejectedWrites {
   rejectedWrites: readonly RejectedWrite[];
-  retry: (id: number) => void;
-  discard: (id: number) => Promise<void>;
+  retryWrite: (id: number) => void;
+  discardWrite: (id: number) => Promise<void>;
 }
 
 /** The result keeps its identity while the same home is selected, and never causes a render. */
@@ -38,13 +38,13 @@ export function useWrites(): Writes {
   const store = useHomeStore();
   return useMemo(
     () => ({
-      enqueue: (writes) =>
+      enqueueWrites: (writes) =>
         store.enqueueWrites('type' in writes ? [writes] : writes),
       enqueueWithPhoto: (write, photoUri) =>
         photoUri === null
           ? store.enqueueWrites([write])
           : store.enqueueWithPhoto(write, photoUri),
-      request: (send) => store.sendRequest(send),
+      sendRequest: (send) => store.sendRequest(send),
       leaveHome: (settlements = []) => homes.leaveHome(store, settlements),
       discardUnsent: () => store.queue.discardEntries(() => true),
       generateId: store.context.generateId,
@@ -62,8 +62,8 @@ export function useRejectedWrites(): RejectedWrites {
   return useMemo(
     () => ({
       rejectedWrites,
-      retry: (id) => store.retryRejected(id),
-      discard: (id) => store.discardRejected(id),
+      retryWrite: (id) => store.retryRejected(id),
+      discardWrite: (id) => store.discardRejected(id),
     }),
     [rejectedWrites, store],
   );

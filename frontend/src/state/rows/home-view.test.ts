@@ -17,14 +17,14 @@ const MILK = buildItem();
 it('keeps the identity of a table with a queued write when another table changes', async () => {
   const expense = buildExpense();
   const device = await createTestDevice({ expenses: [expense] });
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateExpense',
     id: expense.id,
     body: { payerId: BEN },
   });
   const before = device.store.snapshot.get();
 
-  device.server.commit({ shoppingItems: [MILK] });
+  device.server.commitRows({ shoppingItems: [MILK] });
 
   const after = device.store.snapshot.get();
   expect(after.tables.expenses).toBe(before.tables.expenses);
@@ -33,13 +33,13 @@ it('keeps the identity of a table with a queued write when another table changes
 
 it('keeps the identity of a queued row when another row changes', async () => {
   const device = await createTestDevice({ shoppingItems: [MILK] });
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'createShoppingItem',
     body: { id: randomUUID(), name: 'Rice' },
   });
   const rice = device.getRows('shoppingItems')[1];
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateShoppingItem',
     id: MILK.id,
     body: { urgent: true },
@@ -51,7 +51,7 @@ it('keeps the identity of a queued row when another row changes', async () => {
 it('includes a queued settlement in the debts', async () => {
   const device = await createTestDevice({ expenses: [buildExpense()] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'createSettlement',
     body: {
       id: randomUUID(),
@@ -69,7 +69,7 @@ it('includes a queued settlement in the debts', async () => {
 it("keeps a member's color when an earlier member leaves", async () => {
   const device = await createTestDevice();
 
-  device.server.commit({
+  device.server.commitRows({
     members: [buildMember({ userId: BEN, leftAt: NOW })],
   });
 

@@ -25,11 +25,11 @@ async function removeFromHome(device: TestDevice): Promise<void> {
 
 it('sends the queue of a home that is not on screen after a restart', async () => {
   const device = await createTestDevice();
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
   device.session.homes.selectHome(null);
   device.server.onWrite((request) => device.server.acceptWrite(request));
 
-  await device.restart();
+  await device.restartApp();
 
   expect(device.server.versions).toHaveLength(2);
   expect(device.session.homes.unsentCount.get()).toBe(0);
@@ -46,7 +46,7 @@ it('closes the socket of a home that leaves the screen', async () => {
 it('shows a new name in the list of homes', async () => {
   const device = await createTestDevice();
 
-  device.server.commit({ home: buildHome({ name: 'Maple House' }) });
+  device.server.commitRows({ home: buildHome({ name: 'Maple House' }) });
 
   expect(device.session.account.get().homes).toMatchObject([
     { name: 'Maple House' },
@@ -84,7 +84,7 @@ describe('removal from a home', () => {
 
   it('leaves one notice that counts the unsent writes', async () => {
     const device = await createTestDevice();
-    await device.enqueue(ADD_RICE);
+    await device.enqueueWrites(ADD_RICE);
 
     await removeFromHome(device);
 
@@ -95,11 +95,11 @@ describe('removal from a home', () => {
 
   it('is detected from the list for a home that is not open', async () => {
     const device = await createTestDevice();
-    await device.enqueue(ADD_RICE);
+    await device.enqueueWrites(ADD_RICE);
     device.session.homes.selectHome(null);
     device.server.homes = [];
 
-    await device.restart();
+    await device.restartApp();
 
     expect(device.storage.findKeys(HOME_ID)).toEqual([]);
     expect(device.session.account.get().removedHomeNotices).toEqual([
@@ -109,7 +109,7 @@ describe('removal from a home', () => {
 
   it('counts the unsent writes when the list arrives before the queue is read', async () => {
     const device = await createTestDevice();
-    await device.enqueue(ADD_RICE);
+    await device.enqueueWrites(ADD_RICE);
     device.session.homes.selectHome(null);
     device.server.homes = [];
     const getAllKeys = device.storage.getAllKeys.bind(device.storage);
@@ -117,7 +117,7 @@ describe('removal from a home', () => {
       .spyOn(device.storage, 'getAllKeys')
       .mockImplementationOnce(() => flushTasks().then(getAllKeys));
 
-    await device.restart();
+    await device.restartApp();
     await flushTasks();
 
     expect(device.session.account.get().removedHomeNotices).toEqual([
@@ -130,7 +130,7 @@ describe('leaveHome', () => {
   it('refuses while a rejected write remains', async () => {
     const device = await createTestDevice();
     device.server.onWrite(() => createErrorResponse(403, 'forbidden'));
-    await device.enqueue(ADD_RICE);
+    await device.enqueueWrites(ADD_RICE);
 
     await expect(
       device.session.homes.leaveHome(device.store, []),

@@ -88,7 +88,7 @@ export class HomeDirectory {
     this.leavingHomeIds.add(homeId);
     try {
       await this.context.api
-        .call((client) =>
+        .sendRequest((client) =>
           client.POST('/homes/{homeId}/leave', {
             params: { path: { homeId } },
             body: { settlements },
@@ -153,7 +153,9 @@ export class HomeDirectory {
     try {
       do {
         revision = this.revision;
-        homes = await this.context.api.call((client) => client.GET('/homes'));
+        homes = await this.context.api.sendRequest((client) =>
+          client.GET('/homes'),
+        );
       } while (revision !== this.revision);
     } catch (error) {
       this.listError.set(error);

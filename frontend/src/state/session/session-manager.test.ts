@@ -32,9 +32,9 @@ describe('restoring', () => {
   it('shows the selected home with its queued writes on an offline cold start', async () => {
     const device = await createTestDevice({ shoppingItems: [buildItem()] });
     await device.setOnline(false);
-    await device.enqueue(createItemWrite('Rice'));
+    await device.enqueueWrites(createItemWrite('Rice'));
 
-    await device.restart();
+    await device.restartApp();
 
     expect(device.getRows('shoppingItems').map((item) => item.name)).toEqual([
       'Milk',
@@ -55,7 +55,7 @@ describe('restoring', () => {
     const device = await createTestDevice();
     device.sessionStore.token = null;
 
-    await device.restart();
+    await device.restartApp();
 
     expect(device.manager.state.get().status).toBe('signedOut');
   });
@@ -64,7 +64,7 @@ describe('restoring', () => {
     const device = new TestDevice();
     device.manager.setPendingInviteCode('K7M4QX');
 
-    await device.restart();
+    await device.restartApp();
     await device.signIn();
 
     expect(device.manager.pendingInviteCode.get()).toBe('K7M4QX');
@@ -75,7 +75,7 @@ describe('after a 401 with two queued writes', () => {
   async function createExpiredDevice(): Promise<TestDevice> {
     const device = await createTestDevice();
     device.server.onWrite(() => createErrorResponse(401, 'unauthenticated'));
-    await device.enqueue(createItemWrite('Rice'), createItemWrite('Tea'));
+    await device.enqueueWrites(createItemWrite('Rice'), createItemWrite('Tea'));
     device.server.requests.length = 0;
     device.server.onWrite((request) => device.server.acceptWrite(request));
     return device;
@@ -121,7 +121,9 @@ it('ignores a 401 that answers an earlier session', async () => {
   device.server.handleRequest = () =>
     createErrorResponse(401, 'unauthenticated');
 
-  await earlierApi.call((client) => client.GET('/me')).catch(() => undefined);
+  await earlierApi
+    .sendRequest((client) => client.GET('/me'))
+    .catch(() => undefined);
 
   expect(device.manager.state.get().status).toBe('signedIn');
 });
@@ -147,13 +149,13 @@ describe('signOut', () => {
 
   it('stores nothing from a sync that ends afterwards', async () => {
     const device = await createTestDevice();
-    device.server.commit({ shoppingItems: [buildItem()] }, false);
+    device.server.commitRows({ shoppingItems: [buildItem()] }, false);
     device.server.handleRequest = async ({ method }) => {
       if (method === 'GET') await device.manager.signOut();
       return undefined;
     };
 
-    await device.store.refresh();
+    await device.store.refreshHome();
     await flushTasks();
 
     expect(device.storage.findKeys('')).toEqual([]);

@@ -98,7 +98,7 @@ export class SessionManager {
     const session = this.getSession();
     if (!session) return;
     this.endingSession = session;
-    await session.context.api.call((client) => client.DELETE('/me'));
+    await session.context.api.sendRequest((client) => client.DELETE('/me'));
     await this.eraseSession(session);
   }
 
@@ -134,7 +134,7 @@ export class SessionManager {
     if (account) return { token, account };
 
     // The iOS keychain outlives a reinstall, so a token can exist without an account.
-    const user = await this.createApi(token).call((client) =>
+    const user = await this.createApi(token).sendRequest((client) =>
       client.GET('/me'),
     );
     return { token, account: await this.storeAccount(user) };

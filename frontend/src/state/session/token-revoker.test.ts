@@ -40,7 +40,7 @@ it.each<[string, (device: TestDevice) => unknown]>([
     (device) => {
       device.manager.suspendSession();
       device.connectivity.isOnline.set(true);
-      return device.restart();
+      return device.restartApp();
     },
   ],
 ])('revokes the token of an offline sign-out on %s', async (_name, trigger) => {

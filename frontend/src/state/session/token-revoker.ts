@@ -48,7 +48,7 @@ export class TokenRevoker {
 
     const api = new Api({ ...this.dependencies, session: { token } });
     try {
-      await api.call((client) => client.POST('/auth/sign-out'));
+      await api.sendRequest((client) => client.POST('/auth/sign-out'));
     } catch (error) {
       if (!hasErrorCode(error, 'unauthenticated')) throw error;
     }

@@ -47,14 +47,14 @@ export class UserSession {
   }
 
   async updateProfile(body: ProfilePatch): Promise<void> {
-    const user = await this.context.api.call((client) =>
+    const user = await this.context.api.sendRequest((client) =>
       client.PATCH('/me', { body }),
     );
     this.account.updateFields({ user });
   }
 
   async createHome(body: HomeInput): Promise<Home> {
-    const home = await this.context.api.call((client) =>
+    const home = await this.context.api.sendRequest((client) =>
       client.POST('/homes', { body }),
     );
     this.homes.addHome(home);
@@ -62,7 +62,7 @@ export class UserSession {
   }
 
   async joinHome(code: string): Promise<Home> {
-    const home = await this.context.api.call((client) =>
+    const home = await this.context.api.sendRequest((client) =>
       client.POST('/homes/join', { body: { code } }),
     );
     this.homes.addHome(home);
@@ -98,7 +98,9 @@ export class UserSession {
 
   private async refreshUser(): Promise<void> {
     const knownUser = this.account.get().user;
-    const user = await this.context.api.call((client) => client.GET('/me'));
+    const user = await this.context.api.sendRequest((client) =>
+      client.GET('/me'),
+    );
     // A profile change that finished meanwhile is newer than this response.
     if (this.account.get().user === knownUser)
       this.account.updateFields({ user });

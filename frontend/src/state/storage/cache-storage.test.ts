@@ -20,7 +20,7 @@ function createRows<Row>(rowCount: number, buildRow: () => Row): Row[] {
 
 async function restartOffline(device: TestDevice): Promise<void> {
   await device.setOnline(false);
-  await device.restart();
+  await device.restartApp();
 }
 
 it('syncs a large home in pages and reopens it offline', async () => {
@@ -32,9 +32,9 @@ it('syncs a large home in pages and reopens it offline', async () => {
       shoppingItems: createRows(1000, buildItem),
       choreCompletions: createRows(500, buildCompletion),
     };
-    device.server.commit(rows, false);
+    device.server.commitRows(rows, false);
   }
-  await device.store.refresh();
+  await device.store.refreshHome();
   await device.store.replica.saveCache();
 
   await restartOffline(device);
@@ -54,7 +54,7 @@ it('rewrites only the changed chunk and the manifest', async () => {
   });
   const multiSet = jest.spyOn(device.storage, 'multiSet');
 
-  device.server.commit({ shoppingItems: [{ ...MILK, urgent: true }] });
+  device.server.commitRows({ shoppingItems: [{ ...MILK, urgent: true }] });
   await flushTasks();
 
   expect(
@@ -65,7 +65,7 @@ it('rewrites only the changed chunk and the manifest', async () => {
 it('removes the chunk that a save replaces', async () => {
   const device = await createTestDevice({ shoppingItems: [MILK] });
 
-  device.server.commit({ shoppingItems: [RICE] });
+  device.server.commitRows({ shoppingItems: [RICE] });
   await flushTasks();
 
   expect(device.storage.findKeys('/shoppingItems/')).toHaveLength(1);
@@ -77,7 +77,7 @@ it('stores exactly the rows of a new epoch that has fewer', async () => {
   });
   device.server.epoch = randomUUID();
   device.server.versions = [{ shoppingItems: [RICE] }];
-  await device.store.refresh();
+  await device.store.refreshHome();
 
   await restartOffline(device);
 
@@ -107,7 +107,7 @@ describe('when the app stops between the chunks and the manifest', () => {
       .spyOn(device.storage, 'multiSet')
       .mockImplementationOnce(multiSet)
       .mockImplementationOnce(() => new Promise(() => undefined));
-    device.server.commit({ shoppingItems: [RICE] });
+    device.server.commitRows({ shoppingItems: [RICE] });
     await flushTasks();
     await restartOffline(device);
     return device;
@@ -138,7 +138,7 @@ it.each([
   'reloads the home and keeps the queue after %s',
   async (_name, keyPart, value) => {
     const device = await createTestDevice({ shoppingItems: [MILK] });
-    await device.enqueue({
+    await device.enqueueWrites({
       type: 'createShoppingItem',
       body: { id: RICE.id, name: 'Rice' },
     });
@@ -146,7 +146,7 @@ it.each([
       device.storage.findKeys(keyPart).map((key) => [key, value]),
     );
 
-    await device.restart();
+    await device.restartApp();
 
     expect(device.getRows('shoppingItems').map((item) => item.name)).toEqual([
       'Milk',

@@ -7,7 +7,7 @@ const MILK = buildItem();
 
 it('shows a change made in the background when the app returns', async () => {
   const device = await createTestDevice({ shoppingItems: [MILK] });
-  device.server.commit(
+  device.server.commitRows(
     { shoppingItems: [{ ...MILK, status: 'purchased' }] },
     false,
   );
@@ -25,7 +25,7 @@ it('polls while the socket is down', async () => {
   device.server.acceptsSockets = false;
   device.server.closeSockets();
   await flushTasks();
-  device.server.commit({ shoppingItems: [MILK] });
+  device.server.commitRows({ shoppingItems: [MILK] });
 
   await device.clock.advanceTime(POLL_INTERVAL_MS);
 
@@ -63,10 +63,10 @@ it('connects when a refresh follows a failed read of the queue', async () => {
   const getAllKeys = jest
     .spyOn(device.storage, 'getAllKeys')
     .mockRejectedValue(new Error('database is locked'));
-  await device.restart();
+  await device.restartApp();
   getAllKeys.mockRestore();
 
-  await device.store.refresh();
+  await device.store.refreshHome();
 
   expect(device.server.sockets.size).toBe(1);
 });

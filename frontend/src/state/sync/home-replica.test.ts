@@ -27,7 +27,7 @@ describe('change sets', () => {
     const device = await createTestDevice();
     device.server.requests.length = 0;
 
-    device.server.commit({ shoppingItems: [MILK] });
+    device.server.commitRows({ shoppingItems: [MILK] });
     await flushTasks();
 
     expect(device.getRows('shoppingItems')).toEqual([MILK]);
@@ -36,8 +36,8 @@ describe('change sets', () => {
 
   it('ignores one that it already has', async () => {
     const device = await createTestDevice();
-    const stale = device.server.commit({ shoppingItems: [MILK] });
-    device.server.commit({ shoppingItems: [{ ...MILK, urgent: true }] });
+    const stale = device.server.commitRows({ shoppingItems: [MILK] });
+    device.server.commitRows({ shoppingItems: [{ ...MILK, urgent: true }] });
 
     await device.store.replica.receiveChangeSet(stale);
 
@@ -46,9 +46,9 @@ describe('change sets', () => {
 
   it('syncs when one is missing', async () => {
     const device = await createTestDevice();
-    device.server.commit({ shoppingItems: [MILK] }, false);
+    device.server.commitRows({ shoppingItems: [MILK] }, false);
 
-    device.server.commit({ shoppingItems: [RICE] });
+    device.server.commitRows({ shoppingItems: [RICE] });
     await flushTasks();
 
     expect(device.getRows('shoppingItems')).toEqual([MILK, RICE]);
@@ -58,13 +58,13 @@ describe('change sets', () => {
 describe('a paged sync', () => {
   async function createDeviceWithFailedPage(): Promise<TestDevice> {
     const device = await createTestDevice();
-    device.server.commit({ expenses: [buildExpense()] }, false);
-    device.server.commit({ expenses: [buildExpense()] }, false);
+    device.server.commitRows({ expenses: [buildExpense()] }, false);
+    device.server.commitRows({ expenses: [buildExpense()] }, false);
     device.server.handleRequest = ({ query }) =>
       query.get('since') === '2'
         ? createErrorResponse(503, 'unavailable')
         : undefined;
-    await device.store.refresh().catch(() => undefined);
+    await device.store.refreshHome().catch(() => undefined);
     return device;
   }
 
@@ -90,14 +90,14 @@ describe('a paged sync', () => {
 
 it('reloads the home and keeps the queue when the epoch changes', async () => {
   const device = await createTestDevice({ shoppingItems: [MILK] });
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'createShoppingItem',
     body: { id: randomUUID(), name: 'Tea' },
   });
   device.server.epoch = randomUUID();
   device.server.versions = [{ members: buildMembers(), shoppingItems: [RICE] }];
 
-  await device.store.refresh();
+  await device.store.refreshHome();
 
   expect(device.getRows('shoppingItems').map((item) => item.name)).toEqual([
     'Rice',
@@ -110,7 +110,7 @@ it('stores nothing after a sync that finds nothing new', async () => {
   const multiSet = jest.spyOn(device.storage, 'multiSet');
   device.server.access.checkedAt = addToNow(300);
 
-  await device.store.refresh();
+  await device.store.refreshHome();
   await flushTasks();
 
   expect(multiSet).not.toHaveBeenCalled();
@@ -122,7 +122,7 @@ describe('access', () => {
   ): Promise<TestDevice> {
     const device = await createTestDevice();
     device.server.access.expiresAt = addToNow(durationMs);
-    await device.store.refresh();
+    await device.store.refreshHome();
     return device;
   }
 
@@ -151,10 +151,10 @@ describe('access', () => {
   it("uses the server's time when the device's clock is wrong", async () => {
     const device = await createTestDevice();
     device.clock.time += 100 * millisecondsInDay;
-    await device.store.refresh();
+    await device.store.refreshHome();
     await device.setOnline(false);
 
-    await device.restart();
+    await device.restartApp();
 
     expect(device.store.replica.access.get()).toMatchObject({
       isReadOnly: false,
@@ -167,7 +167,7 @@ describe('access', () => {
     await device.setOnline(false);
     device.clock.time += millisecondsInDay;
 
-    await device.restart();
+    await device.restartApp();
 
     expect(device.store.replica.access.get()).toMatchObject({
       isReadOnly: true,

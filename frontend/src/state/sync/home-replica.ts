@@ -166,7 +166,7 @@ export class HomeReplica {
   }
 
   private fetchPage(since: number): Promise<ChangeSet> {
-    return this.context.api.call((client) =>
+    return this.context.api.sendRequest((client) =>
       client.GET('/homes/{homeId}/sync', {
         params: { path: { homeId: this.emptyHome.home.id }, query: { since } },
       }),

@@ -105,7 +105,7 @@ export class HomeStore {
   }
 
   /** Rejects when the sync fails. */
-  async refresh(): Promise<void> {
+  async refreshHome(): Promise<void> {
     await this.waitUntilLoaded();
     if (this.isOnScreen && !this.isClosed) this.connection.openConnection();
     this.startWorkers();
@@ -139,7 +139,7 @@ export class HomeStore {
   /** Sends a request that needs a connection, bypassing the queue, and applies its changes. */
   async sendRequest(send: HomeRequest): Promise<void> {
     await this.waitUntilLoaded();
-    const changeSet = await this.context.api.call((client) =>
+    const changeSet = await this.context.api.sendRequest((client) =>
       send(client, this.homeId),
     );
     // The request has succeeded even if the sync fails, and the next poll repeats the sync.
@@ -195,7 +195,7 @@ export class HomeStore {
   private async refreshIfInUse(): Promise<void> {
     await this.waitUntilLoaded();
     if (this.isOnScreen || this.queue.entries.get().length > 0)
-      await this.refresh();
+      await this.refreshHome();
   }
 
   private async appendWrites(

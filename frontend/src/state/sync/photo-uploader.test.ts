@@ -96,7 +96,7 @@ it('sends later writes while an upload fails', async () => {
   failUploads(device, () => createErrorResponse(503, 'unavailable'));
   await addReceipt(device);
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateExpense',
     id: EXPENSE.id,
     body: { title: 'Market' },
@@ -114,7 +114,7 @@ it('uploads a waiting photo after a restart', async () => {
   await addReceipt(device);
   acceptRequests(device);
 
-  await device.restart();
+  await device.restartApp();
 
   expect(getWriteBodies(device)).toEqual([
     { receiptPending: true },
@@ -167,7 +167,7 @@ it('drops a waiting photo when the receipt is removed', async () => {
   failUploads(device, () => createErrorResponse(503, 'unavailable'));
   await addReceipt(device);
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateExpense',
     id: EXPENSE.id,
     body: { receiptRef: null },

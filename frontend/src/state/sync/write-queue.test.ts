@@ -28,7 +28,7 @@ it('shows a write before it is stored', async () => {
 it('ignores an undefined field of an edit', async () => {
   const device = await createTestDevice({ shoppingItems: [RICE] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateShoppingItem',
     id: RICE.id,
     body: { name: undefined, urgent: true },
@@ -41,14 +41,14 @@ it('sends a write that follows one whose reducer throws', async () => {
   const expense = buildExpense({ date: 'invalid' });
   const device = await createTestDevice({ expenses: [expense] });
   await expect(
-    device.enqueue({
+    device.enqueueWrites({
       type: 'updateExpense',
       id: expense.id,
       body: { repeatRule: 'monthly' },
     }),
   ).rejects.toThrow('Invalid time value');
 
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
 
   expect(device.server.getWrites()[0]?.body).toMatchObject({ name: 'Rice' });
 });
@@ -56,7 +56,10 @@ it('sends a write that follows one whose reducer throws', async () => {
 it('keeps the cache when a rejected write is retried while the cache loads', async () => {
   const device = await createTestDevice({ shoppingItems: [RICE] });
   device.server.onWrite(() => createErrorResponse(403, 'forbidden'));
-  await device.enqueue({ type: 'updateHome', body: { name: 'Maple House' } });
+  await device.enqueueWrites({
+    type: 'updateHome',
+    body: { name: 'Maple House' },
+  });
   await device.setOnline(false);
   const multiGet = device.storage.multiGet.bind(device.storage);
   const spy = jest
@@ -66,12 +69,12 @@ it('keeps the cache when a rejected write is retried while the cache loads', asy
         ? new Promise(() => undefined)
         : multiGet(keys),
     );
-  await device.restart();
+  await device.restartApp();
 
   device.store.retryRejected(1);
   await flushTasks();
   spy.mockRestore();
-  await device.restart();
+  await device.restartApp();
 
   expect(device.getRows('shoppingItems')).toEqual([RICE]);
 });
@@ -81,10 +84,10 @@ describe('an unreadable entry', () => {
 
   async function createDeviceWithUnreadableEntry(): Promise<TestDevice> {
     const device = await createTestDevice();
-    await device.enqueue(ADD_RICE);
+    await device.enqueueWrites(ADD_RICE);
     const [key = ''] = device.storage.findKeys('/queue/');
     await device.storage.multiSet([[key, UNREADABLE_ENTRY]]);
-    await device.restart();
+    await device.restartApp();
     return device;
   }
 
@@ -97,7 +100,7 @@ describe('an unreadable entry', () => {
   it('is not overwritten by a new write', async () => {
     const device = await createDeviceWithUnreadableEntry();
 
-    await device.enqueue(ADD_RICE);
+    await device.enqueueWrites(ADD_RICE);
 
     expect([...device.storage.values.values()]).toContain(UNREADABLE_ENTRY);
   });
@@ -108,7 +111,7 @@ describe('on a full disk', () => {
     const device = await createTestDevice();
     fillDisk(device);
 
-    await expect(device.enqueue(ADD_RICE)).rejects.toMatchObject({
+    await expect(device.enqueueWrites(ADD_RICE)).rejects.toMatchObject({
       code: 'storage_full',
     });
   });
@@ -117,7 +120,7 @@ describe('on a full disk', () => {
     const device = await createTestDevice();
     fillDisk(device);
 
-    await device.enqueue(ADD_RICE).catch(flushTasks);
+    await device.enqueueWrites(ADD_RICE).catch(flushTasks);
 
     expect(device.getRows('shoppingItems')).toEqual([]);
     expect(device.server.getWrites()).toEqual([]);
@@ -127,7 +130,7 @@ describe('on a full disk', () => {
     const device = await createTestDevice();
     fillDisk(device);
 
-    device.server.commit({ shoppingItems: [RICE] });
+    device.server.commitRows({ shoppingItems: [RICE] });
     await flushTasks();
 
     expect(device.getRows('shoppingItems')).toEqual([RICE]);
@@ -136,7 +139,7 @@ describe('on a full disk', () => {
   describe('when the result of a write cannot be stored', () => {
     async function createDeviceWithUnstoredResult(): Promise<TestDevice> {
       const device = await createTestDevice();
-      await device.enqueue(ADD_RICE);
+      await device.enqueueWrites(ADD_RICE);
       fillDisk(device);
       device.server.onWrite((request) =>
         device.server.acceptWrite(request, { shoppingItems: [RICE] }),
@@ -149,7 +152,7 @@ describe('on a full disk', () => {
       const device = await createDeviceWithUnstoredResult();
       await device.setOnline(false);
 
-      await device.restart();
+      await device.restartApp();
 
       expect(device.getQueuedWrites()).toEqual([ADD_RICE]);
     });
@@ -158,7 +161,7 @@ describe('on a full disk', () => {
       const device = await createDeviceWithUnstoredResult();
       device.storage.capacityBytes = Infinity;
 
-      await device.store.refresh();
+      await device.store.refreshHome();
       await flushTasks();
 
       expect(device.storage.findKeys('/queue/')).toEqual([]);

@@ -44,13 +44,13 @@ function acceptWrites(device: TestDevice): void {
 it('keeps an offline purchase on screen while a sync finishes before the replay', async () => {
   const device = await createTestDevice({ shoppingItems: [MILK] });
   await device.setOnline(false);
-  await device.enqueue(createPurchase(MILK.id));
+  await device.enqueueWrites(createPurchase(MILK.id));
   const statuses = new Set<string | undefined>();
   device.store.snapshot.subscribe(() =>
     statuses.add(device.getRows('shoppingItems')[0]?.status),
   );
   const urgentMilk = { ...MILK, urgent: true };
-  device.server.commit({ shoppingItems: [urgentMilk] });
+  device.server.commitRows({ shoppingItems: [urgentMilk] });
   device.server.onWrite(async (request) => {
     await device.store.replica.syncRows();
     return device.server.acceptWrite(request, {
@@ -83,7 +83,7 @@ it('creates an item once when the response to its request times out', async () =
       : response;
   });
 
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
   await device.clock.advanceTime(REQUEST_TIMEOUT_MS + 1000);
 
   expect(device.server.getWrites()).toHaveLength(2);
@@ -95,7 +95,7 @@ it('sends the next write only after the previous one is answered', async () => {
   const device = await createTestDevice();
   device.server.onWrite(() => new Promise(() => undefined));
 
-  await device.enqueue(ADD_RICE, createPurchase(RICE.id));
+  await device.enqueueWrites(ADD_RICE, createPurchase(RICE.id));
 
   expect(device.server.getWrites()).toMatchObject([{ method: 'POST' }]);
 });
@@ -107,7 +107,7 @@ it.each([
 ] as const)('retries after status %d', async (status, code) => {
   const device = await createTestDevice();
   device.server.onWrite(() => createErrorResponse(status, code));
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
   acceptWrites(device);
 
   await device.clock.advanceTime(1000);
@@ -123,7 +123,7 @@ it('waits for Retry-After before it retries', async () => {
     response.headers.set('Retry-After', '10');
     return response;
   });
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
   acceptWrites(device);
 
   await device.clock.advanceTime(9000);
@@ -133,7 +133,7 @@ it('waits for Retry-After before it retries', async () => {
 
 it('marks a row as pending until its write is confirmed', async () => {
   const device = await createTestDevice();
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
   const pendingStatuses = device.store.snapshot.get().queue.rowStatuses;
   acceptWrites(device);
 
@@ -147,7 +147,7 @@ it('marks a row as pending until its write is confirmed', async () => {
 
 it("publishes a write's result and the end of its pending status in one microtask", async () => {
   const device = await createTestDevice();
-  await device.enqueue(ADD_RICE);
+  await device.enqueueWrites(ADD_RICE);
   const { snapshot } = device.store;
   const pendingCounts = new Set<number>();
   snapshot.subscribe(() =>
@@ -168,7 +168,7 @@ describe('when a create is refused', () => {
         ? createErrorResponse(422, 'invalid_input')
         : device.server.acceptWrite(request),
     );
-    await device.enqueue(
+    await device.enqueueWrites(
       ADD_RICE,
       createPurchase(RICE.id),
       createPurchase(MILK.id),
@@ -179,7 +179,7 @@ describe('when a create is refused', () => {
   it('lists it with its dependents, also after a restart', async () => {
     const device = await createDeviceWithRejectedWrite();
 
-    await device.restart();
+    await device.restartApp();
 
     expect(getRejectedWrites(device)).toMatchObject([
       { title: 'Rice', code: 'invalid_input', dependentCount: 1 },
@@ -230,7 +230,7 @@ it('still sends a purchase after a rename of the same item is forbidden', async 
       : device.server.acceptWrite(request),
   );
 
-  await device.enqueue(
+  await device.enqueueWrites(
     createRename(MILK.id, 'Oat milk'),
     createPurchase(MILK.id),
   );
@@ -243,14 +243,14 @@ it('sends read_only writes again, in order, when access returns', async () => {
   const { access } = device.server;
   device.server.access = { ...access, expiresAt: NOW };
   device.server.onWrite(() => createErrorResponse(403, 'read_only'));
-  await device.enqueue(
+  await device.enqueueWrites(
     createRename(MILK.id, 'First'),
     createRename(MILK.id, 'Second'),
   );
   acceptWrites(device);
 
   device.server.access = access;
-  await device.store.refresh();
+  await device.store.refreshHome();
   await flushTasks();
 
   expect(device.server.getWrites()).toMatchObject([

@@ -59,7 +59,7 @@ export class WriteSender {
   }: QueueEntry): Promise<ChangeSet | ApiError> {
     const { homeId } = this;
     try {
-      return await this.context.api.call((client) =>
+      return await this.context.api.sendRequest((client) =>
         sendWrite(write, { client, homeId, idempotencyKey, createdAt }),
       );
     } catch (error) {

@@ -16,7 +16,7 @@ const CHORE = buildChore({ repeatRule: 'weekly', rotation: [ANA, BEN, CARA] });
 it('passes on a turn that falls in a new absence', async () => {
   const device = await createTestDevice({ chores: [CHORE] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'createAbsence',
     body: { id: randomUUID(), userId: ANA, startDate: TODAY, endDate: TODAY },
   });
@@ -31,7 +31,7 @@ it('passes on a turn that falls in a restored absence', async () => {
     absences: [absence],
   });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'restoreRow',
     collection: 'absences',
     id: absence.id,

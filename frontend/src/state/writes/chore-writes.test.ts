@@ -15,7 +15,7 @@ const CHORE = buildChore({ repeatRule: 'weekly', rotation: [ANA, BEN, CARA] });
 it('skips an overdue chore to its first date from today on, with the same assignee', async () => {
   const device = await createTestDevice({ chores: [CHORE] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'skipChore',
     id: CHORE.id,
     body: { dueAt: TODAY, today: '2027-01-20' },
@@ -30,7 +30,7 @@ it('gives the turn of a member who has left to the next in a new rotation', asyn
     members: [...buildMembers(), buildMember({ userId: BEN, leftAt: NOW })],
   });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateChore',
     id: CHORE.id,
     body: { rotation: [ANA, BEN, CARA], rotationIndex: 1 },
@@ -49,7 +49,7 @@ it('keeps the anchor day when only the time of day changes', async () => {
   });
   const device = await createTestDevice({ chores: [chore] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateChore',
     id: chore.id,
     body: { dueAt: '2027-02-28T18:00' },

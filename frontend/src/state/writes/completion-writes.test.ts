@@ -37,7 +37,7 @@ describe('completeChore', () => {
   it('advances the date and the rotation', async () => {
     const device = await createTestDevice({ chores: [CHORE] });
 
-    await device.enqueue(COMPLETE);
+    await device.enqueueWrites(COMPLETE);
 
     expect(device.getRows('chores')).toEqual([ADVANCED_CHORE]);
   });
@@ -48,7 +48,7 @@ describe('completeChore', () => {
       absences: [buildAbsence({ userId: BEN, endDate: '2027-01-18' })],
     });
 
-    await device.enqueue(COMPLETE);
+    await device.enqueueWrites(COMPLETE);
 
     expect(device.getRows('chores')).toMatchObject([{ assigneeId: CARA }]);
   });
@@ -59,7 +59,7 @@ describe('completeChore', () => {
       choreCompletions: [BENS_COMPLETION],
     });
 
-    await device.enqueue(COMPLETE);
+    await device.enqueueWrites(COMPLETE);
 
     expect(device.getRows('chores')).toEqual([ADVANCED_CHORE]);
     expect(device.getRows('choreCompletions')).toHaveLength(2);
@@ -77,7 +77,7 @@ describe('completeChore', () => {
         choreCompletions: [{ ...BENS_COMPLETION, doneAt }],
       });
 
-      await device.enqueue(COMPLETE);
+      await device.enqueueWrites(COMPLETE);
 
       expect(
         device.getRows('choreCompletions').map((row) => row.advanced),
@@ -90,7 +90,7 @@ describe('completeChore', () => {
       chores: [{ ...CHORE, repeatRule: 'none' }],
     });
 
-    await device.enqueue(COMPLETE);
+    await device.enqueueWrites(COMPLETE);
 
     expect(device.getRows('chores')).toMatchObject([
       { status: 'completed', dueAt: TODAY },
@@ -102,7 +102,7 @@ describe('undoChoreCompletion', () => {
   it('restores the date and the turn', async () => {
     const device = await createTestDevice({ chores: [CHORE] });
 
-    await device.enqueue(COMPLETE, UNDO);
+    await device.enqueueWrites(COMPLETE, UNDO);
 
     expect(device.getRows('chores')).toEqual([CHORE]);
   });
@@ -115,7 +115,7 @@ describe('undoChoreCompletion', () => {
     };
     const device = await createTestDevice({ chores: [chore] });
 
-    await device.enqueue(COMPLETE, UNDO);
+    await device.enqueueWrites(COMPLETE, UNDO);
 
     expect(device.getRows('chores')).toEqual([chore]);
   });
@@ -126,7 +126,11 @@ describe('undoChoreCompletion', () => {
       choreCompletions: [BENS_COMPLETION],
     });
 
-    await device.enqueue(COMPLETE, { ...UNDO, id: BENS_COMPLETION.id }, UNDO);
+    await device.enqueueWrites(
+      COMPLETE,
+      { ...UNDO, id: BENS_COMPLETION.id },
+      UNDO,
+    );
 
     expect(device.getRows('chores')).toEqual([CHORE]);
   });
@@ -137,7 +141,7 @@ describe('undoChoreCompletion', () => {
       choreCompletions: [BENS_COMPLETION],
     });
 
-    await device.enqueue(COMPLETE, UNDO);
+    await device.enqueueWrites(COMPLETE, UNDO);
 
     expect(device.getRows('chores')).toEqual([ADVANCED_CHORE]);
   });

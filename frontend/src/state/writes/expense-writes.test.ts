@@ -13,7 +13,7 @@ describe('updateExpense', () => {
     const expense = buildExpense();
     const device = await createTestDevice({ expenses: [expense] });
 
-    await device.enqueue({
+    await device.enqueueWrites({
       type: 'updateExpense',
       id: expense.id,
       body: { title: 'Pizza' },
@@ -27,7 +27,7 @@ describe('updateExpense', () => {
     const device = await createTestDevice({ expenses: [expense] });
     const receiptRef = randomUUID();
 
-    await device.enqueue({
+    await device.enqueueWrites({
       type: 'updateExpense',
       id: expense.id,
       body: { receiptRef },
@@ -43,7 +43,7 @@ it('starts a series with the anchor day of the expense', async () => {
   const expense = buildExpense({ date: '2027-01-31' });
   const device = await createTestDevice({ expenses: [expense] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateExpense',
     id: expense.id,
     body: { repeatRule: 'monthly' },
@@ -58,7 +58,7 @@ it('resumes a paused series once its payer is a current member', async () => {
   const series = buildSeries({ status: 'paused', payerId: randomUUID() });
   const device = await createTestDevice({ expenseSeries: [series] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateExpenseSeries',
     id: series.id,
     body: { payerId: BEN },

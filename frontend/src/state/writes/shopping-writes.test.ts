@@ -7,7 +7,7 @@ it('does not untick a purchase other than the one that the user saw', async () =
   const item = buildItem({ status: 'purchased', purchaseId: randomUUID() });
   const device = await createTestDevice({ shoppingItems: [item] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'setShoppingItemStatus',
     id: item.id,
     body: { status: 'pending', purchaseId: randomUUID() },
@@ -20,7 +20,7 @@ it('does not edit a deleted row', async () => {
   const item = buildItem({ deletedAt: NOW });
   const device = await createTestDevice({ shoppingItems: [item] });
 
-  await device.enqueue({
+  await device.enqueueWrites({
     type: 'updateShoppingItem',
     id: item.id,
     body: { name: 'Rice' },

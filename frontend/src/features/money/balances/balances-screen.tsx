@@ -21,7 +21,7 @@ export function BalancesScreen(): ReactElement {
   const { t } = useTranslation('money');
   const { all } = useBalances();
   const { findMember } = useMembers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
 
   function isFormer({ userId }: Balance): boolean {
     return findMember(userId)?.isFormer ?? true;
@@ -47,7 +47,7 @@ export function BalancesScreen(): ReactElement {
           sections={sections}
           getItemKey={(balance) => balance.userId}
           renderItem={(balance) => <BalanceBreakdown balance={balance} />}
-          onRefresh={refresh}
+          onRefresh={refreshHome}
           header={<HomeStatus />}
           footer={
             <AppText variant="caption" align="center">

@@ -36,13 +36,13 @@ export function DetailBody({
   const { t } = useTranslation('money');
   const styles = useStyles();
   const { formatAmount } = useHomeCurrency();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const amountText = formatAmount(row.amountMinor);
   const isDeleted = row.deletedAt !== null;
   const deletionButton = <DeletionButton collection={collection} row={row} />;
 
   return (
-    <ScrollBody onRefresh={refresh}>
+    <ScrollBody onRefresh={refreshHome}>
       <HomeStatus />
       {isDeleted && (
         <Banner

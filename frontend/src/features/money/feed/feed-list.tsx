@@ -62,7 +62,7 @@ export function FeedList({
   const { t } = useTranslation('money');
   const { formatMonth } = useFormatters();
   const { formatAmount } = useHomeCurrency();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const sections = useMemo(() => {
     function createHeader({ month, rows }: FeedMonth): SectionHeaderProps {
       const spentMinor = sumExpenses(rows);
@@ -84,7 +84,7 @@ export function FeedList({
       getItemKey={getRowKey}
       getItemType={getRowKind}
       renderItem={renderRow}
-      onRefresh={refresh}
+      onRefresh={refreshHome}
     />
   );
 }

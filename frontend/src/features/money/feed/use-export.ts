@@ -24,7 +24,7 @@ export function useExport(): ExportControl {
 
   const { isPending, mutate } = useMutation({
     mutationFn: async () => {
-      const contents = await api.call(
+      const contents = await api.sendRequest(
         (client) =>
           client.GET('/homes/{homeId}/export.csv', {
             params: { path: { homeId } },

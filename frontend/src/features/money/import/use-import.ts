@@ -36,7 +36,7 @@ interface Import {
 export function useImport(): Import {
   const api = useApi();
   const homeId = useHome().id;
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function uploadFile(
@@ -49,7 +49,7 @@ export function useImport(): Import {
         message: `file has ${file.sizeBytes} bytes, above the limit of ${MAX_FILE_BYTES}`,
       });
     }
-    return api.call(
+    return api.sendRequest(
       (client) =>
         client.POST(path, {
           params: { path: { homeId } },
@@ -70,7 +70,7 @@ export function useImport(): Import {
       uploadFile('/homes/{homeId}/imports', request),
     onSuccess: () => {
       setIsSyncing(true);
-      return refresh();
+      return refreshHome();
     },
   });
   return { preview, remap, commit, isSyncing };

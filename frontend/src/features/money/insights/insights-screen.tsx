@@ -98,7 +98,7 @@ function SpendingCharts({
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation('money');
   const { myId } = useMembers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const addExpenseAction = useAddExpenseAction();
   const expenses = useRows('expenses');
   const spendingByMonth = useMemo(
@@ -109,7 +109,7 @@ export function InsightsScreen(): ReactElement {
   return (
     <Screen title={t('insights.title')} leading="back">
       <HomeContent hasSummary>
-        <ScrollBody onRefresh={refresh}>
+        <ScrollBody onRefresh={refreshHome}>
           <HomeStatus />
           {expenses.length > 0 ? (
             <SpendingCharts spendingByMonth={spendingByMonth} />

@@ -60,7 +60,7 @@ function SeriesEditor({
   const navigation = useNavigation();
   const { current } = useMembers();
   const { amountFormat } = useHomeCurrency();
-  const { enqueue } = useWrites();
+  const { enqueueWrites } = useWrites();
   const stopSeries = useStopSeries();
   const [original] = useState(series);
 
@@ -81,7 +81,11 @@ function SeriesEditor({
     );
     if (body !== null || series.status === 'paused') {
       const { id } = series;
-      await enqueue({ type: 'updateExpenseSeries', id, body: body ?? {} });
+      await enqueueWrites({
+        type: 'updateExpenseSeries',
+        id,
+        body: body ?? {},
+      });
     }
     navigation.goBack();
   }

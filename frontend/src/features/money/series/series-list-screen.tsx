@@ -21,7 +21,7 @@ export function SeriesListScreen(): ReactElement {
   const { canEdit } = useMembers();
   const { active, paused } = useSortedSeries();
   const { offers, dismissOffers } = useSeriesOffers();
-  const { refresh } = useRefresh();
+  const { refreshHome } = useRefresh();
   const addExpenseAction = useAddExpenseAction();
 
   const sections = [
@@ -39,7 +39,7 @@ export function SeriesListScreen(): ReactElement {
           sections={sections}
           getItemKey={(series) => series.id}
           renderItem={(series) => <SeriesRow series={series} />}
-          onRefresh={refresh}
+          onRefresh={refreshHome}
           header={
             <>
               <HomeStatus />

@@ -31,7 +31,7 @@ export function useRecordSettlement(): SettlementRecorder {
   const { formatDate } = useFormatters();
   const { formatAmount } = useHomeCurrency();
   const { describePayment, getInlineName } = useMemberPhrases();
-  const { enqueue, generateId } = useWrites();
+  const { enqueueWrites, generateId } = useWrites();
   const settlements = useRows('settlements');
   const [id] = useState(generateId);
   const isRecorded = useRow('settlements', id) !== undefined;
@@ -53,10 +53,10 @@ export function useRecordSettlement(): SettlementRecorder {
     const duplicate = findDuplicateSettlement(settlements, payment, Date.now());
     if (duplicate && !(await confirmDuplicate(duplicate))) return false;
 
-    await enqueue({ type: 'createSettlement', body: { id, ...payment } });
+    await enqueueWrites({ type: 'createSettlement', body: { id, ...payment } });
     haptics.playSuccess();
     toast.showUndo(t('settlement.recorded'), () =>
-      enqueue({ type: 'deleteRow', collection: 'settlements', id }),
+      enqueueWrites({ type: 'deleteRow', collection: 'settlements', id }),
     );
     return true;
   }
