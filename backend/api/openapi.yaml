@@ -581,7 +581,8 @@ paths:
       description: >-
         Author or admin. Sets `deletedAt`. If the completion has `advanced` and no other live
         completion of its `dueAt` remains, the chore is pending again at that `dueAt`, and the
-        completion's `assigneeId` has the turn again if still in the rotation. Fails with
+        completion's `assigneeId` has the turn again if still in the rotation; a completed chore
+        keeps its date and turn. If another remains, the earliest takes over `advanced`. Fails with
         `not_latest_completion` if a live completion of another occurrence has `advanced` and a
         later `doneAt`. Allowed on one's own row when read-only.
       parameters:
@@ -628,7 +629,9 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: restoreAbsence
-      description: Clears `deletedAt`. Same callers as the delete, with full access.
+      description: >-
+        Clears `deletedAt`. Same callers as the delete, with full access. Turns pass on as in
+        createAbsence.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -1660,8 +1663,8 @@ components:
         advanced:
           type: boolean
           description: >-
-            Whether the occurrence moved the chore on. A further completion of an occurrence
-            copies this and `assigneeId` from the first.
+            Whether this is the earliest live completion of an occurrence that moved the chore
+            on. A further completion copies `assigneeId` from the first.
         photoRef: { type: string, format: uuid, nullable: true }
         photoPending: { type: boolean }
         deletedAt: { type: string, format: date-time, nullable: true }
@@ -2005,7 +2008,7 @@ components:
       type: object
       x-go-type: database.Access
       x-go-type-import: { path: hallway/backend/internal/database }
-      required: [expiresAt, source, checkedAt, coverageExpiresAt]
+      required: [expiresAt, source, checkedAt, coverageExpiresAt, willRenew]
       properties:
         expiresAt:
           allOf: [{ $ref: '#/components/schemas/Instant' }]

@@ -11,7 +11,7 @@ import { createEmailSchema, type EmailValues } from './email-schema';
 interface EmailForm {
   control: Control<EmailValues>;
   isSubmitting: boolean;
-  submit: () => void;
+  submitForm: () => void;
 }
 
 /** `onSubmit` receives the normalized address. Its rejection shows under the field. */
@@ -62,7 +62,7 @@ export function EmailField({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="send"
-      onSubmitEditing={form.submit}
+      onSubmitEditing={form.submitForm}
     />
   );
 }

@@ -31,7 +31,7 @@ export function EmailStep({
       submitAction={{
         label: t('email.send'),
         isLoading: form.isSubmitting,
-        onPress: form.submit,
+        onPress: form.submitForm,
       }}
     >
       <EmailField form={form} label={fieldLabel} autoFocus />

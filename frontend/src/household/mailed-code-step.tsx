@@ -52,7 +52,7 @@ export function MailedCodeStep({
       submitAction={{
         label: t('common:continue'),
         isLoading: form.isSubmitting,
-        onPress: form.submit,
+        onPress: form.submitForm,
       }}
     >
       <CodeField

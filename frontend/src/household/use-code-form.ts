@@ -22,7 +22,7 @@ interface CodeForm {
     onSubmitEditing: () => void;
   };
   isSubmitting: boolean;
-  submit: () => void;
+  submitForm: () => void;
   clearCode: () => void;
 }
 
@@ -62,7 +62,7 @@ export function useCodeForm({
       onSubmitEditing: () => submitCode(code),
     },
     isSubmitting: isPending,
-    submit: () => submitCode(code),
+    submitForm: () => submitCode(code),
     clearCode: () => changeCode(''),
   };
 }

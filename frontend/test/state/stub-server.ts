@@ -49,6 +49,7 @@ export class StubServer {
     expiresAt: '2027-01-18T09:00:00Z',
     checkedAt: NOW,
     coverageExpiresAt: null,
+    willRenew: false,
   };
   /** While false, requests fail and new sockets close. */
   isReachable = true;

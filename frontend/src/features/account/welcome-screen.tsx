@@ -95,7 +95,7 @@ export function WelcomeScreen({
         <Button
           label={t('email.send')}
           isLoading={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
         <AppleSignInButton />
         <AppText variant="caption" align="center">

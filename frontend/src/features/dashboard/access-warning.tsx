@@ -12,9 +12,8 @@ export function AccessWarning(): ReactElement | null {
   const { t } = useTranslation(['dashboard', 'sync']);
   const navigation = useNavigation();
   const { isReadOnly, source, daysLeft, willRenew } = useAccess();
-  const isSubscription = source === 'housemate' || source === 'wholeHome';
 
-  if (source === null || (willRenew ?? isSubscription)) return null;
+  if (source === null || willRenew) return null;
   if (isReadOnly || !daysLeft || daysLeft > WARNING_DAY_COUNT) return null;
 
   return (

@@ -41,7 +41,7 @@ export function JoinHomeScreen({
       submitAction={{
         label: t('join.action'),
         isLoading: form.isSubmitting,
-        onPress: form.submit,
+        onPress: form.submitForm,
       }}
     >
       <CodeField

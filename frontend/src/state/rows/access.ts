@@ -21,8 +21,8 @@ export interface AccessStatus {
   daysLeft: number | null;
   /** The end of the covering member's Whole Home membership; also null without coverage. */
   coverageExpiresAt: string | null;
-  /** Whether a subscription will extend the access; undefined until a sync has said so. */
-  willRenew?: boolean;
+  /** Whether a subscription will extend the access. */
+  willRenew: boolean;
 }
 
 /** Returns `previous` if only latency moved the offset, so that an idle sync stores nothing. */
@@ -64,7 +64,7 @@ export function createAccessStatus(
     expiresAt: access?.expiresAt ?? null,
     daysLeft: access && countDaysLeft(access, serverTime),
     coverageExpiresAt: access?.coverageExpiresAt ?? null,
-    willRenew: access?.willRenew,
+    willRenew: access?.willRenew ?? false,
   };
 }
 
