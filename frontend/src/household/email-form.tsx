@@ -32,12 +32,12 @@ export function useEmailForm(
     ),
   );
 
-  function submit(): void {
+  function submitForm(): void {
     // The return key stays enabled while the button shows its spinner.
     if (!isSubmitting) void submitValues();
   }
 
-  return { control, isSubmitting, submit };
+  return { control, isSubmitting, submitForm };
 }
 
 interface EmailFieldProps {
