@@ -39,15 +39,12 @@ test('acceptance check 12: an announcement notifies the other member once', asyn
   await enableNotifications(author);
   await enableNotifications(reader);
   // The server commits the first request, but its response is lost, so the app replays the write.
-  await author.page.route(
-    '**/announcements',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  const replay = author.page.waitForResponse('**/announcements');
+  const statuses: number[] = [];
+  await author.page.route('**/announcements', async (route) => {
+    const response = await route.fetch();
+    statuses.push(response.status());
+    await (statuses.length === 1 ? route.abort() : route.fulfill({ response }));
+  });
   const body = 'The plumber comes on Friday.';
 
   await postAnnouncement(author.page, body);
@@ -60,7 +57,7 @@ test('acceptance check 12: an announcement notifies the other member once', asyn
   await expectPostInViewport(reader.page, body);
 
   // The outbox is sent in order, so a later post's push follows any duplicate.
-  expect((await replay).ok()).toBe(true);
+  await expect.poll(() => statuses).toEqual([200, 200]);
   await api.createRow(maya, home, 'announcements', { body: 'A later post' });
   const { pushToken: token } = await reader.getState();
   await expect
