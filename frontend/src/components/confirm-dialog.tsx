@@ -42,13 +42,18 @@ export function ConfirmDialog({
     <OverlayLayer label={title} onClose={cancelDialog}>
       <View style={styles.container}>
         <Scrim onPress={cancelDialog} />
-        <View style={styles.dialog}>
-          <ScrollView bounces={false} contentContainerStyle={styles.text}>
+        {/* The buttons scroll with the text, so that large text cannot hide the consequence behind them. */}
+        <ScrollView
+          bounces={false}
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.text}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
             <AppText color="onSurfaceVariant">{message}</AppText>
-          </ScrollView>
+          </View>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
@@ -61,7 +66,7 @@ export function ConfirmDialog({
               onPress={cancelDialog}
             />
           )}
-        </View>
+        </ScrollView>
       </View>
     </OverlayLayer>
   );
@@ -70,11 +75,11 @@ export function ConfirmDialog({
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   container: { flex: 1, justifyContent: 'center', padding: spacing.xl },
   dialog: {
+    flexGrow: 0,
     maxHeight: '90%',
-    gap: spacing.sm,
-    padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  content: { gap: spacing.sm, padding: spacing.xl },
   text: { gap: spacing.sm, paddingBottom: spacing.md },
 }));

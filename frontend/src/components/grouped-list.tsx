@@ -14,6 +14,8 @@ import type { ScrollOptions } from './use-scroll-props';
 
 /** FlashList lays out all of its data on each change, so it gets more only as the user scrolls. */
 const INITIAL_ENTRY_LIMIT = 100;
+/** FlashList's default on a phone. Stating it makes the preview mount as many rows. */
+const DRAW_DISTANCE = 250;
 
 export type ListSection<Item> = {
   key: string;
@@ -110,6 +112,7 @@ export function GroupedList<Item>({
       getItemType={(entry) =>
         entry.kind === 'row' ? (getItemType?.(entry.item) ?? 'row') : 'header'
       }
+      drawDistance={DRAW_DISTANCE}
       onEndReached={raiseEntryLimit}
       onEndReachedThreshold={3}
       // With position maintenance, a row inserted at the top would land above the viewport.

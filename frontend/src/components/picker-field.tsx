@@ -9,7 +9,6 @@ import { AppText } from './app-text';
 import { Card } from './card';
 import { FieldError } from './field-error';
 import { Icon } from './icon';
-import { IconButton } from './icon-button';
 import { Touchable } from './touchable';
 
 export type PickerFieldProps = {
@@ -47,7 +46,10 @@ export function PickerField({
           Keyboard.dismiss();
           onPress();
         }}
-        style={[styles.target, !hasClearButton && styles.growing]}
+        style={[
+          styles.target,
+          hasClearButton ? styles.beforeClear : styles.growing,
+        ]}
       >
         <AppText variant="caption">{label}</AppText>
         <View style={styles.valueLine}>
@@ -58,19 +60,22 @@ export function PickerField({
           >
             {visibleText}
           </AppText>
-          <Icon
-            name={isDisabled ? 'lock-outline' : 'chevron-down'}
-            size={isDisabled ? 15 : 18}
-          />
+          {!hasClearButton && (
+            <Icon
+              name={isDisabled ? 'lock-outline' : 'chevron-down'}
+              size={isDisabled ? 15 : 18}
+            />
+          )}
         </View>
       </Touchable>
       {hasClearButton && (
-        <IconButton
-          icon="close"
-          color="onSurfaceVariant"
-          label={t('field.clear', { label })}
+        <Touchable
+          aria-label={t('field.clear', { label })}
           onPress={onClear}
-        />
+          style={styles.clearButton}
+        >
+          <Icon name="close-circle" size={16} />
+        </Touchable>
       )}
     </View>
   );
@@ -107,6 +112,13 @@ const useStyles = createStylesHook(({ spacing, size }) => ({
   },
   fullWidth: { minWidth: '100%' },
   growing: { flexGrow: 1 },
+  beforeClear: { paddingRight: spacing.xs },
+  // The icon takes the chevron's position, on the value's line.
+  clearButton: {
+    alignSelf: 'stretch',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.md - 1,
+  },
   target: {
     flexShrink: 1,
     minHeight: size.row,

@@ -39,7 +39,7 @@ function SheetPanel({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { spacing } = useTheme();
+  const { spacing, size } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
@@ -81,7 +81,7 @@ function SheetPanel({
         style={[
           styles.panel,
           isFullHeight && styles.fill,
-          { marginTop: insets.top + spacing.xxl },
+          { marginTop: insets.top + size.control },
           slideStyle,
         ]}
       >

@@ -43,6 +43,8 @@ export const ItemRow = memo(function ItemRow({
   // Large text leaves no room for the marker, and the section's title already says "Urgent".
   const hasUrgentMarker = item.urgent && !isPurchased && !isLargeText;
   const count = COUNT_PATTERN.exec(item.quantity)?.[1];
+  // A no-break space keeps a number on one line with its unit.
+  const quantity = item.quantity.replace(/([\d×]) /g, '$1\u00A0');
 
   return (
     <SwipeRow
@@ -56,7 +58,7 @@ export const ItemRow = memo(function ItemRow({
           isChecked={isPurchased}
           isStruckThrough={isPurchased}
           title={item.name}
-          titleSuffix={count ? t('count', { value: count }) : item.quantity}
+          titleSuffix={count ? t('count', { value: count }) : quantity}
           onPress={() => actions.toggleStatus(item)}
           onLongPress={() => onOpenMenu(item.id)}
           leading={<CheckIndicator isChecked={isPurchased} />}
