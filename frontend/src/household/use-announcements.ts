@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import type { Announcement } from '@/api/types';
 import { useHome, useMembers } from '@/state/hooks/use-home';
 import { usePreference } from '@/state/hooks/use-preference';
+import { useRowsWithDeleted } from '@/state/hooks/use-rows';
 
-import { useNewestRows } from './use-newest-rows';
+import { useNewestFirst } from './use-newest-first';
 
 export interface Announcements {
   /** Newest first. */
@@ -21,7 +22,10 @@ function getCreatedAt(announcement: Announcement): string {
 
 export function useAnnouncements(): Announcements {
   const { myId } = useMembers();
-  const announcements = useNewestRows('announcements', getCreatedAt);
+  const announcements = useNewestFirst(
+    useRowsWithDeleted('announcements'),
+    getCreatedAt,
+  );
   // A post's own time is stored, so the device's clock plays no part.
   const [lastReadTime, setLastReadTime] = usePreference<number>(
     `announcements.lastReadTime.${useHome().id}`,

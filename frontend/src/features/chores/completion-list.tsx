@@ -7,10 +7,10 @@ import { DifficultyDots } from '@/components/difficulty-dots';
 import { EmptyState } from '@/components/empty-state';
 import { GroupedList } from '@/components/grouped-list';
 import { useMemberName } from '@/household/use-member-name';
-import { useNewestRows } from '@/household/use-newest-rows';
+import { useNewestFirst } from '@/household/use-newest-first';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useMembers } from '@/state/hooks/use-home';
-import { useRow } from '@/state/hooks/use-rows';
+import { useRow, useRowsWithDeleted } from '@/state/hooks/use-rows';
 import { useRefresh } from '@/state/hooks/use-sync-status';
 
 import type { ChoreListProps } from './chore-list-props';
@@ -55,7 +55,10 @@ export function CompletionList({
   const { formatMonth } = useFormatters();
   const { myId } = useMembers();
   const { refreshHome } = useRefresh();
-  const history = useNewestRows('choreCompletions', getDoneAt);
+  const history = useNewestFirst(
+    useRowsWithDeleted('choreCompletions'),
+    getDoneAt,
+  );
 
   const sections = useMemo(
     () =>

@@ -96,6 +96,15 @@ describe('ticking an item', () => {
     expect(await screen.findByText('Purchased · 1')).toBeOnTheScreen();
   });
 
+  it('unticks an item that has not moved yet', async () => {
+    const device = await renderShopping([buildItem()]);
+    await pressCheckbox('Milk');
+
+    await pressCheckbox(/Milk/);
+
+    expect(device.getRows('shoppingItems')[0]?.status).toBe('pending');
+  });
+
   it('plays haptic feedback', async () => {
     const haptics = { playSelection: jest.fn(), playSuccess: jest.fn() };
     await renderShopping([buildItem()], { haptics });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
-import { useHeldValue } from '@/components/use-held-value';
 import { HomeContent } from '@/household/home-content';
 import { useRowMenu } from '@/household/use-row-menu';
 import { useWriteGuard } from '@/household/use-write-guard';
@@ -16,16 +15,13 @@ import { ItemMenu } from './item-menu';
 import { QuickAddBar } from './quick-add-bar';
 import { type NewItem, useAddItem } from './use-add-item';
 import { useItemActions } from './use-item-actions';
-import { usePendingItemFinder } from './use-pending-item-finder';
 import { useShoppingItems } from './use-shopping-items';
 
 export function ShoppingScreen(): ReactElement {
   const { t } = useTranslation();
   const items = useShoppingItems();
-  const [listedItems, holdOrder] = useHeldValue(items);
-  const findPendingItem = usePendingItemFinder(items.pending);
-  const actions = useItemActions(findPendingItem, holdOrder);
-  const addItem = useAddItem(findPendingItem);
+  const actions = useItemActions(items.holdOrder);
+  const addItem = useAddItem();
   const guardWrite = useWriteGuard();
   const { isReadOnly } = useAccess();
   const { status } = useHomeLoadState();
@@ -41,12 +37,12 @@ export function ShoppingScreen(): ReactElement {
       title={t('tabs.shopping')}
       footer={
         status === 'ready' &&
-        !isReadOnly && <QuickAddBar items={listedItems.all} onAdd={addItem} />
+        !isReadOnly && <QuickAddBar items={items.all} onAdd={addItem} />
       }
     >
       <HomeContent>
         <ItemList
-          items={listedItems}
+          items={items}
           actions={actions}
           onOpenMenu={menu.openMenu}
           emptyState={<EmptyList onAdd={addItemIfAllowed} />}

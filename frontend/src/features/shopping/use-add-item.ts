@@ -10,7 +10,7 @@ import { useWrites } from '@/state/hooks/use-writes';
 
 import { createDuplicatePatch } from './duplicate-patch';
 import type { ParsedItem } from './parse-quick-add';
-import type { FindPendingItem } from './use-pending-item-finder';
+import { usePendingItemFinder } from './use-pending-item-finder';
 
 export type NewItem = ParsedItem & { category: ShoppingCategory };
 
@@ -18,12 +18,13 @@ export type NewItem = ParsedItem & { category: ShoppingCategory };
 export type AddItem = (item: NewItem) => Promise<boolean>;
 
 /** Returns a function that adds an item, or updates the pending one that has its name. */
-export function useAddItem(findPendingItem: FindPendingItem): AddItem {
+export function useAddItem(): AddItem {
   const { t } = useTranslation('shopping');
   const { haptics } = useServices();
   const { canEdit } = useMembers();
   const { generateId } = useWrites();
   const { tryEnqueue } = useRowActions();
+  const findPendingItem = usePendingItemFinder();
   const toast = useToast();
 
   async function updateDuplicate(

@@ -10,7 +10,7 @@ import { useServices } from '@/services/services-context';
 import { useWrites } from '@/state/hooks/use-writes';
 
 import { createExpensePrefill } from './expense-prefill';
-import type { FindPendingItem } from './use-pending-item-finder';
+import { usePendingItemFinder } from './use-pending-item-finder';
 
 export interface ItemActions {
   canDelete: (item: ShoppingItem) => boolean;
@@ -22,10 +22,7 @@ export interface ItemActions {
 }
 
 /** The result keeps its identity when an item changes, so memoized rows can take it as a prop. */
-export function useItemActions(
-  findPendingItem: FindPendingItem,
-  onToggleStatus: () => void,
-): ItemActions {
+export function useItemActions(onToggleStatus: () => void): ItemActions {
   const { t } = useTranslation(['shopping', 'common']);
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -33,6 +30,7 @@ export function useItemActions(
   const { tryEnqueue, deleteWithUndo } = useRowActions();
   const canDelete = useCanDelete();
   const guardWrite = useWriteGuard();
+  const findPendingItem = usePendingItemFinder();
   const toast = useToast();
 
   return {

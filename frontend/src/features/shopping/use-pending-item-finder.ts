@@ -1,20 +1,17 @@
-import { useEffect, useRef } from 'react';
-
 import type { ShoppingItem } from '@/api/types';
+import { useRowsReader } from '@/state/hooks/use-rows';
 
 import { findItemByName } from './item-key';
 
-export type FindPendingItem = (name: string) => ShoppingItem | undefined;
+/** Returns a function that finds the pending item of a name, also while the list holds an older order. */
+export function usePendingItemFinder(): (
+  name: string,
+) => ShoppingItem | undefined {
+  const readRows = useRowsReader();
 
-/** The result keeps its identity, so a change of one item re-renders nothing that only calls it. */
-export function usePendingItemFinder(
-  pendingItems: readonly ShoppingItem[],
-): FindPendingItem {
-  const latestItems = useRef(pendingItems);
-
-  useEffect(() => {
-    latestItems.current = pendingItems;
-  }, [pendingItems]);
-
-  return (name) => findItemByName(latestItems.current, name);
+  return (name) =>
+    findItemByName(
+      readRows('shoppingItems').filter(({ status }) => status === 'pending'),
+      name,
+    );
 }

@@ -1,5 +1,7 @@
 import type { ShoppingItem } from '@/api/types';
-import { useNewestRows } from '@/household/use-newest-rows';
+import { useHeldValue } from '@/components/use-held-value';
+import { useNewestFirst } from '@/household/use-newest-first';
+import { useRowsWithDeleted } from '@/state/hooks/use-rows';
 
 import { getSortInstant } from './item-groups';
 
@@ -8,14 +10,18 @@ export interface ShoppingItems {
   all: readonly ShoppingItem[];
   pending: readonly ShoppingItem[];
   purchased: readonly ShoppingItem[];
+  /** Keeps the lists as they are for a moment, so that a tick's frame sorts nothing. */
+  holdOrder: () => void;
 }
 
 export function useShoppingItems(): ShoppingItems {
-  const all = useNewestRows('shoppingItems', getSortInstant);
+  const [rows, holdOrder] = useHeldValue(useRowsWithDeleted('shoppingItems'));
+  const all = useNewestFirst(rows, getSortInstant);
 
   return {
     all,
     pending: all.filter(({ status }) => status === 'pending'),
     purchased: all.filter(({ status }) => status === 'purchased'),
+    holdOrder,
   };
 }

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useHomeStore } from '../contexts';
 import {
   findRow,
@@ -17,6 +15,8 @@ type RowReader = <C extends Collection>(
   collection: C,
   id: string,
 ) => Rows[C] | undefined;
+
+type RowsReader = <C extends Collection>(collection: C) => readonly Rows[C][];
 
 /** Returns the rows that are not deleted, in no particular order. */
 export function useRows<C extends Collection>(
@@ -52,10 +52,13 @@ export function useRowStatus(collection: Collection, id: string): RowStatus {
 /** Returns a function for event handlers that reads the current row without subscribing to it. */
 export function useRowReader(): RowReader {
   const { snapshot } = useHomeStore();
-  return useCallback(
-    (collection, id) => findRow(getTable(snapshot.get(), collection), id),
-    [snapshot],
-  );
+  return (collection, id) => findRow(getTable(snapshot.get(), collection), id);
+}
+
+/** Like `useRowReader`, for the rows that `useRows` returns. */
+export function useRowsReader(): RowsReader {
+  const { snapshot } = useHomeStore();
+  return (collection) => listLiveRows(getTable(snapshot.get(), collection));
 }
 
 function useTable<C extends Collection>(collection: C): Table<Rows[C]> {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import {
   useController,
@@ -8,7 +8,6 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { Expense } from '@/api/types';
 import { FormTextField } from '@/components/form-text-field';
@@ -62,14 +61,15 @@ export function ExpenseForm({
   const { amountFormat: format } = useHomeCurrency();
   const today = useToday();
   const [isReceiptSheetOpen, setIsReceiptSheetOpen] = useState(false);
+  // Building it takes milliseconds, and the form renders on every keystroke.
+  const schema = useMemo(
+    () =>
+      createExpenseSchema(i18n.t, { format, memberIds, scheduleKind, today }),
+    [i18n.t, format, memberIds, scheduleKind, today],
+  );
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: initialValues,
-    // Building the schema takes milliseconds, and the form renders on every keystroke.
-    resolver: zodResolver(
-      z.lazy(() =>
-        createExpenseSchema(i18n.t, { format, memberIds, scheduleKind, today }),
-      ),
-    ),
+    resolver: zodResolver(schema),
   });
 
   const { isDirty } = useFormState({ control });
