@@ -64,7 +64,7 @@ async function main(): Promise<void> {
     );
     if (failedSeeds.length > 0) process.exitCode = 1;
   } finally {
-    await server.stop();
+    await server.stopServer();
   }
 }
 

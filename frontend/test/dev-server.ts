@@ -11,7 +11,7 @@ import { listenOnFreePort } from './listen-on-free-port';
 
 export interface DevServer {
   url: string;
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 async function findFreePort(): Promise<number> {
@@ -36,15 +36,15 @@ export async function startDevServer(): Promise<DevServer> {
     stream.on('data', (chunk) => outputChunks.push(String(chunk)));
   }
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     child.kill('SIGINT');
     await closed;
     await binary.remove();
   }
 
   if (!(await waitUntilReady(url, child))) {
-    await stop();
+    await stopServer();
     throw new Error(`the dev server did not start:\n${outputChunks.join('')}`);
   }
-  return { url, stop };
+  return { url, stopServer };
 }

@@ -40,7 +40,7 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
   }
 
   override async teardown(): Promise<void> {
-    await this.server?.stop();
+    await this.server?.stopServer();
     await super.teardown();
   }
 }

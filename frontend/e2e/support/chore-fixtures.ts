@@ -3,7 +3,7 @@ import type { TestHome, TestUser } from '../../test/test-api';
 import type { Device } from './device';
 import { test as baseTest } from './fixtures';
 
-export interface ChoreHousehold {
+interface ChoreHousehold {
   /** The admin. */
   maya: TestUser;
   jonas: TestUser;

@@ -61,7 +61,7 @@ export const test = baseTest.extend<TestFixtures, { devServer: DevServer }>({
     async ({}, provide) => {
       const server = await startDevServer();
       await provide(server);
-      await server.stop();
+      await server.stopServer();
     },
     { scope: 'worker', timeout: 120_000 },
   ],
@@ -82,7 +82,7 @@ export const test = baseTest.extend<TestFixtures, { devServer: DevServer }>({
     await provide(devices);
     for (const { page, network } of devices) {
       await page.context().close();
-      network.stop();
+      network.stopProxy();
     }
   },
 

@@ -9,7 +9,7 @@ export interface NetworkProxy {
   url: string;
   /** Also cuts every open connection, sockets included. */
   setMode(mode: ProxyMode): void;
-  stop(): void;
+  stopProxy(): void;
 }
 
 /**
@@ -45,7 +45,7 @@ export async function startNetworkProxy(
   return {
     url: `http://127.0.0.1:${await listenOnFreePort(server)}`,
     setMode,
-    stop() {
+    stopProxy() {
       setMode('refusing');
       server.close();
     },

@@ -1,19 +1,9 @@
+import { listChangedIndexes } from '@/domain/changed-indexes';
+
 /** Above this number of differing indexes, one full sort is cheaper than moving rows one by one. */
 const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 
 type RowSorter<Row> = (rows: readonly Row[]) => readonly Row[];
-
-function listChangedIndexes<Row>(
-  left: readonly Row[],
-  right: readonly Row[],
-): number[] {
-  const indexes: number[] = [];
-  const length = Math.max(left.length, right.length);
-  for (let index = 0; index < length; index++) {
-    if (left[index] !== right[index]) indexes.push(index);
-  }
-  return indexes;
-}
 
 export function sortNewestFirst<Row>(
   rows: readonly Row[],

@@ -5,7 +5,7 @@ const SECOND_MS = 1000;
 /** Counts down from `durationSeconds` to 0, starting on mount. */
 export function useCountdown(
   durationSeconds: number,
-): [remainingSeconds: number, restart: () => void] {
+): [remainingSeconds: number, restartCountdown: () => void] {
   const [startTime, setStartTime] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
 
@@ -19,10 +19,10 @@ export function useCountdown(
     return () => clearInterval(timer);
   }, [durationSeconds, startTime]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setStartTime(Date.now());
     setRemainingSeconds(durationSeconds);
   }
 
-  return [remainingSeconds, restart];
+  return [remainingSeconds, restartCountdown];
 }

@@ -16,7 +16,6 @@ export const common = {
   restore: 'Restore',
   retry: 'Retry',
   save: 'Save',
-  search: 'Search',
   seeAll: 'See all',
   share: 'Share',
   undo: 'Undo',

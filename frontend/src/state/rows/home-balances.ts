@@ -7,10 +7,11 @@ import {
   type Balance,
   type Ledger,
 } from '@/domain/balances';
+import { listChangedIndexes } from '@/domain/changed-indexes';
 import { simplifyDebts, type Debt } from '@/domain/debts';
 
 import type { HomeMembers } from './home-members';
-import { listChangedIndexes, type Tables } from './table';
+import type { Tables } from './table';
 
 export interface HomeBalances {
   /** One balance per current or former member, in join order. */

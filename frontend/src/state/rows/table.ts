@@ -113,17 +113,3 @@ export function compactTable<Row extends AnyRow>(
     ? createTable(table.rows)
     : table;
 }
-
-/** Returns the indexes at which `left` and `right` differ by identity, or only one has a row. */
-export function listChangedIndexes(
-  left: readonly AnyRow[],
-  right: readonly AnyRow[],
-): number[] {
-  const indexes: number[] = [];
-  if (left === right) return indexes;
-  const rowCount = Math.max(left.length, right.length);
-  for (let index = 0; index < rowCount; index++) {
-    if (left[index] !== right[index]) indexes.push(index);
-  }
-  return indexes;
-}

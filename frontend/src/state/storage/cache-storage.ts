@@ -1,9 +1,10 @@
+import { listChangedIndexes } from '@/domain/changed-indexes';
+
 import type { ConfirmedHome } from '../rows/confirmed-home';
 import {
   COLLECTIONS,
   createTable,
   createTables,
-  listChangedIndexes,
   type AnyRow,
   type Collection,
 } from '../rows/table';
