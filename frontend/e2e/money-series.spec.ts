@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createHousehold } from '../test/household';
+import { expectAbove } from './support/expect-above';
 import { test } from './support/fixtures';
 import { getExactButton, getField } from './support/locators';
 import { selectOption, startExpense } from './support/money-steps';
@@ -23,10 +24,12 @@ test('a back-dated bill adds its past copies', async ({
 
   await getExactButton(page, 'Save').click();
 
-  await expect(getExactButton(page, /Rent.*You paid/)).toHaveText([
-    /28 Feb/,
-    /31 Jan/,
-  ]);
+  const rentRows = getExactButton(page, /Rent.*You paid/);
+  await expect(rentRows).toHaveCount(2);
+  await expectAbove(
+    rentRows.filter({ hasText: '28 Feb' }),
+    rentRows.filter({ hasText: '31 Jan' }),
+  );
 });
 
 test('a change to future expenses applies only to the series', async ({

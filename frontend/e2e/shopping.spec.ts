@@ -4,6 +4,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createHousehold } from '../test/household';
 import type { TestApi, TestHome, TestUser } from '../test/test-api';
+import { expectAbove } from './support/expect-above';
 import { test } from './support/fixtures';
 
 const SYNC_TIMEOUT_MS = 5000;
@@ -16,17 +17,6 @@ async function addItem(page: Page, text: string): Promise<void> {
   const field = page.getByRole('textbox', { name: 'Add an item' });
   await field.fill(text);
   await field.press('Enter');
-}
-
-/** The list recycles its rows, so only their positions give their order. */
-async function expectAbove(upper: Locator, lower: Locator): Promise<void> {
-  await expect(async () => {
-    const [upperBox, lowerBox] = [
-      await upper.boundingBox(),
-      await lower.boundingBox(),
-    ];
-    expect(upperBox?.y).toBeLessThan(lowerBox?.y ?? 0);
-  }).toPass({ timeout: SYNC_TIMEOUT_MS });
 }
 
 async function purchaseItem(
