@@ -1,9 +1,6 @@
 package media
 
 import (
-	"errors"
-	"fmt"
-
 	"github.com/google/uuid"
 
 	"hallway/backend/internal/changefeed"
@@ -13,25 +10,11 @@ import (
 // CancelPendingPhotos clears the pending flag of each row in a locked home that waits for an upload
 // of userID, who is leaving and can no longer attach it.
 func CancelPendingPhotos(tx *changefeed.Tx, userID uuid.UUID) error {
-	var expenses []*database.Expense
-	var completions []*database.ChoreCompletion
-	err := errors.Join(
-		tx.Scope().Find(&expenses, "receipt_pending AND receipt_pending_by = ?", userID).Error,
-		tx.Scope().Find(&completions, "photo_pending AND done_by = ?", userID).Error)
+	err := updateRows(tx, tx.Scope().Where("receipt_pending AND receipt_pending_by = ?", userID),
+		func(expense *database.Expense) { expense.SetReceiptPending(false, userID) })
 	if err != nil {
-		return fmt.Errorf("list the rows with pending photos of user %s: %w", userID, err)
+		return err
 	}
-	for _, expense := range expenses {
-		expense.SetReceiptPending(false, userID)
-		if err := tx.Update(expense); err != nil {
-			return err
-		}
-	}
-	for _, completion := range completions {
-		completion.PhotoPending = false
-		if err := tx.Update(completion); err != nil {
-			return err
-		}
-	}
-	return nil
+	return updateRows(tx, tx.Scope().Where("photo_pending AND done_by = ?", userID),
+		func(completion *database.ChoreCompletion) { completion.PhotoPending = false })
 }

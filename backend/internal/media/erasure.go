@@ -2,7 +2,6 @@ package media
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -15,25 +14,15 @@ import (
 // takes those photos out of the home, so that nobody can read or attach them again.
 func DetachUserPhotos(tx *changefeed.Tx, userID uuid.UUID) error {
 	refs := tx.Scope().Model(&database.Photo{}).Select("ref").Where("uploaded_by = ?", userID)
-	var expenses []*database.Expense
-	var completions []*database.ChoreCompletion
-	err := errors.Join(
-		tx.Scope().Find(&expenses, "receipt_ref IN (?)", refs).Error,
-		tx.Scope().Find(&completions, "photo_ref IN (?)", refs).Error)
+	err := updateRows(tx, tx.Scope().Where("receipt_ref IN (?)", refs),
+		func(expense *database.Expense) { expense.ReceiptRef = nil })
 	if err != nil {
-		return fmt.Errorf("list the rows with photos of user %s: %w", userID, err)
+		return err
 	}
-	for _, expense := range expenses {
-		expense.ReceiptRef = nil
-		if err := tx.Update(expense); err != nil {
-			return err
-		}
-	}
-	for _, completion := range completions {
-		completion.PhotoRef = nil
-		if err := tx.Update(completion); err != nil {
-			return err
-		}
+	err = updateRows(tx, tx.Scope().Where("photo_ref IN (?)", refs),
+		func(completion *database.ChoreCompletion) { completion.PhotoRef = nil })
+	if err != nil {
+		return err
 	}
 	if err := tx.Scope().Model(&database.Photo{}).Where("uploaded_by = ?", userID).Update("home_id", nil).Error; err != nil {
 		return fmt.Errorf("detach the photos of user %s: %w", userID, err)
