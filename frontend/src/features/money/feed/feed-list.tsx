@@ -11,7 +11,7 @@ import { ExpenseRow } from './expense-row';
 import { getRowKind } from './feed-filter';
 import {
   isExpense,
-  sortNewestFirst,
+  sortFeedRows,
   sumExpenses,
   type FeedMonth,
   type FeedRow,
@@ -37,7 +37,7 @@ function createLazySection(
       return createHeader(feedMonth);
     },
     get items() {
-      return sortNewestFirst(feedMonth.rows);
+      return sortFeedRows(feedMonth.rows);
     },
   };
 }

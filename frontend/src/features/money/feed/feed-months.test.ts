@@ -4,7 +4,7 @@ import {
   NOW,
 } from '../../../../test/state/builders';
 
-import { groupByMonth, sortNewestFirst, sumExpenses } from './feed-months';
+import { groupByMonth, sortFeedRows, sumExpenses } from './feed-months';
 
 describe('groupByMonth', () => {
   it('lists the newest month first', () => {
@@ -26,25 +26,25 @@ describe('groupByMonth', () => {
   });
 });
 
-describe('sortNewestFirst', () => {
+describe('sortFeedRows', () => {
   it('orders by date before creation time', () => {
     const older = buildExpense({ date: '2027-01-01', createdAt: NOW });
     const newer = buildExpense({ date: '2027-01-05' });
 
-    expect(sortNewestFirst([older, newer])).toEqual([newer, older]);
+    expect(sortFeedRows([older, newer])).toEqual([newer, older]);
   });
 
   it('orders the rows of one date by creation time', () => {
     const older = buildExpense({ createdAt: '2027-01-05T10:00:00Z' });
     const newer = buildExpense({ createdAt: '2027-01-05T10:00:00.5Z' });
 
-    expect(sortNewestFirst([older, newer])).toEqual([newer, older]);
+    expect(sortFeedRows([older, newer])).toEqual([newer, older]);
   });
 
   it('orders the rows of one creation time by id', () => {
     const rows = [buildExpense({ id: 'a' }), buildExpense({ id: 'b' })];
 
-    expect(sortNewestFirst(rows).map(({ id }) => id)).toEqual(['b', 'a']);
+    expect(sortFeedRows(rows).map(({ id }) => id)).toEqual(['b', 'a']);
   });
 });
 

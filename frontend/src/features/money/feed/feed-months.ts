@@ -9,7 +9,7 @@ export type FeedRow = Expense | Settlement;
 export interface FeedMonth {
   /** `YYYY-MM` */
   month: string;
-  /** In no particular order: only a month that is shown needs `sortNewestFirst`. */
+  /** In no particular order: only a month that is shown needs `sortFeedRows`. */
   rows: readonly FeedRow[];
 }
 
@@ -35,7 +35,7 @@ export function groupByMonth(rows: readonly FeedRow[]): FeedMonth[] {
 }
 
 /** The id orders imported rows, which share one creation time, equally on every device. */
-export function sortNewestFirst(rows: readonly FeedRow[]): FeedRow[] {
+export function sortFeedRows(rows: readonly FeedRow[]): FeedRow[] {
   return rows
     .map((row) => ({
       row,
