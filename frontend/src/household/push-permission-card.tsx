@@ -12,7 +12,7 @@ import { useMembers } from '@/state/hooks/use-home';
 import { usePreference } from '@/state/hooks/use-preference';
 import { createStylesHook } from '@/theme/create-styles-hook';
 
-import { usePushPermission } from './use-push-permission';
+import { useNotificationPermission } from './use-notification-permission';
 
 type PushPermissionCardProps = {
   /** Each placement is dismissed separately. Only the feed mentions a denied permission. */
@@ -27,7 +27,7 @@ export function PushPermissionCard({
   const styles = useStyles();
   const toast = useToast();
   const { openSettings } = useServices();
-  const { status, requestPermission } = usePushPermission();
+  const { status, requestPermission } = useNotificationPermission('push');
   const hasHousemates = useMembers().current.length > 1;
   const [isDismissed, setIsDismissed] = usePreference<boolean>(
     `pushPermission.isDismissed.${placement}`,

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/confirm-provider';
+import { useNotificationPermission } from '@/household/use-notification-permission';
 import { useServices } from '@/services/services-context';
 
 interface ReminderPermission {
@@ -14,21 +13,11 @@ interface ReminderPermission {
 export function useReminderPermission(): ReminderPermission {
   const { t } = useTranslation('account');
   const confirm = useConfirm();
-  const { connectivity, openSettings, reminders } = useServices();
-  const { data: status, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => reminders.getPermissionStatus(),
-  });
-
-  // The permission changes in the system settings, while the app is in the background.
-  useEffect(
-    () => connectivity.onForeground(() => void refetch()),
-    [connectivity, refetch],
-  );
+  const { openSettings } = useServices();
+  const permission = useNotificationPermission('reminders');
 
   async function requestPermission(): Promise<boolean> {
-    const isGranted = (await reminders.requestPermission()) === 'granted';
-    await refetch();
+    const isGranted = (await permission.requestPermission()) === 'granted';
     if (isGranted) return true;
 
     const shouldOpenSettings = await confirm({
@@ -41,5 +30,5 @@ export function useReminderPermission(): ReminderPermission {
     return false;
   }
 
-  return { isDenied: status === 'denied', requestPermission };
+  return { isDenied: permission.status === 'denied', requestPermission };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { usePushPermission } from '@/household/use-push-permission';
+import { useNotificationPermission } from '@/household/use-notification-permission';
 import { useServices } from '@/services/services-context';
 import { useApi } from '@/state/hooks/use-session';
 import { useIsDeviceOffline } from '@/state/hooks/use-sync-status';
@@ -9,7 +9,7 @@ import { useIsDeviceOffline } from '@/state/hooks/use-sync-status';
 export function PushRegistration(): null {
   const { push, connectivity } = useServices();
   const api = useApi();
-  const { status } = usePushPermission();
+  const { status } = useNotificationPermission('push');
   const isOffline = useIsDeviceOffline();
 
   useEffect(() => {
